@@ -1,0 +1,28 @@
+const transformedPackages = [
+  '(jest-)?react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  'standard-navigation',
+  'nativewind',
+  '@gorhom',
+  'lucide-react-native',
+];
+
+module.exports = {
+  // The first screen test of a run transforms every route module.
+  testTimeout: 120_000,
+  projects: ['ios', 'android'].map((platform) => ({
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/**/*.test.[jt]s?(x)'],
+    setupFilesAfterEnv: ['<rootDir>/tests/setup.js'],
+    // lucide-react-native resolves to .mjs files.
+    transform: { '\\.mjs$': 'babel-jest' },
+    moduleNameMapper: { '\\.css$': '<rootDir>/tests/emptyModule.js' },
+    transformIgnorePatterns: [
+      `/node_modules/(?!${transformedPackages.join('|')})`,
+      '/node_modules/@react-native/babel-preset/',
+    ],
+  })),
+};

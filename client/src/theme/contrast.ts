@@ -1,0 +1,29 @@
+import { palettes } from './palettes';
+
+/** Returns the red, green and blue channels (0 to 255) of a `#rrggbb` colour. */
+export function parseHexColor(hexColor: string): [number, number, number] {
+  const parseChannel = (offset: number) => parseInt(hexColor.slice(offset, offset + 2), 16);
+  return [parseChannel(1), parseChannel(3), parseChannel(5)];
+}
+
+function linearizeChannel(channel: number): number {
+  const fraction = channel / 255;
+  return fraction <= 0.04045 ? fraction / 12.92 : ((fraction + 0.055) / 1.055) ** 2.4;
+}
+
+function getRelativeLuminance(hexColor: string): number {
+  const [red, green, blue] = parseHexColor(hexColor);
+  return 0.2126 * linearizeChannel(red) + 0.7152 * linearizeChannel(green) + 0.0722 * linearizeChannel(blue);
+}
+
+/** Returns the WCAG 2 contrast ratio, from 1 to 21. */
+export function getContrastRatio(firstColor: string, secondColor: string): number {
+  const luminances = [getRelativeLuminance(firstColor), getRelativeLuminance(secondColor)];
+  return (Math.max(...luminances) + 0.05) / (Math.min(...luminances) + 0.05);
+}
+
+/** Returns near-black or white, whichever contrasts more with `backgroundColor`. */
+export function getContrastingColor(backgroundColor: string): string {
+  const { scrim: dark, surface: white } = palettes.light;
+  return getContrastRatio(backgroundColor, dark) >= getContrastRatio(backgroundColor, white) ? dark : white;
+}
