@@ -1,0 +1,102 @@
+import type { CellMap, ExplorerStats, Ride, Targets } from '../../../api/schema';
+import { createRegionStyle, Z_INDEX, type CellLayer, type CellStyle } from './cellLayer';
+import { listBlockCellIds } from './cells';
+import type { MapPalette } from './palette';
+
+const HIDDEN_RIDER_COLOR = '#64748b';
+
+/** The rider or pack whose map is shown. */
+interface Contestant {
+  id: string;
+  color: string;
+}
+
+function createLayer(key: string, cellIds: readonly string[], style: CellStyle, zIndex: number): CellLayer {
+  return { zIndex, groups: [{ key, cellIds, style }] };
+}
+
+export function excludeCellIds(cellIds: readonly string[], excludedCellIds: readonly string[]): string[] {
+  const excluded = new Set(excludedCellIds);
+  return cellIds.filter((cellId) => !excluded.has(cellId));
+}
+
+export function getOwnedCellIds({ owners }: CellMap, ownerId: string): string[] {
+  return owners.find((owner) => owner.id === ownerId)?.cellIds ?? [];
+}
+
+export function createTerritoryLayer(cellIds: readonly string[], color: string): CellLayer {
+  return createLayer('territory', cellIds, createRegionStyle(color, 0.6, 2), Z_INDEX.territory);
+}
+
+function createRivalStyle(rivalColor: string, ownColor: string): CellStyle {
+  // Two riders can pick the same colour. The rival then gets a fainter fill and a neutral outline.
+  return rivalColor === ownColor
+    ? { ...createRegionStyle(rivalColor, 0.22, 1), strokeColor: HIDDEN_RIDER_COLOR }
+    : createRegionStyle(rivalColor, 0.4, 1);
+}
+
+/** Every owner's cells, and a mark on each cell that `contestant` rode without owning it. */
+export function createWeekLayers(cellMap: CellMap, { id, color }: Contestant): CellLayer[] {
+  const ownedCellIds = getOwnedCellIds(cellMap, id);
+  const rivalGroups = cellMap.owners
+    .filter((owner) => owner.id !== id)
+    .map((owner) => ({
+      key: `rival/${owner.id ?? 'hidden'}`,
+      cellIds: owner.cellIds,
+      style: createRivalStyle(owner.color ?? HIDDEN_RIDER_COLOR, color),
+    }));
+  const markStyle: CellStyle = { ...createRegionStyle(color, 1, 0), shape: 'mark' };
+  return [
+    { zIndex: Z_INDEX.rivals, groups: rivalGroups },
+    createTerritoryLayer(ownedCellIds, color),
+    createLayer('mark', excludeCellIds(cellMap.visitedCellIds, ownedCellIds), markStyle, Z_INDEX.marks),
+  ];
+}
+
+/** All explored cells under one outline. A second fill makes crossed cells stronger than enclosed ones. */
+export function createExploredLayers({ visitedCellIds, enclosedCellIds }: CellMap, color: string): CellLayer[] {
+  const crossedCellIds = excludeCellIds(visitedCellIds, enclosedCellIds);
+  return [
+    createLayer('explored', visitedCellIds, createRegionStyle(color, 0.16, 2), Z_INDEX.territory),
+    createLayer('crossed', crossedCellIds, createRegionStyle(color, 0.26, 0), Z_INDEX.territory),
+  ];
+}
+
+export function createExplorerLayers(stats: ExplorerStats, color: string, palette: MapPalette): CellLayer[] {
+  const { maxClusterCellIds, maxSquareSouthWestCellId: cornerCellId, maxSquareSide } = stats;
+  const maxSquareCellIds = cornerCellId ? listBlockCellIds(cornerCellId, maxSquareSide) : [];
+  return [
+    createLayer('maxCluster', maxClusterCellIds, createRegionStyle(color, 0.38, 0), Z_INDEX.territory),
+    createLayer('maxSquare', maxSquareCellIds, createRegionStyle(palette.foreground, 0, 2.5), Z_INDEX.highlights),
+  ];
+}
+
+export function getTargetStyles(palette: MapPalette): Record<'withinReach' | 'atRisk', CellStyle> {
+  return {
+    withinReach: createRegionStyle(palette.foreground, 0.14, 2.5),
+    atRisk: createRegionStyle(palette.atRisk, 0.3, 2.5),
+  };
+}
+
+export function createTargetLayer(targets: Targets, palette: MapPalette): CellLayer {
+  const styles = getTargetStyles(palette);
+  return {
+    zIndex: Z_INDEX.highlights,
+    groups: [
+      { key: 'withinReach', cellIds: targets.withinReachCellIds, style: styles.withinReach },
+      { key: 'atRisk', cellIds: targets.atRiskCellIds, style: styles.atRisk },
+    ],
+  };
+}
+
+export function createSelectionLayer(cellId: string, palette: MapPalette): CellLayer {
+  return createLayer('selection', [cellId], createRegionStyle(palette.foreground, 0.12, 3), Z_INDEX.selection);
+}
+
+/** A ride's cells, with those that its rings claimed brighter than those that it crossed. */
+export function createRideLayers(ride: Pick<Ride, 'crossedCellIds' | 'ringCellIds'>, color: string): CellLayer[] {
+  return [
+    createLayer('crossed', ride.crossedCellIds, createRegionStyle(color, 0.3, 1.5), Z_INDEX.territory),
+    createLayer('ring', ride.ringCellIds, createRegionStyle(color, 0.68, 0), Z_INDEX.territory),
+  ];
+}
