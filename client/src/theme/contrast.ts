@@ -1,5 +1,7 @@
 import { palettes } from './palettes';
 
+const MIN_TEXT_CONTRAST = 4.5;
+
 /** Returns the red, green and blue channels (0 to 255) of a `#rrggbb` colour. */
 export function parseHexColor(hexColor: string): [number, number, number] {
   const parseChannel = (offset: number) => parseInt(hexColor.slice(offset, offset + 2), 16);
@@ -26,4 +28,23 @@ export function getContrastRatio(firstColor: string, secondColor: string): numbe
 export function getContrastingColor(backgroundColor: string): string {
   const { scrim: dark, surface: white } = palettes.light;
   return getContrastRatio(backgroundColor, dark) >= getContrastRatio(backgroundColor, white) ? dark : white;
+}
+
+/** Returns the opaque colour that lies `ratio` (0 to 1) of the way from `fromColor` to `toColor`. */
+export function mixColors(fromColor: string, toColor: string, ratio: number): string {
+  const toChannels = parseHexColor(toColor);
+  const channels = parseHexColor(fromColor).map((channel, index) =>
+    Math.round(channel + ((toChannels[index] ?? channel) - channel) * ratio),
+  );
+  return `#${channels.map((channel) => channel.toString(16).padStart(2, '0')).join('')}`;
+}
+
+/** Darkens or lightens `color` just enough for text on `backgroundColor`. */
+export function getReadableColor(color: string, backgroundColor: string): string {
+  const contrastingColor = getContrastingColor(backgroundColor);
+  for (let ratio = 0; ratio < 1; ratio += 0.05) {
+    const candidate = mixColors(color, contrastingColor, ratio);
+    if (getContrastRatio(candidate, backgroundColor) >= MIN_TEXT_CONTRAST) return candidate;
+  }
+  return contrastingColor;
 }

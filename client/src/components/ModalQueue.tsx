@@ -1,0 +1,33 @@
+import { createContext, type ReactNode, use, useEffect, useId, useState } from 'react';
+import { createStore, type StoreApi, useStore } from 'zustand';
+
+/** Longer than the fade with which a native modal is dismissed. */
+const DISMISSAL_DELAY_MS = 400;
+
+const ModalQueueContext = createContext<StoreApi<string[]> | null>(null);
+
+export function ModalQueueProvider({ children }: { children: ReactNode }) {
+  const [queue] = useState(() => createStore<string[]>(() => []));
+  return <ModalQueueContext value={queue}>{children}</ModalQueueContext>;
+}
+
+/**
+ * Returns whether the calling component may present its native modal. iOS drops a modal that is presented
+ * while another is shown or being dismissed, so callers wait in mount order until the earlier ones unmount.
+ */
+export function useCanPresentModal(): boolean {
+  const queue = use(ModalQueueContext);
+  if (!queue) throw new Error('useCanPresentModal requires a ModalQueueProvider ancestor');
+  const modalId = useId();
+
+  useEffect(() => {
+    queue.setState((modalIds) => [...modalIds, modalId], true);
+    return () => {
+      const dequeue = (modalIds: string[]) =>
+        modalIds.filter((_, index) => index !== modalIds.indexOf(modalId));
+      setTimeout(() => queue.setState(dequeue, true), DISMISSAL_DELAY_MS);
+    };
+  }, [queue, modalId]);
+
+  return useStore(queue, (modalIds) => modalIds[0] === modalId);
+}

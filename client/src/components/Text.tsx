@@ -1,0 +1,45 @@
+import { clsx } from 'clsx';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+
+// Large type scales less than body text, as it does in both systems' own text styles.
+const variants = {
+  hero: { className: 'font-display text-[46px] leading-[50px]', maxScale: 1.2 },
+  headline: { className: 'font-display text-[32px] leading-[38px]', maxScale: 1.3 },
+  number: { className: 'font-display text-[24px] leading-[29px]', maxScale: 1.5 },
+  title: { className: 'font-bold text-[28px] leading-[34px] tracking-[-0.6px]', maxScale: 1.4 },
+  heading: { className: 'font-bold text-[21px] leading-[27px] tracking-[-0.3px]', maxScale: 1.6 },
+  subheading: { className: 'font-bold text-[16px] leading-[22px]', maxScale: 1.8 },
+  strong: { className: 'font-semibold text-[15px] leading-[21px]', maxScale: 2 },
+  body: { className: 'font-regular text-[15px] leading-[21px]', maxScale: 2 },
+  label: { className: 'font-semibold text-[13px] leading-[18px]', maxScale: 2 },
+  caption: { className: 'font-regular text-[13px] leading-[18px]', maxScale: 2 },
+  tag: { className: 'font-semibold text-[11px] leading-[15px]', maxScale: 2 },
+};
+
+const toneClassNames = {
+  foreground: 'text-foreground',
+  background: 'text-background',
+  muted: 'text-muted',
+  accent: 'text-accent',
+  warning: 'text-warning',
+  danger: 'text-danger',
+  'on-primary': 'text-on-primary',
+};
+
+/** The colour tokens that text and icons can take. */
+export type Tone = keyof typeof toneClassNames;
+
+interface TextProps extends NativeTextProps {
+  variant?: keyof typeof variants;
+  tone?: Tone;
+}
+
+export function Text({ variant = 'body', tone = 'foreground', className, ...textProps }: TextProps) {
+  return (
+    <NativeText
+      maxFontSizeMultiplier={variants[variant].maxScale}
+      className={clsx(variants[variant].className, toneClassNames[tone], className)}
+      {...textProps}
+    />
+  );
+}

@@ -1,0 +1,30 @@
+import type { Color } from '../api/schema';
+
+/** The colours of riders and packs. Each key has a spoken name under `common.colors`. */
+export const presetColors = {
+  red: '#ef4444',
+  orange: '#f97316',
+  amber: '#f59e0b',
+  yellow: '#facc15',
+  lime: '#a3e635',
+  green: '#22c55e',
+  teal: '#0d9488',
+  turquoise: '#2dd4bf',
+  sky: '#38bdf8',
+  blue: '#2563eb',
+  lavender: '#818cf8',
+  violet: '#7c3aed',
+  magenta: '#d946ef',
+  pink: '#f9a8d4',
+  raspberry: '#e11d74',
+  brown: '#b45309',
+} as const satisfies Record<string, Color>;
+
+export const presetColorNames = Object.keys(presetColors) as (keyof typeof presetColors)[];
+
+export const HIDDEN_RIDER_COLOR = '#64748b';
+
+export function pickRandomColor(): Color {
+  const colors = Object.values(presetColors);
+  return colors[Math.floor(Math.random() * colors.length)] ?? presetColors.green;
+}
