@@ -1,0 +1,14 @@
+import { createStore } from 'zustand';
+
+import type { SystemUiEvent } from '../fakes/systemUi';
+
+export const devMessageStore = createStore<{ message: string | null }>(() => ({ message: null }));
+
+export function presentSystemUi(event: SystemUiEvent): void {
+  if (event.type === 'message') return devMessageStore.setState({ message: event.text });
+
+  const link = document.createElement('a');
+  link.href = event.uri;
+  link.download = event.name;
+  link.click();
+}

@@ -1,0 +1,20 @@
+import { createStore } from 'zustand';
+import { persist } from 'zustand/middleware';
+
+import { createTransport } from '../src/adapters/transport';
+import type { Ports } from '../src/ports/ports';
+import { browserFilePicker } from './browser/browserFilePicker';
+import { getDevApiUrl } from './browser/getDevApiUrl';
+import { presentSystemUi } from './browser/presentSystemUi';
+import { createFakePorts } from './fakes/createFakePorts';
+import { DEFAULT_DEVICE_SETTINGS } from './fakes/deviceSettings';
+
+/** Persisted in localStorage, so that a reload in airplane mode is an offline cold start. */
+export const deviceSettings = createStore(
+  persist(() => DEFAULT_DEVICE_SETTINGS, { name: 'dev/device-settings' }),
+);
+
+export const devPorts = {
+  ...createFakePorts(deviceSettings, createTransport(getDevApiUrl()), presentSystemUi),
+  filePicker: browserFilePicker,
+} satisfies Ports;

@@ -1,0 +1,7 @@
+import { Linking } from 'react-native';
+
+import type { SystemSettings } from '../ports/systemSettings';
+
+export const systemSettings: SystemSettings = {
+  open: () => Linking.openSettings(),
+};
