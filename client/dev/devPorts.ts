@@ -6,6 +6,7 @@ import type { Ports } from '../src/ports/ports';
 import { browserFilePicker } from './browser/browserFilePicker';
 import { getDevApiUrl } from './browser/getDevApiUrl';
 import { presentSystemUi } from './browser/presentSystemUi';
+import { DevApi } from './DevApi';
 import { createFakePorts } from './fakes/createFakePorts';
 import { DEFAULT_DEVICE_SETTINGS } from './fakes/deviceSettings';
 
@@ -14,7 +15,12 @@ export const deviceSettings = createStore(
   persist(() => DEFAULT_DEVICE_SETTINGS, { name: 'dev/device-settings' }),
 );
 
+const transport = createTransport(getDevApiUrl());
+
+/** Unlike the app, it reaches the server in airplane mode too. */
+export const devApi = new DevApi(transport);
+
 export const devPorts = {
-  ...createFakePorts(deviceSettings, createTransport(getDevApiUrl()), presentSystemUi),
+  ...createFakePorts(deviceSettings, transport, presentSystemUi),
   filePicker: browserFilePicker,
 } satisfies Ports;

@@ -5,7 +5,9 @@ import { registerRootComponent } from 'expo';
 
 import { App } from '../src/App';
 import { deviceSettings, devPorts } from './devPorts';
+import { startClockSync } from './syncClock';
 
 window.spokeland = { ports: devPorts, deviceSettings };
+startClockSync();
 
 registerRootComponent(() => <App ports={devPorts} />);

@@ -2,6 +2,7 @@ import type { StoreApi } from 'zustand';
 
 /** The state of the simulated phone, which the dev menu and tests change and the fakes read. */
 export interface DeviceSettings {
+  hasDevMenu: boolean;
   isAirplaneMode: boolean;
   clockOffsetMs: number;
   isHealthDenied: boolean;
@@ -13,6 +14,7 @@ export interface DeviceSettings {
 export type DeviceSettingsStore = StoreApi<DeviceSettings>;
 
 export const DEFAULT_DEVICE_SETTINGS: DeviceSettings = {
+  hasDevMenu: true,
   isAirplaneMode: false,
   clockOffsetMs: 0,
   isHealthDenied: false,

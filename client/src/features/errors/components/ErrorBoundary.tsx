@@ -1,4 +1,4 @@
-import { type ErrorBoundaryProps, SplashScreen } from 'expo-router';
+import type { ErrorBoundaryProps } from 'expo-router';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -13,10 +13,7 @@ export function ErrorBoundary({ error, retry }: ErrorBoundaryProps) {
   const { t } = useTranslation();
   const { crashReporter } = usePorts();
 
-  useEffect(() => {
-    crashReporter.recordError(error);
-    SplashScreen.hide();
-  }, [crashReporter, error]);
+  useEffect(() => crashReporter.recordError(error), [crashReporter, error]);
 
   return (
     <UiProvider>
