@@ -77,16 +77,16 @@ func (id CellID) Offset(eastKm, northKm int) CellID {
 // Outline returns the cell in lon/lat, clipped to its zone. It is empty if the cell does not exist, and has
 // two polygons if the cell spans a latitude at which its zone changes width.
 func (id CellID) Outline() orb.MultiPolygon {
-	meridian := id.Zone().centralMeridian()
+	zone := id.Zone()
 	square := orb.Ring{{0, 0}, {1, 0}, {1, 1}, {0, 1}}
 	for i, corner := range square {
 		lat, lon := id.findPosition(corner.X(), corner.Y())
-		square[i] = orb.Point{meridian + WrapLongitude(lon-meridian), lat}
+		square[i] = orb.Point{zone.centralMeridian() + zone.MeasureMeridianOffset(lon), lat}
 	}
 	square = append(square, square[0])
 
 	var outline orb.MultiPolygon
-	for _, extent := range id.Zone().listExtents() {
+	for _, extent := range zone.listExtents() {
 		if part := clip.Ring(extent, square.Clone()); planar.Area(part) > 0 {
 			outline = append(outline, orb.Polygon{part})
 		}

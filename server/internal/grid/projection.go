@@ -40,7 +40,7 @@ func (z Zone) Project(lat, lon float64) orb.Point {
 	n := semiMajorAxisM / math.Sqrt(1-e2*sin*sin)
 	t := tan * tan
 	c := ePrime2 * cos * cos
-	a := WrapLongitude(lon-z.centralMeridian()) * radiansPerDegree * cos
+	a := z.MeasureMeridianOffset(lon) * radiansPerDegree * cos
 	a2 := a * a
 
 	x := n * a * (1 + a2*((1-t+c)*(1.0/6)+a2*(5-18*t+t*t+72*c-58*ePrime2)*(1.0/120)))
@@ -71,4 +71,18 @@ func (z Zone) Unproject(target orb.Point) (lat, lon float64) {
 		lon += (errorX*northY - errorY*northX) * scale
 	}
 	return lat, WrapLongitude(lon)
+}
+
+// UnprojectBound returns the lon/lat box around a projected box, in the form that ListRanges takes.
+func (z Zone) UnprojectBound(box orb.Bound) orb.Bound {
+	// Latitude and longitude are monotonic on each side of the central meridian and of the equator.
+	var extremes orb.MultiPoint
+	for _, x := range []float64{box.Left(), min(max(falseEastingM, box.Left()), box.Right()), box.Right()} {
+		for _, y := range []float64{box.Bottom(), min(max(0, box.Bottom()), box.Top()), box.Top()} {
+			lat, lon := z.Unproject(orb.Point{x, y})
+			extremes = append(extremes, orb.Point{z.centralMeridian() + z.MeasureMeridianOffset(lon), lat})
+		}
+	}
+	bounds := extremes.Bound()
+	return newBound(WrapLongitude(bounds.Left()), bounds.Bottom(), WrapLongitude(bounds.Right()), bounds.Top())
 }

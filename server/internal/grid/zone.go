@@ -55,6 +55,11 @@ func WrapLongitude(lon float64) float64 {
 	}
 }
 
+// MeasureMeridianOffset returns how many degrees lon is east of the zone's central meridian.
+func (z Zone) MeasureMeridianOffset(lon float64) float64 {
+	return WrapLongitude(lon - z.centralMeridian())
+}
+
 func (z Zone) centralMeridian() float64 {
 	return float64(z*zoneWidthDeg - 183)
 }

@@ -1,0 +1,93 @@
+package activity
+
+import (
+	"bufio"
+	"bytes"
+	"compress/gzip"
+	"errors"
+	"fmt"
+	"io"
+	"slices"
+	"strings"
+	"unicode"
+
+	"spokeland/internal/scoring"
+)
+
+const maxNameLength = 200
+
+var gzipMagic = []byte{0x1f, 0x8b}
+
+// Decode reads a FIT, GPX or TCX file, plain or gzipped, and returns at least one activity. A file that
+// was cut short yields its whole points. The error wraps ErrInvalidFormat, ErrLimitExceeded or the error
+// of r. The file is streamed, so memory is proportional to its points.
+func Decode(r io.Reader) ([]Activity, error) {
+	file := &limitedReader{source: r, quantity: "bytes", limit: MaxFileBytes}
+	activities, err := decodeFile(bufio.NewReader(file))
+	if file.err != nil {
+		return nil, fmt.Errorf("read activity file: %w", file.err)
+	}
+	if err != nil {
+		return nil, fmt.Errorf("decode activity file: %w", err)
+	}
+	for i := range activities {
+		activity := &activities[i]
+		activity.Title, activity.DeviceName = normalizeName(activity.Title), normalizeName(activity.DeviceName)
+		if first := slices.IndexFunc(activity.Points, scoring.Point.HasTime); first >= 0 {
+			activity.StartedAt = activity.Points[first].Time()
+		}
+	}
+	return activities, nil
+}
+
+func decodeFile(file *bufio.Reader) ([]Activity, error) {
+	if magic, _ := file.Peek(len(gzipMagic)); !bytes.Equal(magic, gzipMagic) {
+		return decodeContent(file)
+	}
+	archive, err := gzip.NewReader(file)
+	if err != nil {
+		return nil, fmt.Errorf("%w: %w", ErrInvalidFormat, err)
+	}
+	content := &limitedReader{source: gzipContent{archive}, quantity: "decompressed bytes", limit: MaxFileBytes}
+	activities, err := decodeContent(bufio.NewReader(content))
+	if err == nil {
+		// The checksum follows the content, and only reading to the end verifies it.
+		_, err = io.Copy(io.Discard, content)
+	}
+	if content.err != nil {
+		return nil, content.err
+	}
+	return activities, err
+}
+
+// gzipContent reads a gzip stream. One that was cut short just ends; a corrupt one is ErrInvalidFormat.
+type gzipContent struct {
+	archive *gzip.Reader
+}
+
+func (c gzipContent) Read(buffer []byte) (int, error) {
+	count, err := c.archive.Read(buffer)
+	switch {
+	case err == nil:
+		return count, nil
+	// ErrHeader after the first header means padding behind a complete stream.
+	case errors.Is(err, io.EOF), errors.Is(err, io.ErrUnexpectedEOF), errors.Is(err, gzip.ErrHeader):
+		return count, io.EOF
+	default:
+		return count, fmt.Errorf("%w: %w", ErrInvalidFormat, err)
+	}
+}
+
+func decodeContent(content *bufio.Reader) ([]Activity, error) {
+	if header, _ := content.Peek(fitHeaderBytes); isFITHeader(header) {
+		return decodeFIT(content)
+	}
+	return decodeXML(content)
+}
+
+// normalizeName returns text as one line of valid UTF-8 with at most maxNameLength characters.
+func normalizeName(text string) string {
+	words := strings.FieldsFunc(text, func(r rune) bool { return unicode.IsSpace(r) || unicode.IsControl(r) })
+	characters := []rune(strings.Join(words, " "))
+	return string(characters[:min(len(characters), maxNameLength)])
+}

@@ -1,0 +1,61 @@
+package activity
+
+import (
+	"errors"
+	"fmt"
+	"io"
+)
+
+// A 1,200 km brevet recorded every second for 90 hours has 324,000 points. That is about 15 MB of FIT,
+// 130 MB of GPX or 230 MB of TCX.
+const (
+	// MaxFileBytes limits a file, both before and after decompression.
+	MaxFileBytes = 256 << 20
+	// MaxPointCount limits the points of one file, and of one activity from any source.
+	MaxPointCount = 1_000_000
+
+	maxDistanceM     = 5_000_000
+	maxActivityCount = 1_000
+
+	maxFITBytes = 64 << 20
+	// The FIT decoder keeps every developer field description, and searches them for each field.
+	maxFITFieldDescriptionCount = 512
+
+	maxXMLDepth = 32
+	// The XML decoder buffers a whole tag, comment or run of text.
+	maxXMLTokenBytes = 1 << 20
+)
+
+func newLimitError(quantity string, limit int) error {
+	return fmt.Errorf("%w: more than %d %s", ErrLimitExceeded, limit, quantity)
+}
+
+// limitedReader fails once more than limit bytes were read. It keeps its error, because the decoders
+// cannot tell a failed read from a file that was cut short.
+type limitedReader struct {
+	source    io.Reader
+	quantity  string
+	limit     int
+	byteCount int
+	// isDrained is set once the consumer has asked for bytes beyond the end of source.
+	isDrained bool
+	err       error
+}
+
+func (r *limitedReader) Read(buffer []byte) (int, error) {
+	if r.err != nil {
+		return 0, r.err
+	}
+	count, err := r.source.Read(buffer)
+	r.byteCount += count
+	switch {
+	case r.byteCount > r.limit:
+		r.err = newLimitError(r.quantity, r.limit)
+		return 0, r.err
+	case errors.Is(err, io.EOF):
+		r.isDrained = count == 0
+	default:
+		r.err = err
+	}
+	return count, err
+}
