@@ -9,6 +9,7 @@ import { presentSystemUi } from './browser/presentSystemUi';
 import { DevApi } from './DevApi';
 import { createFakePorts } from './fakes/createFakePorts';
 import { DEFAULT_DEVICE_SETTINGS } from './fakes/deviceSettings';
+import { SchematicMapView } from './map/SchematicMapView';
 
 /** Persisted in localStorage, so that a reload in airplane mode is an offline cold start. */
 export const deviceSettings = createStore(
@@ -23,4 +24,5 @@ export const devApi = new DevApi(transport);
 export const devPorts = {
   ...createFakePorts(deviceSettings, transport, presentSystemUi),
   filePicker: browserFilePicker,
+  MapView: SchematicMapView,
 } satisfies Ports;

@@ -7,6 +7,7 @@ import { createCrashReporter } from './crashReporter';
 import { filePicker } from './filePicker';
 import { localNotifications } from './localNotifications';
 import { location } from './location';
+import { NativeMapView } from './map/NativeMapView';
 import { networkStatus } from './networkStatus';
 import { photoLibrary } from './photoLibrary';
 import { secureStorage } from './secureStorage';
@@ -22,6 +23,7 @@ export function createNativePorts(): Ports {
     crashReporter: createCrashReporter(),
     filePicker,
     location,
+    MapView: NativeMapView,
     networkStatus,
     notifications: localNotifications,
     photoLibrary,

@@ -5,6 +5,7 @@ import type { CrashReporter } from './crashReporter';
 import type { FilePicker } from './filePicker';
 import type { LocalNotifications } from './localNotifications';
 import type { LocationService } from './location';
+import type { MapViewPort } from './mapView';
 import type { NetworkStatus } from './networkStatus';
 import type { PhotoLibrary } from './photoLibrary';
 import type { SecureStorage } from './secureStorage';
@@ -20,6 +21,7 @@ export interface Ports {
   crashReporter: CrashReporter;
   filePicker: FilePicker;
   location: LocationService;
+  MapView: MapViewPort;
   networkStatus: NetworkStatus;
   notifications: LocalNotifications;
   photoLibrary: PhotoLibrary;

@@ -66,7 +66,9 @@ export function getCellPolygons(cellId: string): Position[][] {
 /** Returns the centre of the part of the cell that lies in its zone. */
 export function getCellCenter(cellId: string): Position {
   const corners = getCellPolygons(cellId).flat();
-  return corners.length > 0 ? getBoundsCenter(getEnclosingBounds(corners)) : getSquareCenter(parseCellId(cellId));
+  return corners.length > 0
+    ? getBoundsCenter(getEnclosingBounds(corners))
+    : getSquareCenter(parseCellId(cellId));
 }
 
 /** Lists the cells of a square block, row by row from its south-west cell. */

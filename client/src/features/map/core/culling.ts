@@ -24,7 +24,11 @@ function chooseLevels(finestLevels: readonly DetailLevel[], bounds: Bounds, maxC
 }
 
 /** Returns at most `maxCount` overlays for `viewport`. `finestLevels` has one entry per layer, lowest first. */
-export function selectOverlays(finestLevels: readonly DetailLevel[], viewport: Bounds, maxCount: number): MapOverlay[] {
+export function selectOverlays(
+  finestLevels: readonly DetailLevel[],
+  viewport: Bounds,
+  maxCount: number,
+): MapOverlay[] {
   const minBounds = expandBounds(viewport, MIN_MARGIN_RATIO);
   const panBounds = expandBounds(viewport, PAN_MARGIN_RATIO);
   const levels = chooseLevels(finestLevels, minBounds, maxCount);

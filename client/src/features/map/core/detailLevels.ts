@@ -37,7 +37,9 @@ function doubleBlockSize(blockSets: readonly BlockSet[]): BlockSet[] {
   return blockSets.map((blockSet) => {
     const assignedBlocks = assignedBlocksByZone.get(blockSet.zone) ?? new Set<number>();
     assignedBlocksByZone.set(blockSet.zone, assignedBlocks);
-    const blocks = [...new Set(blockSet.blocks.map(getParentBlock))].filter((block) => !assignedBlocks.has(block));
+    const blocks = [...new Set(blockSet.blocks.map(getParentBlock))].filter(
+      (block) => !assignedBlocks.has(block),
+    );
     blocks.forEach((block) => assignedBlocks.add(block));
     return { ...blockSet, blockSizeKm: blockSet.blockSizeKm * 2, blocks };
   });
@@ -47,12 +49,19 @@ function buildLevel(blockSets: readonly BlockSet[], zIndex: number): DetailLevel
   const entries = blockSets
     .flatMap((blockSet) => createOverlays(blockSet, zIndex))
     .map((overlay) => ({ overlay, bounds: getEnclosingBounds(overlay.positions) }));
-  const isCoarsest = entries.length <= COARSEST_OVERLAY_COUNT || blockSets[0]?.blockSizeKm === MAX_BLOCK_SIZE_KM;
+  const isCoarsest =
+    entries.length <= COARSEST_OVERLAY_COUNT || blockSets[0]?.blockSizeKm === MAX_BLOCK_SIZE_KM;
   return isCoarsest ? { entries } : { entries, coarserLevel: buildLevel(doubleBlockSize(blockSets), zIndex) };
 }
 
-/** Computes all of a layer's geometry, so that a pan only has to select from it. Returns the finest level. */
-export function buildDetailLevels({ groups, zIndex }: CellLayer): DetailLevel {
-  const largestFirst = [...groups].sort((a, b) => b.cellIds.length - a.cellIds.length);
-  return buildLevel(largestFirst.flatMap(splitByZone), zIndex);
+const finestLevelByLayer = new WeakMap<CellLayer, DetailLevel>();
+
+/** Computes all of a layer's geometry on the first call, so that a pan only has to select from it. */
+export function getFinestLevel(layer: CellLayer): DetailLevel {
+  const cachedLevel = finestLevelByLayer.get(layer);
+  if (cachedLevel) return cachedLevel;
+  const largestFirst = [...layer.groups].sort((a, b) => b.cellIds.length - a.cellIds.length);
+  const level = buildLevel(largestFirst.flatMap(splitByZone), layer.zIndex);
+  finestLevelByLayer.set(layer, level);
+  return level;
 }

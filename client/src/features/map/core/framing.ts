@@ -1,7 +1,17 @@
+import type { City } from '../../../api/schema';
 import type { Bounds, Position } from '../../../ports/mapView';
-import { expandBounds, getDistanceKm, getEnclosingBounds, padBounds } from './bounds';
-import { getSquareCenter, parseCellId } from './cells';
+import {
+  expandBounds,
+  getBoundsAround,
+  getBoundsWidthKm,
+  getDistanceKm,
+  getEnclosingBounds,
+  padBounds,
+} from './bounds';
+import { getCellCenter, getSquareCenter, parseCellId } from './cells';
 
+const NEIGHBORHOOD_RADIUS_KM = 6;
+const MAX_SELECTION_WIDTH_KM = 8;
 const FRAME_MARGIN_KM = 1.2;
 const FRAME_MARGIN_RATIO = 0.04;
 const BUCKET_SIZE_DEGREES = 0.25;
@@ -21,7 +31,9 @@ function frameCenters(centers: readonly Position[]): Bounds {
 function findDensestPosition(positions: readonly Position[]): Position | undefined {
   const buckets = new Map<string, Position[]>();
   for (const position of positions) {
-    const key = [position.latitude, position.longitude].map((degrees) => Math.floor(degrees / BUCKET_SIZE_DEGREES)).join();
+    const key = [position.latitude, position.longitude]
+      .map((degrees) => Math.floor(degrees / BUCKET_SIZE_DEGREES))
+      .join();
     const bucket = buckets.get(key) ?? [];
     bucket.push(position);
     buckets.set(key, bucket);
@@ -46,4 +58,20 @@ export function frameMainTerritory(cellIds: readonly string[]): Bounds | undefin
   const medianKm = localDistancesKm[Math.floor(localDistancesKm.length / 2)] ?? 0;
   const radiusKm = Math.max(medianKm * TERRITORY_RADIUS_PER_MEDIAN, MIN_TERRITORY_RADIUS_KM);
   return frameCenters(centers.filter((center) => getDistanceKm(anchor, center) <= radiusKm));
+}
+
+export function getCityCenter({ lat, lon }: City): Position {
+  return { latitude: lat, longitude: lon };
+}
+
+export function frameNeighborhood(center: Position): Bounds {
+  return getBoundsAround(center, NEIGHBORHOOD_RADIUS_KM);
+}
+
+/** Centres on a cell. The flat bounds fit by their width, so a map that is close enough keeps its zoom. */
+export function frameSelectedCell(cellId: string, viewport?: Bounds): Bounds {
+  const center = getCellCenter(cellId);
+  const widthKm = Math.min(viewport ? getBoundsWidthKm(viewport) : Infinity, MAX_SELECTION_WIDTH_KM);
+  const { west, east } = getBoundsAround(center, widthKm / 2);
+  return { ...getBoundsAround(center, widthKm / 20), west, east };
 }

@@ -60,7 +60,8 @@ function createZonePaths({ west, south, east, north }: Bounds, zone: number): Ut
 
 /** Returns the grid around `viewport` as three polylines per zone. They fade out as the viewport widens. */
 export function createGridLines(viewport: Bounds, color: string): MapPolyline[] {
-  const visibility = (FADE_END_WIDTH_KM - getBoundsWidthKm(viewport)) / (FADE_END_WIDTH_KM - FADE_START_WIDTH_KM);
+  const visibility =
+    (FADE_END_WIDTH_KM - getBoundsWidthKm(viewport)) / (FADE_END_WIDTH_KM - FADE_START_WIDTH_KM);
   if (visibility <= 0) return [];
   const bounds = expandBounds(viewport, MARGIN_RATIO);
   return findZonesInBounds(bounds).flatMap((zone) =>

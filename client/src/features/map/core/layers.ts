@@ -1,9 +1,8 @@
 import type { CellMap, ExplorerStats, Ride, Targets } from '../../../api/schema';
+import type { Palette } from '../../../theme/palettes';
+import { HIDDEN_RIDER_COLOR } from '../../../theme/presetColors';
 import { createRegionStyle, Z_INDEX, type CellLayer, type CellStyle } from './cellLayer';
 import { listBlockCellIds } from './cells';
-import type { MapPalette } from './palette';
-
-const HIDDEN_RIDER_COLOR = '#64748b';
 
 /** The rider or pack whose map is shown. */
 interface Contestant {
@@ -54,7 +53,10 @@ export function createWeekLayers(cellMap: CellMap, { id, color }: Contestant): C
 }
 
 /** All explored cells under one outline. A second fill makes crossed cells stronger than enclosed ones. */
-export function createExploredLayers({ visitedCellIds, enclosedCellIds }: CellMap, color: string): CellLayer[] {
+export function createExploredLayers(
+  { visitedCellIds, enclosedCellIds }: CellMap,
+  color: string,
+): CellLayer[] {
   const crossedCellIds = excludeCellIds(visitedCellIds, enclosedCellIds);
   return [
     createLayer('explored', visitedCellIds, createRegionStyle(color, 0.16, 2), Z_INDEX.territory),
@@ -62,23 +64,28 @@ export function createExploredLayers({ visitedCellIds, enclosedCellIds }: CellMa
   ];
 }
 
-export function createExplorerLayers(stats: ExplorerStats, color: string, palette: MapPalette): CellLayer[] {
+export function createExplorerLayers(stats: ExplorerStats, color: string, palette: Palette): CellLayer[] {
   const { maxClusterCellIds, maxSquareSouthWestCellId: cornerCellId, maxSquareSide } = stats;
   const maxSquareCellIds = cornerCellId ? listBlockCellIds(cornerCellId, maxSquareSide) : [];
   return [
     createLayer('maxCluster', maxClusterCellIds, createRegionStyle(color, 0.38, 0), Z_INDEX.territory),
-    createLayer('maxSquare', maxSquareCellIds, createRegionStyle(palette.foreground, 0, 2.5), Z_INDEX.highlights),
+    createLayer(
+      'maxSquare',
+      maxSquareCellIds,
+      createRegionStyle(palette.foreground, 0, 2.5),
+      Z_INDEX.highlights,
+    ),
   ];
 }
 
-export function getTargetStyles(palette: MapPalette): Record<'withinReach' | 'atRisk', CellStyle> {
+export function getTargetStyles(palette: Palette): Record<'withinReach' | 'atRisk', CellStyle> {
   return {
     withinReach: createRegionStyle(palette.foreground, 0.14, 2.5),
-    atRisk: createRegionStyle(palette.atRisk, 0.3, 2.5),
+    atRisk: createRegionStyle(palette.warning, 0.3, 2.5),
   };
 }
 
-export function createTargetLayer(targets: Targets, palette: MapPalette): CellLayer {
+export function createTargetLayer(targets: Targets, palette: Palette): CellLayer {
   const styles = getTargetStyles(palette);
   return {
     zIndex: Z_INDEX.highlights,
@@ -89,12 +96,20 @@ export function createTargetLayer(targets: Targets, palette: MapPalette): CellLa
   };
 }
 
-export function createSelectionLayer(cellId: string, palette: MapPalette): CellLayer {
-  return createLayer('selection', [cellId], createRegionStyle(palette.foreground, 0.12, 3), Z_INDEX.selection);
+export function createSelectionLayer(cellId: string, palette: Palette): CellLayer {
+  return createLayer(
+    'selection',
+    [cellId],
+    createRegionStyle(palette.foreground, 0.12, 3),
+    Z_INDEX.selection,
+  );
 }
 
 /** A ride's cells, with those that its rings claimed brighter than those that it crossed. */
-export function createRideLayers(ride: Pick<Ride, 'crossedCellIds' | 'ringCellIds'>, color: string): CellLayer[] {
+export function createRideLayers(
+  ride: Pick<Ride, 'crossedCellIds' | 'ringCellIds'>,
+  color: string,
+): CellLayer[] {
   return [
     createLayer('crossed', ride.crossedCellIds, createRegionStyle(color, 0.3, 1.5), Z_INDEX.territory),
     createLayer('ring', ride.ringCellIds, createRegionStyle(color, 0.68, 0), Z_INDEX.territory),

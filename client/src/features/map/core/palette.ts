@@ -1,14 +1,7 @@
 import type { MapStyle } from '../../../ports/mapView';
+import { palettes, type Palette } from '../../../theme/palettes';
 
-/** Colours of what is drawn on a basemap. They follow its style, which an export sets apart from the theme. */
-export interface MapPalette {
-  foreground: string;
-  background: string;
-  atRisk: string;
+/** What is drawn on a basemap follows the basemap's style, which an export sets apart from the theme. */
+export function getMapPalette(mapStyle: MapStyle): Palette {
+  return mapStyle === 'light' ? palettes.light : palettes.dark;
 }
-
-export const MAP_PALETTES: Record<MapStyle, MapPalette> = {
-  light: { foreground: '#0f172a', background: '#ffffff', atRisk: '#dc2626' },
-  dark: { foreground: '#f8fafc', background: '#0f172a', atRisk: '#fbbf24' },
-  satellite: { foreground: '#ffffff', background: '#0f172a', atRisk: '#fbbf24' },
-};

@@ -29,9 +29,16 @@ function unprojectBoundaries(boundaries: number[][], { zone, blockSizeKm }: Bloc
 }
 
 /** The key derives from the shape, so an overlay keeps it for as long as its own cells are unchanged. */
-function createPolygon(positions: Position[], { group, zone, blockSizeKm }: BlockSet, zIndex: number): MapPolygon {
+function createPolygon(
+  positions: Position[],
+  { group, zone, blockSizeKm }: BlockSet,
+  zIndex: number,
+): MapPolygon {
   const { fillColor, strokeColor, strokeWidth } = group.style;
-  const checksum = positions.reduce((sum, { latitude, longitude }) => sum + latitude * Math.PI + longitude, 0);
+  const checksum = positions.reduce(
+    (sum, { latitude, longitude }) => sum + latitude * Math.PI + longitude,
+    0,
+  );
   const key = `${group.key}/${zone}/${blockSizeKm}/${checksum}`;
   return { type: 'polygon', key, positions, fillColor, strokeColor, strokeWidth, zIndex };
 }
@@ -53,7 +60,14 @@ function removeStroke(polygon: MapPolygon): MapOverlay {
 }
 
 function removeFill({ key, positions, strokeColor, strokeWidth, zIndex }: MapPolygon): MapOverlay {
-  return { type: 'polyline', key: `${key}/outline`, positions: closeRing(positions), strokeColor, strokeWidth, zIndex };
+  return {
+    type: 'polyline',
+    key: `${key}/outline`,
+    positions: closeRing(positions),
+    strokeColor,
+    strokeWidth,
+    zIndex,
+  };
 }
 
 /** Shrinking the clipped shape keeps a mark inside its cell at a zone boundary. */

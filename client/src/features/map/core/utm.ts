@@ -26,7 +26,10 @@ const FROM_RECTIFYING: Series = [1.5 * N - (27 / 32) * N ** 3, (21 / 16) * N ** 
 
 function applySeries(angle: number, series: Series): number {
   return (
-    angle + series[0] * Math.sin(2 * angle) + series[1] * Math.sin(4 * angle) + series[2] * Math.sin(6 * angle)
+    angle +
+    series[0] * Math.sin(2 * angle) +
+    series[1] * Math.sin(4 * angle) +
+    series[2] * Math.sin(6 * angle)
   );
 }
 
@@ -41,7 +44,8 @@ export function projectPosition({ latitude, longitude }: Position, zone: number)
   const c = EP2 * Math.cos(phi) ** 2;
   const a = wrapLongitude(longitude - getCentralMeridian(zone)) * RADIANS_PER_DEGREE * Math.cos(phi);
 
-  const eastSeries = a + ((1 - t + c) * a ** 3) / 6 + ((5 - 18 * t + t * t + 72 * c - 58 * EP2) * a ** 5) / 120;
+  const eastSeries =
+    a + ((1 - t + c) * a ** 3) / 6 + ((5 - 18 * t + t * t + 72 * c - 58 * EP2) * a ** 5) / 120;
   const northSeries =
     a ** 2 / 2 +
     ((5 - t + 9 * c + 4 * c * c) * a ** 4) / 24 +

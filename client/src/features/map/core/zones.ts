@@ -39,7 +39,8 @@ export function findZone(position: Position): number | undefined {
   const { latitude } = position;
   const longitude = wrapLongitude(position.longitude);
   return ALL_AREAS.find(
-    (area) => latitude >= area.south && latitude < area.north && longitude >= area.west && longitude < area.east,
+    (area) =>
+      latitude >= area.south && latitude < area.north && longitude >= area.west && longitude < area.east,
   )?.zone;
 }
 
