@@ -1,0 +1,41 @@
+// Package dbtest gives a test a PostgreSQL database of its own.
+package dbtest
+
+import (
+	"testing"
+
+	"spokeland/dev/localdb"
+	"spokeland/internal/db"
+)
+
+// poolSize keeps parallel tests within PostgreSQL's default limit of 100 connections.
+const poolSize = 6
+
+// CreateURL returns the address of an empty database that is dropped when the test ends.
+func CreateURL(t testing.TB) string {
+	t.Helper()
+	temporary, err := localdb.CreateTemporary(t.Context())
+	if err != nil {
+		t.Fatal(err)
+	}
+	t.Cleanup(func() {
+		if err := temporary.Drop(t.Context()); err != nil {
+			t.Error(err)
+		}
+	})
+	return temporary.URL
+}
+
+// Open connects to the database at url and migrates it. The connections close when the test ends.
+func Open(t testing.TB, url string) *db.Database {
+	t.Helper()
+	database, err := db.Open(t.Context(), url, poolSize)
+	if err != nil {
+		t.Fatal(err)
+	}
+	t.Cleanup(database.Close)
+	if err := database.Migrate(t.Context()); err != nil {
+		t.Fatal(err)
+	}
+	return database
+}
