@@ -1,0 +1,59 @@
+package main
+
+import (
+	"encoding/json"
+	"net/http"
+	"time"
+
+	"github.com/rs/cors"
+
+	"spokeland/dev/fake"
+	"spokeland/internal/app"
+)
+
+// devServer is the server with the stand-ins that the /dev routes control.
+type devServer struct {
+	*app.App
+	clock  *fake.Clock
+	mailer *fake.Mailer
+}
+
+type clockState struct {
+	Now time.Time `json:"now"`
+}
+
+// addDevRoutes puts the /dev routes in front of product, and allows the browser preview's cross-origin requests.
+func (s *devServer) addDevRoutes(product http.Handler) http.Handler {
+	mux := http.NewServeMux()
+	mux.Handle("/", product)
+	mux.HandleFunc("GET /dev/mail", func(w http.ResponseWriter, r *http.Request) {
+		writeJSON(w, s.mailer.ListMessages(r.URL.Query().Get("to")))
+	})
+	mux.HandleFunc("GET /dev/clock", s.getClock)
+	mux.HandleFunc("PUT /dev/clock", s.setClock)
+	mux.HandleFunc("DELETE /dev/clock", func(w http.ResponseWriter, r *http.Request) {
+		s.clock.Set(time.Now())
+		s.getClock(w, r)
+	})
+	return cors.AllowAll().Handler(mux)
+}
+
+func (s *devServer) getClock(w http.ResponseWriter, _ *http.Request) {
+	writeJSON(w, clockState{Now: s.clock.Now()})
+}
+
+func (s *devServer) setClock(w http.ResponseWriter, r *http.Request) {
+	var state clockState
+	if err := json.NewDecoder(r.Body).Decode(&state); err != nil || state.Now.IsZero() {
+		http.Error(w, `expected a body such as {"now": "2025-05-12T00:00:00+02:00"}`, http.StatusBadRequest)
+		return
+	}
+	s.clock.Set(state.Now)
+	s.getClock(w, r)
+}
+
+func writeJSON(w http.ResponseWriter, value any) {
+	w.Header().Set("Content-Type", "application/json")
+	// A failed write means that the client has disconnected.
+	_ = json.NewEncoder(w).Encode(value)
+}

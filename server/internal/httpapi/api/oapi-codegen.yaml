@@ -1,0 +1,9 @@
+package: api
+output: api.gen.go
+generate: { std-http-server: true, strict-server: true, models: true, embedded-spec: true }
+compatibility: { always-prefix-enum-values: true }
+output-options:
+  nullable-type: true
+  name-normalizer: ToCamelCaseWithInitialisms
+  additional-initialisms: [IDs]
+  skip-prune: true

@@ -1,0 +1,4 @@
+package httpapi
+
+// GameServices are the services behind rides and cells.
+type GameServices struct{}
