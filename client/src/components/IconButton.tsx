@@ -13,6 +13,7 @@ interface IconButtonProps {
   isFloating?: boolean;
   /** Makes the button a toggle, filled while on. */
   isSelected?: boolean;
+  isDisabled?: boolean;
   tone?: Tone;
 }
 
@@ -22,6 +23,7 @@ export function IconButton({
   onPress,
   isFloating,
   isSelected,
+  isDisabled,
   tone = 'foreground',
 }: IconButtonProps) {
   return (
@@ -29,10 +31,12 @@ export function IconButton({
       role={isSelected === undefined ? 'button' : 'switch'}
       aria-label={label}
       aria-checked={isSelected}
+      disabled={isDisabled}
       onPress={() => onPress()}
       className={clsx(
         'h-touch w-touch items-center justify-center rounded-control active:opacity-60',
         isSelected ? 'bg-primary' : isFloating && 'border border-border bg-surface',
+        isDisabled && 'opacity-30',
       )}
     >
       <Icon icon={icon} tone={isSelected ? 'on-primary' : tone} size={isFloating ? 20 : 24} />

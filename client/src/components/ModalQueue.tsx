@@ -1,5 +1,7 @@
-import { createContext, type ReactNode, use, useEffect, useId, useState } from 'react';
+import { createContext, type ReactNode, useEffect, useId, useState } from 'react';
 import { createStore, type StoreApi, useStore } from 'zustand';
+
+import { useRequiredContext } from '../hooks/useRequiredContext';
 
 /** Longer than the fade with which a native modal is dismissed. */
 const DISMISSAL_DELAY_MS = 400;
@@ -16,8 +18,7 @@ export function ModalQueueProvider({ children }: { children: ReactNode }) {
  * while another is shown or being dismissed, so callers wait in mount order until the earlier ones unmount.
  */
 export function useCanPresentModal(): boolean {
-  const queue = use(ModalQueueContext);
-  if (!queue) throw new Error('useCanPresentModal requires a ModalQueueProvider ancestor');
+  const queue = useRequiredContext(ModalQueueContext, 'ModalQueueContext');
   const modalId = useId();
 
   useEffect(() => {

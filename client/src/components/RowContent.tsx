@@ -41,7 +41,7 @@ export function RowContent({
             {subtitle}
           </Text>
         ) : null}
-        {badge ? <View className="flex-row pt-1">{badge}</View> : null}
+        {badge ? <View className="top-0.5 flex-row">{badge}</View> : null}
       </View>
       {trailing}
       {children}

@@ -3,9 +3,6 @@ import { type ScrollViewProps, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-/** Room under the focused field's caret for the rest of the field and its error message. */
-const FIELD_CLEARANCE = 64;
-
 interface ScreenProps {
   children: ReactNode;
   header?: ReactNode;
@@ -13,10 +10,19 @@ interface ScreenProps {
   footer?: ReactNode;
   /** Set to false when the content scrolls itself, as a FlatList does. It then gets no margins. */
   isScrollable?: boolean;
+  /** Room kept under the focused field's caret; by default enough for an error message. */
+  fieldClearance?: number;
   refreshControl?: ScrollViewProps['refreshControl'];
 }
 
-export function Screen({ children, header, footer, isScrollable = true, refreshControl }: ScreenProps) {
+export function Screen({
+  children,
+  header,
+  footer,
+  isScrollable = true,
+  fieldClearance = 64,
+  refreshControl,
+}: ScreenProps) {
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
   return (
@@ -32,7 +38,7 @@ export function Screen({ children, header, footer, isScrollable = true, refreshC
       {header}
       {isScrollable ? (
         <KeyboardAwareScrollView
-          bottomOffset={footerHeight + FIELD_CLEARANCE}
+          bottomOffset={footerHeight + fieldClearance}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={{ flexGrow: 1 }}
           refreshControl={refreshControl}

@@ -1,8 +1,9 @@
-import { createContext, type ReactNode, use, useEffect, useState } from 'react';
+import { createContext, type ReactNode, useEffect, useState } from 'react';
 import { View } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useRequiredContext } from '../hooks/useRequiredContext';
 import { Notice, type NoticeProps } from './Notice';
 import { useAnnouncement } from './useAnnouncement';
 
@@ -15,9 +16,7 @@ const ToastContext = createContext<((toast: ToastOptions) => void) | null>(null)
 
 /** Returns `showToast`, whose identity is stable. A new toast replaces the one on screen. */
 export function useToast() {
-  const showToast = use(ToastContext);
-  if (!showToast) throw new Error('useToast requires a ToastProvider ancestor');
-  return showToast;
+  return useRequiredContext(ToastContext, 'ToastContext');
 }
 
 export function ToastProvider({ children }: { children: ReactNode }) {

@@ -1,7 +1,10 @@
-import { type Href, useRouter } from 'expo-router';
+import { type Href, router } from 'expo-router';
+import { useCallback } from 'react';
 
 /** Returns a function that goes back, or to `fallbackHref` when a link opened the screen without history. */
 export function useGoBack(fallbackHref: Href = '/'): () => void {
-  const router = useRouter();
-  return () => (router.canGoBack() ? router.back() : router.replace(fallbackHref));
+  return useCallback(
+    () => (router.canGoBack() ? router.back() : router.replace(fallbackHref)),
+    [fallbackHref],
+  );
 }

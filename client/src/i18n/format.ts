@@ -27,9 +27,14 @@ export function formatDistance(distanceM: number): string {
   return i18n.t('common.format.distance', { kilometers: formatKilometers(distanceM) });
 }
 
+/** "5 May" */
+export function formatDayAndMonth(date: DateValue): string {
+  return format(date, 'd MMM');
+}
+
 /** "5 May", or in another year "5 May 2024". */
 export function formatDate(date: DateValue, now: DateValue): string {
-  return format(date, isSameYear(date, now) ? 'd MMM' : 'd MMM yyyy');
+  return isSameYear(date, now) ? formatDayAndMonth(date) : format(date, 'd MMM yyyy');
 }
 
 /** "Today 07:12", "Yesterday 07:12", within a week "Thu 18:05", otherwise "5 May, 18:05". */

@@ -11,6 +11,12 @@ export const common = {
   retry: 'Retry',
   save: 'Save',
   step: 'Step {{step}} of {{stepCount}}',
+  discard: {
+    title: 'Discard your changes?',
+    message: "What you entered here hasn't been saved.",
+    confirm: 'Discard',
+    cancel: 'Keep editing',
+  },
   tabs: { map: 'Map', leaderboards: 'Leaderboards', packs: 'Packs', profile: 'Profile' },
   format: {
     distance: '{{kilometers}} km',

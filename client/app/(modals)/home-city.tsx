@@ -1,0 +1,1 @@
+export { HomeCityScreen as default } from '../../src/features/profile/components/HomeCityScreen';

@@ -1,0 +1,1 @@
+export { VisibilityStepScreen as default } from '../../src/features/auth/components/VisibilityStepScreen';

@@ -1,0 +1,88 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+import Svg, { Circle, Defs, G, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
+
+import { presetColors } from '../../../theme/presetColors';
+import { useTheme } from '../../../theme/useTheme';
+import {
+  ARTWORK_COLUMN_COUNT,
+  ARTWORK_ROW_COUNT,
+  createGridPath,
+  createStreetsPath,
+  createTerritoryPaths,
+  MAIN_ROADS_PATH,
+  PARKS_PATH,
+  RIVER_PATH,
+  ROUTE_PATH,
+  ROUTE_START,
+} from '../core/artwork';
+
+const territories = [
+  { symbol: 't', color: presetColors.turquoise, opacity: 0.4 },
+  { symbol: 'l', color: presetColors.lavender, opacity: 0.45 },
+  { symbol: 'o', color: presetColors.orange, opacity: 0.5 },
+  { symbol: 'y', color: presetColors.yellow, opacity: 0.45 },
+  { symbol: 'b', color: presetColors.sky, opacity: 0.42 },
+  { symbol: 'p', color: presetColors.raspberry, opacity: 0.42 },
+  { symbol: 'v', color: presetColors.magenta, opacity: 0.4 },
+  { symbol: 'g', color: presetColors.green, opacity: 0.34 },
+  { symbol: 'G', color: presetColors.green, opacity: 0.75 },
+].map((territory) => ({ ...territory, ...createTerritoryPaths(territory.symbol) }));
+
+const STREETS_PATH = createStreetsPath();
+const GRID_PATH = createGridPath();
+// Half a cell is cropped on each side, which hides the corners that the rotation uncovers.
+const VIEW_BOX = `0.5 0.5 ${ARTWORK_COLUMN_COUNT - 1} ${ARTWORK_ROW_COUNT}`;
+
+/** Fills its parent with a painted city, fading into the background at the top and bottom. */
+export const TerritoryArtwork = memo(function TerritoryArtwork() {
+  const { colors } = useTheme();
+  return (
+    <View aria-hidden className="absolute inset-0 overflow-hidden">
+      <Svg width="100%" height="100%" viewBox={VIEW_BOX} preserveAspectRatio="xMidYMid slice">
+        <G transform="rotate(-1.5 6 7)" fill="none" strokeLinecap="round" strokeLinejoin="round">
+          <Path d={STREETS_PATH} stroke={colors.muted} strokeOpacity={0.17} strokeWidth={0.025} />
+          <Path d={PARKS_PATH} fill={colors.primary} fillOpacity={0.14} />
+          <Path d={RIVER_PATH} stroke={presetColors.blue} strokeOpacity={0.35} strokeWidth={0.18} />
+          <Path d={MAIN_ROADS_PATH} stroke={colors.muted} strokeOpacity={0.3} strokeWidth={0.06} />
+          {territories.map(({ symbol, color, opacity, fill }) => (
+            <Path key={symbol} d={fill} fill={color} fillOpacity={opacity} />
+          ))}
+          <Path d={GRID_PATH} stroke={colors.foreground} strokeOpacity={0.14} strokeWidth={0.025} />
+          {territories.map(({ symbol, color, outline }) => (
+            <Path key={symbol} d={outline} stroke={color} strokeWidth={0.04} />
+          ))}
+          <Path d={ROUTE_PATH} stroke={colors.background} strokeOpacity={0.7} strokeWidth={0.18} />
+          <Path d={ROUTE_PATH} stroke={colors.foreground} strokeWidth={0.09} />
+          <Circle
+            cx={ROUTE_START.x}
+            cy={ROUTE_START.y}
+            r={0.18}
+            fill={colors.primary}
+            stroke={colors.foreground}
+            strokeWidth={0.08}
+          />
+        </G>
+      </Svg>
+      <EdgeFade color={colors.background} />
+    </View>
+  );
+});
+
+function EdgeFade({ color }: { color: string }) {
+  return (
+    <View className="absolute -inset-px">
+      <Svg width="100%" height="100%">
+        <Defs>
+          <LinearGradient id="edgeFade" x1="0" y1="0" x2="0" y2="1">
+            <Stop offset={0} stopColor={color} stopOpacity={0.55} />
+            <Stop offset={0.16} stopColor={color} stopOpacity={0} />
+            <Stop offset={0.74} stopColor={color} stopOpacity={0} />
+            <Stop offset={0.97} stopColor={color} stopOpacity={1} />
+          </LinearGradient>
+        </Defs>
+        <Rect width="100%" height="100%" fill="url(#edgeFade)" />
+      </Svg>
+    </View>
+  );
+}

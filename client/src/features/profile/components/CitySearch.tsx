@@ -1,0 +1,104 @@
+import Check from 'lucide-react-native/icons/check';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Search from 'lucide-react-native/icons/search';
+import { type Ref, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, type TextInput, View } from 'react-native';
+
+import type { City } from '../../../api/schema';
+import { useErrorMessage } from '../../../api/useErrorMessage';
+import { ErrorState } from '../../../components/ErrorState';
+import { Icon } from '../../../components/Icon';
+import { ListGroup } from '../../../components/ListGroup';
+import { ListRow } from '../../../components/ListRow';
+import { Notice } from '../../../components/Notice';
+import { Skeleton, SkeletonGroup } from '../../../components/Skeleton';
+import { TextField } from '../../../components/TextField';
+import { MAX_CITY_QUERY_LENGTH, useCitySearch } from '../api/useCitySearch';
+import { formatCityRegion } from '../core/city';
+
+/** A `fieldClearance` that keeps the first results above the keyboard. */
+export const CITY_RESULTS_CLEARANCE = 130;
+
+interface CitySearchProps {
+  label: string;
+  value: City | null;
+  error?: string;
+  /** Receives null when the user edits the text of a selected city. */
+  onChange: (city: City | null) => void;
+  ref?: Ref<TextInput>;
+}
+
+export function CitySearch({ value, onChange, ...fieldProps }: CitySearchProps) {
+  const { t } = useTranslation();
+  const [text, setText] = useState('');
+  const query = text.trim();
+
+  function changeText(nextText: string) {
+    setText(nextText);
+    if (value) onChange(null);
+  }
+
+  function selectCity(city: City) {
+    Keyboard.dismiss();
+    onChange(city);
+  }
+
+  return (
+    <View className="gap-3">
+      <TextField
+        {...fieldProps}
+        placeholder={t('profile.city.placeholder')}
+        icon={value ? MapPin : Search}
+        trailing={value && <Icon icon={Check} tone="accent" />}
+        value={value?.name ?? text}
+        hint={value ? formatCityRegion(value) : undefined}
+        maxLength={MAX_CITY_QUERY_LENGTH}
+        autoComplete="off"
+        autoCorrect={false}
+        returnKeyType="search"
+        onChangeText={changeText}
+      />
+      {!value && query !== '' && <CityResults query={query} onSelect={selectCity} />}
+    </View>
+  );
+}
+
+function CityResults({ query, onSelect }: { query: string; onSelect: (city: City) => void }) {
+  const { t } = useTranslation();
+  const getErrorMessage = useErrorMessage();
+  const { data, error, refetch } = useCitySearch(query);
+
+  if (error)
+    return (
+      <ErrorState
+        isInline
+        title={t('profile.city.searchFailed')}
+        message={getErrorMessage(error)}
+        onRetry={refetch}
+      />
+    );
+  if (!data) {
+    return (
+      <SkeletonGroup>
+        <Skeleton className="h-[60px]" />
+      </SkeletonGroup>
+    );
+  }
+  if (data.cities.length === 0)
+    return <Notice message={t('profile.city.noResults', { query: data.query })} />;
+  return (
+    <ListGroup>
+      {data.cities.map((city) => (
+        <ListRow
+          key={city.id}
+          icon={MapPin}
+          title={city.name}
+          subtitle={formatCityRegion(city)}
+          hasChevron={false}
+          onPress={() => onSelect(city)}
+        />
+      ))}
+    </ListGroup>
+  );
+}

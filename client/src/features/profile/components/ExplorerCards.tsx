@@ -1,0 +1,83 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useErrorMessage } from '../../../api/useErrorMessage';
+import { Card } from '../../../components/Card';
+import { ErrorState } from '../../../components/ErrorState';
+import { Skeleton, SkeletonGroup } from '../../../components/Skeleton';
+import { Text } from '../../../components/Text';
+import { formatNumber } from '../../../i18n/format';
+import { useExplorerStats } from '../api/useExplorerStats';
+import { useOpenMap } from '../../map/hooks/useOpenMap';
+
+// The opacities of a 3 x 3 glyph, row by row.
+const SQUARE_GLYPH = [1, 1, 0.25, 1, 1, 0.25, 0.25, 0.25, 0.25];
+const CLUSTER_GLYPH = [0.25, 1, 0.25, 1, 1, 1, 0.25, 1, 0.25];
+
+export function ExplorerCards({ color }: { color: string }) {
+  const { t } = useTranslation();
+  const getErrorMessage = useErrorMessage();
+  const { data: stats, error, refetch } = useExplorerStats();
+
+  if (stats) {
+    return (
+      <View className="flex-row gap-3">
+        <ExplorerCard
+          label={t('profile.explorer.maxSquare')}
+          value={t('profile.explorer.maxSquareValue', { side: stats.maxSquareSide })}
+          glyph={SQUARE_GLYPH}
+          color={color}
+        />
+        <ExplorerCard
+          label={t('profile.explorer.maxCluster')}
+          value={formatNumber(stats.maxClusterCellIds.length)}
+          glyph={CLUSTER_GLYPH}
+          color={color}
+        />
+      </View>
+    );
+  }
+  if (error)
+    return (
+      <ErrorState
+        isInline
+        title={t('profile.explorer.loadFailed')}
+        message={getErrorMessage(error)}
+        onRetry={refetch}
+      />
+    );
+  return (
+    <SkeletonGroup className="flex-row gap-3">
+      <Skeleton className="h-[90px] flex-1" />
+      <Skeleton className="h-[90px] flex-1" />
+    </SkeletonGroup>
+  );
+}
+
+interface ExplorerCardProps {
+  label: string;
+  value: string;
+  glyph: number[];
+  color: string;
+}
+
+function ExplorerCard({ label, value, glyph, color }: ExplorerCardProps) {
+  const openMap = useOpenMap();
+  return (
+    <Card isFlush className="flex-1 p-4" onPress={() => openMap({ scope: 'me', mode: 'explored' })}>
+      <View className="flex-row items-center justify-between">
+        <Text variant="headline" numberOfLines={1} adjustsFontSizeToFit className="shrink">
+          {value}
+        </Text>
+        <View className="w-[29px] flex-row flex-wrap gap-0.5">
+          {glyph.map((opacity, index) => (
+            <View key={index} className="h-2 w-2 rounded-sm" style={{ backgroundColor: color, opacity }} />
+          ))}
+        </View>
+      </View>
+      <Text variant="caption" tone="muted">
+        {label}
+      </Text>
+    </Card>
+  );
+}

@@ -1,0 +1,37 @@
+import { useQueryClient } from '@tanstack/react-query';
+
+import { invalidateTopics } from '../../../api/topics';
+import { Screen } from '../../../components/Screen';
+import { useRefreshControl } from '../../../components/useRefreshControl';
+import { useProfile } from '../api/useProfile';
+import { AboutSection } from './AboutSection';
+import { AccountSection } from './AccountSection';
+import { ExplorerCards } from './ExplorerCards';
+import { LevelCard } from './LevelCard';
+import { NotificationsSection } from './NotificationsSection';
+import { ProfileHeader } from './ProfileHeader';
+import { RidingSection } from './RidingSection';
+import { WeeksCard } from './WeeksCard';
+
+export function ProfileScreen() {
+  const queryClient = useQueryClient();
+  const refreshControl = useRefreshControl(() =>
+    invalidateTopics(queryClient, ['rides', 'territory', 'imports']),
+  );
+  const { data: profile, hasWeekEnded } = useProfile();
+  // The root guard renders the tabs only for a complete profile.
+  if (!profile?.color) return null;
+
+  return (
+    <Screen refreshControl={refreshControl}>
+      <ProfileHeader profile={profile} />
+      <LevelCard profile={profile} />
+      <WeeksCard weekKey={profile.weekKey} hasWeekEnded={hasWeekEnded} color={profile.color} />
+      <ExplorerCards color={profile.color} />
+      <RidingSection profile={profile} />
+      <NotificationsSection profile={profile} />
+      <AboutSection />
+      <AccountSection email={profile.email} />
+    </Screen>
+  );
+}
