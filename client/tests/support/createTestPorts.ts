@@ -5,6 +5,7 @@ import { DEFAULT_DEVICE_SETTINGS, type DeviceSettings } from '../../dev/fakes/de
 import type { Ports } from '../../src/ports/ports';
 import { FakeBackend, type Routes } from './FakeBackend';
 import { FakeFilePicker } from './FakeFilePicker';
+import { FakeMapView } from './FakeMapView';
 
 export interface TestPortOptions {
   /** Added to `DEFAULT_ROUTES`, or replacing them. */
@@ -18,6 +19,7 @@ export function createTestPorts({ routes, device }: TestPortOptions = {}) {
   const ports = {
     ...createFakePorts(deviceSettings, backend),
     filePicker: new FakeFilePicker(),
+    MapView: FakeMapView,
   } satisfies Ports;
   return { backend, deviceSettings, ports };
 }

@@ -1,10 +1,9 @@
 export const notifications = {
   channelName: 'Squares and reminders',
   banner: {
-    openHint: 'Opens the square on the map',
-    dismiss: 'Dismiss notification',
-    more_one: '{{count, number}} more',
-    more_other: '{{count, number}} more',
+    showSquare: 'Show the square',
+    bodyWithEarlier_one: '{{body}}\nYou lost squares to {{count, number}} earlier ride too.',
+    bodyWithEarlier_other: '{{body}}\nYou lost squares to {{count, number}} earlier rides too.',
   },
   reminder: {
     title: 'The week ends at midnight',
