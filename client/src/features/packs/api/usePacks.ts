@@ -1,0 +1,23 @@
+import { useQuery } from '@tanstack/react-query';
+import { useCallback } from 'react';
+
+import type { Pack } from '../../../api/schema';
+import { useApi } from '../../../api/useApi';
+import { useHasWeekEnded } from '../../../hooks/useCurrentWeekData';
+import { useSession } from '../../../store/SessionContext';
+import type { QueuedEdit } from '../../offline/core/edit';
+import { useEditOverlay } from '../../offline/hooks/useEditOverlay';
+import { applyPackEdit } from '../core/applyPackEdit';
+
+/** Returns the viewer's packs with pending edits applied. Their weekly figures are outdated if `hasWeekEnded`. */
+export function usePacks() {
+  const api = useApi();
+  const viewerId = useSession()?.userId;
+  const query = useQuery({ queryKey: ['packs'], queryFn: ({ signal }) => api.get('/packs', { signal }) });
+  const hasWeekEnded = useHasWeekEnded(query, query.data?.[0]?.resetsAt);
+  const applyEdit = useCallback(
+    (packs: Pack[], edit: QueuedEdit) => applyPackEdit(packs, edit, viewerId),
+    [viewerId],
+  );
+  return { ...query, data: useEditOverlay(query, applyEdit), hasWeekEnded };
+}
