@@ -23,9 +23,14 @@ const poolSize = 12
 func main() {
 	host := flag.String("host", cmp.Or(os.Getenv("DEV_HOST"), "127.0.0.1"), "address to listen on; 0.0.0.0 lets a phone connect")
 	isSeeded := flag.Bool("seed", true, "top the demo city up to today")
+	dropsDatabase := flag.Bool("drop-database", false, "drop the database on exit, as the browser tests do")
 	flag.Parse()
 
-	if err := runServer(net.JoinHostPort(*host, cmp.Or(os.Getenv("PORT"), "8080")), *isSeeded); err != nil {
+	err := runServer(net.JoinHostPort(*host, cmp.Or(os.Getenv("PORT"), "8080")), *isSeeded)
+	if err == nil && *dropsDatabase {
+		err = localdb.Drop(context.Background(), localdb.GetURL())
+	}
+	if err != nil {
 		fmt.Fprintln(os.Stderr, err)
 		os.Exit(1)
 	}

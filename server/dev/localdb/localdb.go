@@ -28,38 +28,32 @@ func OpenOrCreate(ctx context.Context, poolSize int32) (*db.Database, error) {
 	if !db.HasErrorCode(err, pgerrcode.InvalidCatalogName) {
 		return database, err
 	}
-	config, err := pgx.ParseConfig(GetURL())
-	if err != nil {
-		return nil, err
-	}
-	if err := executeOnServer(ctx, "CREATE DATABASE %s", config.Database); err != nil {
+	if err := executeOnServer(ctx, "CREATE DATABASE %s", GetURL()); err != nil {
 		return nil, err
 	}
 	return db.Open(ctx, GetURL(), poolSize)
 }
 
-// Temporary is an empty database with a random name on the server of GetURL.
-type Temporary struct {
-	URL  string
-	name string
-}
-
-// CreateTemporary creates a Temporary, which the caller must Drop.
-func CreateTemporary(ctx context.Context) (Temporary, error) {
-	name := "spokeland_test_" + strings.ToLower(rand.Text())
-	databaseURL, err := buildURL(name)
+// CreateTemporary returns the address of a new database with a random name, which the caller must Drop.
+func CreateTemporary(ctx context.Context) (string, error) {
+	databaseURL, err := buildURL("spokeland_test_" + strings.ToLower(rand.Text()))
 	if err != nil {
-		return Temporary{}, err
+		return "", err
 	}
-	return Temporary{URL: databaseURL, name: name}, executeOnServer(ctx, "CREATE DATABASE %s", name)
+	return databaseURL, executeOnServer(ctx, "CREATE DATABASE %s", databaseURL)
 }
 
-// Drop closes the database's connections and removes it, even if ctx is cancelled.
-func (t Temporary) Drop(ctx context.Context) error {
-	return executeOnServer(context.WithoutCancel(ctx), "DROP DATABASE %s WITH (FORCE)", t.name)
+// Drop closes a database's connections and removes it, even if ctx is cancelled.
+func Drop(ctx context.Context, databaseURL string) error {
+	return executeOnServer(context.WithoutCancel(ctx), "DROP DATABASE %s WITH (FORCE)", databaseURL)
 }
 
-func executeOnServer(ctx context.Context, statementFormat, databaseName string) error {
+// executeOnServer runs a statement about the database at databaseURL from outside that database.
+func executeOnServer(ctx context.Context, statementFormat, databaseURL string) error {
+	config, err := pgx.ParseConfig(databaseURL)
+	if err != nil {
+		return err
+	}
 	maintenanceURL, err := buildURL("postgres")
 	if err != nil {
 		return err
@@ -70,7 +64,7 @@ func executeOnServer(ctx context.Context, statementFormat, databaseName string) 
 	}
 	defer server.Close()
 
-	statement := fmt.Sprintf(statementFormat, pgx.Identifier{databaseName}.Sanitize())
+	statement := fmt.Sprintf(statementFormat, pgx.Identifier{config.Database}.Sanitize())
 	if _, err := server.Pool.Exec(ctx, statement); err != nil {
 		return fmt.Errorf("%s: %w\nThe role in DATABASE_URL needs the CREATEDB privilege", statement, err)
 	}

@@ -14,16 +14,16 @@ const poolSize = 6
 // CreateURL returns the address of an empty database that is dropped when the test ends.
 func CreateURL(t testing.TB) string {
 	t.Helper()
-	temporary, err := localdb.CreateTemporary(t.Context())
+	url, err := localdb.CreateTemporary(t.Context())
 	if err != nil {
 		t.Fatal(err)
 	}
 	t.Cleanup(func() {
-		if err := temporary.Drop(t.Context()); err != nil {
+		if err := localdb.Drop(t.Context(), url); err != nil {
 			t.Error(err)
 		}
 	})
-	return temporary.URL
+	return url
 }
 
 // Open connects to the database at url and migrates it. The connections close when the test ends.
