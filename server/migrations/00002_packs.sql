@@ -21,3 +21,11 @@ CREATE INDEX pack_members_by_user ON pack_members (user_id);
 -- Ending a membership clears that pack as the default.
 ALTER TABLE users ADD FOREIGN KEY (default_pack_id, id) REFERENCES pack_members (pack_id, user_id)
   ON DELETE SET NULL (default_pack_id);
+
+-- Reports whether a viewer may see the cells and identity of a user who has the given visibility.
+CREATE FUNCTION can_see_user(viewer_id bigint, user_id bigint, visibility visibility) RETURNS boolean
+LANGUAGE sql STABLE PARALLEL SAFE
+RETURN visibility = 'public' OR user_id = viewer_id OR (visibility = 'packs' AND EXISTS (
+  SELECT FROM pack_members AS viewer JOIN pack_members AS other USING (pack_id)
+  WHERE viewer.user_id = can_see_user.viewer_id AND other.user_id = can_see_user.user_id
+));
