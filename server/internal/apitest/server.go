@@ -22,6 +22,11 @@ var StartTime = time.Date(2025, time.May, 7, 10, 0, 0, 0, time.UTC)
 // Option changes what the server is built from.
 type Option func(*app.Options)
 
+// WithStoppedClock is an Option that keeps the server at StartTime, so that no rate limit window ends during a test.
+func WithStoppedClock(options *app.Options) {
+	options.Now = func() time.Time { return StartTime }
+}
+
 // Server is a running instance. It stops when the test ends.
 type Server struct {
 	*app.App
