@@ -6,11 +6,12 @@ import (
 	"path/filepath"
 )
 
-// Resolve interprets a relative path from the shell's directory. `go -C` changes the working directory of
-// the command, but leaves the shell's in $PWD.
+// Resolve interprets a relative path from the shell's directory, if it exists there. `go -C` changes the
+// working directory of the command, but leaves the shell's in $PWD.
 func Resolve(path string) string {
-	if filepath.IsAbs(path) {
+	resolved := filepath.Join(os.Getenv("PWD"), path)
+	if _, err := os.Stat(resolved); err != nil || filepath.IsAbs(path) {
 		return path
 	}
-	return filepath.Join(os.Getenv("PWD"), path)
+	return resolved
 }
