@@ -43,12 +43,7 @@ function OpenDialog({ onClose, title, message, leading, children, footer }: Omit
           onAccessibilityEscape={onClose}
           className="my-4 w-full max-w-[400px] shrink overflow-hidden rounded-sheet border border-border bg-surface"
         >
-          <ScrollView
-            alwaysBounceVertical={false}
-            tabIndex={0}
-            className="outline-none"
-            contentContainerClassName="gap-3 p-5"
-          >
+          <ScrollView alwaysBounceVertical={false} contentContainerClassName="gap-3 p-5">
             {leading}
             <Text role="heading" variant="heading">
               {title}

@@ -15,7 +15,7 @@ export function HowItWorksScreen() {
   return (
     <Screen header={<ScreenHeader isModal title={t('profile.howItWorks.title')} fallbackHref="/profile" />}>
       {topics.map((topic) => (
-        <Card key={topic} accessible tabIndex={0} className="flex-row items-center">
+        <Card key={topic} accessible className="flex-row items-center">
           <Illustration name={topic} width={90} />
           <View className="flex-1 gap-1">
             <Text role="heading" variant="subheading">

@@ -9,7 +9,7 @@ import { Notice } from '../../../components/Notice';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { SwitchRow } from '../../../components/SwitchRow';
 import { usePorts } from '../../../ports/PortsContext';
-import { useNotificationPermission } from '../hooks/useNotificationPermission';
+import { useNotificationPermission } from '../../notifications/hooks/useNotificationPermission';
 import { useEnqueueProfileUpdate } from '../api/useUpdateProfile';
 import { ProfileSyncPill } from './ProfileSyncPill';
 
@@ -27,7 +27,7 @@ export function NotificationsSection({ profile }: { profile: Profile }) {
 
   function changeSetting(field: (typeof settings)[number]['field'], isEnabled: boolean) {
     updateProfile({ [field]: isEnabled });
-    if (isEnabled) requestPermission();
+    if (isEnabled) void requestPermission();
   }
 
   return (
