@@ -1,1 +1,28 @@
-export const mapExport = {} as const;
+export const mapExport = {
+  title: 'Share your map',
+  previewLabel: 'Preview of the image',
+  style: { label: 'Style', light: 'Light', dark: 'Dark', satellite: 'Satellite' },
+  territory: 'Territory',
+  caption: {
+    squares_one: '{{count}} square',
+    squares_other: '{{count, number}} squares',
+    squaresOfCity_one: '{{count}} square of {{city}}',
+    squaresOfCity_other: '{{count, number}} squares of {{city}}',
+    week: '{{name}} · week {{week}}, {{year}}',
+    explored: '{{name}} · explored so far',
+    garminCredit: 'Includes data from Garmin devices',
+  },
+  empty: {
+    title: 'No squares to show yet',
+    week: 'None are owned this week. Try the explored map.',
+    explored: 'The first ride paints this picture.',
+  },
+  save: 'Save to photos',
+  share: 'Share',
+  saved: 'Saved to your photos',
+  photosDenied: {
+    title: "The image wasn't saved",
+    message: 'Allow Spokeland to add photos in Settings, or use Share.',
+  },
+  failed: "The image couldn't be made. Try again.",
+} as const;

@@ -13,11 +13,18 @@ function getKmPerLongitudeDegree(latitude: number): number {
 }
 
 /** An equirectangular approximation, which is accurate enough to frame a map. */
+export function getOffsetKm(from: Position, to: Position): { eastKm: number; northKm: number } {
+  return {
+    eastKm:
+      wrapLongitude(to.longitude - from.longitude) *
+      getKmPerLongitudeDegree((from.latitude + to.latitude) / 2),
+    northKm: (to.latitude - from.latitude) * KM_PER_DEGREE,
+  };
+}
+
 export function getDistanceKm(from: Position, to: Position): number {
-  return Math.hypot(
-    (to.latitude - from.latitude) * KM_PER_DEGREE,
-    wrapLongitude(to.longitude - from.longitude) * getKmPerLongitudeDegree(from.latitude),
-  );
+  const { eastKm, northKm } = getOffsetKm(from, to);
+  return Math.hypot(eastKm, northKm);
 }
 
 export function getBoundsCenter({ west, south, east, north }: Bounds): Position {

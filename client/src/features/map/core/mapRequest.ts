@@ -7,6 +7,7 @@ import { frameMainTerritory, frameSelectedCell } from './framing';
 
 /** A scope is this value or the id of one of the viewer's packs. */
 export const ME_SCOPE = 'me';
+export const PACK_ID_PATTERN = /^\d{1,18}$/;
 
 export type MapMode = 'week' | 'explored';
 
@@ -24,6 +25,7 @@ export interface MapSelection {
   scope: string;
   mode: MapMode;
   cellId?: string;
+  areTargetsShown?: boolean;
   /** Without it, the camera follows the scope's territory. */
   cameraBounds?: Bounds;
 }
@@ -39,10 +41,7 @@ const boundsSchema = z
 
 // A link from outside the app can carry anything, so each invalid parameter falls back to its default.
 const paramsSchema = z.object({
-  scope: z
-    .string()
-    .regex(/^\d{1,18}$/)
-    .catch(ME_SCOPE),
+  scope: z.string().regex(PACK_ID_PATTERN).catch(ME_SCOPE),
   mode: z.enum(['week', 'explored']).catch('week'),
   cellId: z.string().refine(isCellId).optional().catch(undefined),
   bounds: boundsSchema.optional().catch(undefined),

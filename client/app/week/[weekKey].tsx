@@ -1,0 +1,1 @@
+export { PastWeekScreen as default } from '../../src/features/map/components/PastWeekScreen';

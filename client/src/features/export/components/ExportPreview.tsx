@@ -1,0 +1,73 @@
+import type { Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+
+import { Card } from '../../../components/Card';
+import { EmptyState } from '../../../components/EmptyState';
+import { Skeleton, SkeletonGroup } from '../../../components/Skeleton';
+import type { MapViewHandle } from '../../../ports/mapView';
+import { LoadError } from '../../map/components/LoadError';
+import { TerritoryMap } from '../../map/components/TerritoryMap';
+import { CAPTION_HEIGHT, ExportCaption, type ExportCaptionProps } from './ExportCaption';
+
+interface ExportPreviewProps extends Omit<ExportCaptionProps, 'cellIds'> {
+  mapRef: Ref<MapViewHandle>;
+  /** Undefined until the cells have loaded. */
+  cellIds: readonly string[] | undefined;
+  error: Error | null;
+  onRetry: () => unknown;
+  onLoad: () => void;
+}
+
+/** The map and its caption are the exported image. The map stays mounted under the other states. */
+export function ExportPreview({
+  mapRef,
+  cellIds,
+  error,
+  onRetry,
+  onLoad,
+  ...captionProps
+}: ExportPreviewProps) {
+  const { t } = useTranslation();
+  const hasCells = cellIds !== undefined && cellIds.length > 0;
+
+  function renderPlaceholder() {
+    if (cellIds) {
+      const message = t(captionProps.weekKey ? 'export.empty.week' : 'export.empty.explored');
+      return <EmptyState illustration="route" title={t('export.empty.title')} message={message} />;
+    }
+    if (error) return <LoadError error={error} onRetry={onRetry} />;
+    return (
+      <SkeletonGroup className="aspect-square gap-2 p-4">
+        <Skeleton className="h-8 w-48" />
+        <Skeleton className="h-4 w-32" />
+        <Skeleton className="mt-2 flex-1" />
+      </SkeletonGroup>
+    );
+  }
+
+  return (
+    <Card isFlush className="aspect-square">
+      <TerritoryMap
+        ref={mapRef}
+        accessibilityLabel={t('export.previewLabel')}
+        mapStyle={captionProps.mapStyle}
+        cellIds={cellIds}
+        color={captionProps.scope.color}
+        padding={{ top: CAPTION_HEIGHT }}
+        onLoad={onLoad}
+      >
+        {hasCells && <ExportCaption {...captionProps} cellIds={cellIds} />}
+      </TerritoryMap>
+      {!hasCells && (
+        <ScrollView
+          nestedScrollEnabled
+          className="absolute inset-0 bg-surface"
+          contentContainerClassName="grow"
+        >
+          {renderPlaceholder()}
+        </ScrollView>
+      )}
+    </Card>
+  );
+}

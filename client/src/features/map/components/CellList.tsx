@@ -1,0 +1,128 @@
+import { clsx } from 'clsx';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SectionList, View } from 'react-native';
+
+import type { CellMap, City, Targets } from '../../../api/schema';
+import { Avatar } from '../../../components/Avatar';
+import { Card } from '../../../components/Card';
+import { Divider } from '../../../components/Divider';
+import { EmptyState } from '../../../components/EmptyState';
+import { ListRow } from '../../../components/ListRow';
+import { useRefreshControl } from '../../../components/useRefreshControl';
+import { useIsOffline } from '../../../hooks/useIsOffline';
+import { listCellSections, type ListedCell } from '../core/cellList';
+import { getCityCenter } from '../core/framing';
+import { useMapLayers } from '../hooks/useMapLayers';
+import { useOpenMap } from '../hooks/useOpenMap';
+import type { Scope } from '../hooks/useScopes';
+import { useTerritoryBounds } from '../hooks/useTerritoryBounds';
+import { CellMapView } from './CellMapView';
+import { CellSectionTitle } from './CellSectionTitle';
+import { LoadError } from './LoadError';
+
+interface CellListProps {
+  scope: Scope;
+  homeCity: City;
+  cellMap: CellMap;
+  targets: Targets;
+  /** Why the last refresh failed. */
+  error: Error | null;
+  onRefresh: () => Promise<unknown>;
+}
+
+/** This week's cells in words, so that the territory can be read without seeing the map. */
+export function CellList({ scope, homeCity, cellMap, targets, error, onRefresh }: CellListProps) {
+  const { t } = useTranslation();
+  const isOffline = useIsOffline();
+  const refreshControl = useRefreshControl(onRefresh);
+  const sections = useMemo(
+    () => listCellSections(cellMap, targets, scope.id, getCityCenter(homeCity)),
+    [cellMap, targets, scope.id, homeCity],
+  );
+  if (sections.length === 0) {
+    return (
+      <EmptyState
+        illustration="flag"
+        title={t('map.targets.emptyTitle')}
+        message={t('map.targets.emptyMessage')}
+      />
+    );
+  }
+
+  return (
+    <SectionList
+      sections={sections}
+      keyExtractor={(cell) => cell.cellId}
+      refreshControl={refreshControl}
+      stickySectionHeadersEnabled={false}
+      ListHeaderComponent={
+        <View className="gap-3 px-4 pt-2">
+          {error && !isOffline && <LoadError isInline error={error} onRetry={onRefresh} />}
+          <TargetMap scope={scope} homeCity={homeCity} cellMap={cellMap} />
+        </View>
+      }
+      renderSectionHeader={({ section }) => (
+        <View className="px-5 pb-2.5 pt-5">
+          <CellSectionTitle kind={section.key} color={scope.color} cellCount={section.data.length} />
+        </View>
+      )}
+      renderItem={({ item, index, section }) => (
+        <View
+          className={clsx(
+            'mx-4 border-x border-border bg-surface px-4',
+            index === 0 && 'rounded-t-card border-t',
+            index === section.data.length - 1 && 'rounded-b-card border-b',
+          )}
+        >
+          {index > 0 && <Divider />}
+          <CellRow cell={item} scope={scope} />
+        </View>
+      )}
+    />
+  );
+}
+
+function TargetMap({ scope, homeCity, cellMap }: Pick<CellListProps, 'scope' | 'homeCity' | 'cellMap'>) {
+  const { t } = useTranslation();
+  const layers = useMapLayers({ scope, cellMap, mode: 'week', areTargetsShown: true });
+  const cameraBounds = useTerritoryBounds(cellMap.visitedCellIds, homeCity);
+  return (
+    <Card isFlush className="aspect-[16/10]">
+      <CellMapView
+        accessibilityLabel={t('map.targets.mapLabel')}
+        layers={layers}
+        cameraBounds={cameraBounds}
+      />
+    </Card>
+  );
+}
+
+function CellRow({
+  cell: { cellId, owner, distanceKm, direction },
+  scope,
+}: {
+  cell: ListedCell;
+  scope: Scope;
+}) {
+  const { t } = useTranslation();
+  const openMap = useOpenMap();
+  const kilometers = Math.round(distanceKm);
+  const isRivalOwned = owner !== undefined && owner.id !== scope.id;
+  return (
+    <ListRow
+      leading={<Avatar name={owner?.displayName} color={owner?.color} size={32} />}
+      title={
+        kilometers > 0
+          ? t('map.targets.location', { kilometers, direction: t(`map.targets.directions.${direction}`) })
+          : t('map.targets.center')
+      }
+      subtitle={
+        isRivalOwned
+          ? t('map.targets.ownedBy', { cellId, name: owner.displayName ?? t('map.hiddenRider') })
+          : cellId
+      }
+      onPress={() => openMap({ scope: scope.value, cellId })}
+    />
+  );
+}

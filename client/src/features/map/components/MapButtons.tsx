@@ -1,0 +1,45 @@
+import { useRouter } from 'expo-router';
+import Flag from 'lucide-react-native/icons/flag';
+import Navigation from 'lucide-react-native/icons/navigation';
+import Share from 'lucide-react-native/icons/share';
+import { useTranslation } from 'react-i18next';
+
+import { IconButton } from '../../../components/IconButton';
+import { useProfile } from '../../profile/api/useProfile';
+import type { MapSelection } from '../core/mapRequest';
+import type { Scope } from '../hooks/useScopes';
+
+interface MapButtonsProps extends Pick<MapSelection, 'mode' | 'areTargetsShown'> {
+  scope: Scope;
+  onChange: (changes: Partial<MapSelection>) => void;
+  onLocate: () => void;
+}
+
+export function MapButtons({ scope, mode, areTargetsShown = false, onChange, onLocate }: MapButtonsProps) {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const rideCount = useProfile().data?.stats.rides ?? 0;
+  const canHaveCells = scope.isPack || rideCount > 0;
+  return (
+    <>
+      {canHaveCells && mode === 'week' && (
+        <IconButton
+          isFloating
+          icon={Flag}
+          label={t('map.actions.highlightTargets')}
+          isSelected={areTargetsShown}
+          onPress={() => onChange({ areTargetsShown: !areTargetsShown })}
+        />
+      )}
+      {canHaveCells && (
+        <IconButton
+          isFloating
+          icon={Share}
+          label={t('map.actions.export')}
+          onPress={() => router.navigate({ pathname: '/export', params: { scope: scope.value, mode } })}
+        />
+      )}
+      <IconButton isFloating icon={Navigation} label={t('map.actions.locate')} onPress={onLocate} />
+    </>
+  );
+}

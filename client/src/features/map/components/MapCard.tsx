@@ -1,0 +1,72 @@
+import { useRouter } from 'expo-router';
+import Bike from 'lucide-react-native/icons/bike';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
+import { ListGroup } from '../../../components/ListGroup';
+import { ListRow } from '../../../components/ListRow';
+import { Text } from '../../../components/Text';
+import { useIsOffline } from '../../../hooks/useIsOffline';
+import { useProfile } from '../../profile/api/useProfile';
+import { useCellMap } from '../api/useCellMap';
+import type { MapSelection } from '../core/mapRequest';
+import type { Scope } from '../hooks/useScopes';
+import { LoadError } from './LoadError';
+import { MapStats } from './MapStats';
+import { StatsSkeleton } from './StatsSkeleton';
+import { TargetLegend } from './TargetLegend';
+
+interface MapCardProps extends Pick<MapSelection, 'mode' | 'areTargetsShown'> {
+  scope: Scope;
+}
+
+/** The card at the foot of the Map: a summary of the cells, or what to do when there are none. */
+export function MapCard({ scope, mode, areTargetsShown }: MapCardProps) {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const isOffline = useIsOffline();
+  const rideCount = useProfile().data?.stats.rides;
+  const { data: cellMap, error, refetch } = useCellMap(scope.value, mode);
+  // The offline bar already explains cached cells.
+  const isErrorShown = error !== null && !(isOffline && cellMap);
+  const isEmpty = cellMap?.visitedCellIds.length === 0;
+
+  function renderSummary() {
+    if (isErrorShown) return <LoadError isInline error={error} onRetry={refetch} />;
+    if (!cellMap) return <StatsSkeleton />;
+    if (isEmpty) return <Prompt name={scope.isPack ? 'noPackRides' : 'noRidesThisWeek'} />;
+    return <MapStats scope={scope} mode={mode} cellMap={cellMap} />;
+  }
+
+  if (mode === 'week' && areTargetsShown) return <TargetLegend scope={scope} />;
+  if (isEmpty && !isErrorShown && !scope.isPack && rideCount === 0) {
+    return (
+      <Card>
+        <Prompt name="noRides" />
+        <Button label={t('map.prompt.noRides.action')} onPress={() => router.navigate('/sources')} />
+      </Card>
+    );
+  }
+  return (
+    <ListGroup>
+      <View className="py-3">{renderSummary()}</View>
+      <ListRow icon={Bike} title={t('map.actions.myRides')} onPress={() => router.navigate('/rides')} />
+    </ListGroup>
+  );
+}
+
+function Prompt({ name }: { name: 'noRides' | 'noRidesThisWeek' | 'noPackRides' }) {
+  const { t } = useTranslation();
+  return (
+    <View className="gap-0.5">
+      <Text role="heading" variant="subheading">
+        {t(`map.prompt.${name}.title`)}
+      </Text>
+      <Text variant="caption" tone="muted">
+        {t(`map.prompt.${name}.message`)}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,49 @@
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, View } from 'react-native';
+
+import { useTheme } from '../../../theme/useTheme';
+import type { MapMode, MapSelection } from '../core/mapRequest';
+import type { Scope } from '../hooks/useScopes';
+import { MapPill } from './MapPill';
+import { ModeSwitch } from './ModeSwitch';
+import { ResetCountdown } from './ResetCountdown';
+import { ScopeSwitch } from './ScopeSwitch';
+
+interface MapHeaderProps {
+  scope: Scope;
+  scopes: readonly Scope[];
+  mode: MapMode;
+  isLocating: boolean;
+  onChange: (changes: Partial<MapSelection>) => void;
+}
+
+export function MapHeader({ scope, scopes, mode, isLocating, onChange }: MapHeaderProps) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  return (
+    <View pointerEvents="box-none" className="gap-2 pt-3">
+      <View className="flex-row gap-2">
+        <ModeSwitch
+          className="flex-1"
+          isPack={scope.isPack}
+          value={mode}
+          onChange={(value) => onChange({ mode: value })}
+        />
+        <ScopeSwitch
+          scope={scope}
+          scopes={scopes}
+          onChange={(value) => onChange({ scope: value, cellId: undefined, cameraBounds: undefined })}
+        />
+      </View>
+      <View pointerEvents="none" className="items-center gap-2">
+        {mode === 'week' && <ResetCountdown />}
+        {isLocating && (
+          <MapPill
+            label={t('map.location.searching')}
+            leading={<ActivityIndicator aria-hidden color={colors.accent} />}
+          />
+        )}
+      </View>
+    </View>
+  );
+}

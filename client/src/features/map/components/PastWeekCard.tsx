@@ -1,0 +1,83 @@
+import { endOfISOWeek } from 'date-fns/endOfISOWeek';
+import { useRouter } from 'expo-router';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Card } from '../../../components/Card';
+import { Divider } from '../../../components/Divider';
+import { IconButton } from '../../../components/IconButton';
+import { Stat, StatRow } from '../../../components/Stat';
+import { Text } from '../../../components/Text';
+import { formatDayAndMonth } from '../../../i18n/format';
+import { OfflineBar } from '../../offline/components/OfflineBar';
+import { usePastCellMap } from '../api/useCellMap';
+import { getOwnedCellIds } from '../core/layers';
+import { parseWeekKey, shiftWeekKey } from '../core/weekKey';
+import { LoadError } from './LoadError';
+import { StatsSkeleton } from './StatsSkeleton';
+
+interface WeekStatsProps {
+  weekKey: string;
+  viewerId: string;
+}
+
+export function PastWeekCard({ weekKey, viewerId, hasNextWeek }: WeekStatsProps & { hasNextWeek: boolean }) {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const { week, year, monday } = parseWeekKey(weekKey);
+  const shiftWeek = (weekCount: number) => router.setParams({ weekKey: shiftWeekKey(weekKey, weekCount) });
+
+  return (
+    <Card isFlush>
+      <View className="gap-3 px-4 py-3">
+        <View className="-mr-3 flex-row items-center">
+          <View className="flex-1">
+            <Text role="heading" variant="heading">
+              {t('map.week.title', { week, year })}
+            </Text>
+            <Text variant="caption" tone="muted">
+              {t('map.week.dates', {
+                start: formatDayAndMonth(monday),
+                end: formatDayAndMonth(endOfISOWeek(monday)),
+              })}
+            </Text>
+          </View>
+          <IconButton icon={ChevronLeft} label={t('map.week.previous')} onPress={() => shiftWeek(-1)} />
+          <IconButton
+            icon={ChevronRight}
+            label={t('map.week.next')}
+            isDisabled={!hasNextWeek}
+            onPress={() => shiftWeek(1)}
+          />
+        </View>
+        <Divider />
+        <WeekStats weekKey={weekKey} viewerId={viewerId} />
+      </View>
+      <OfflineBar />
+    </Card>
+  );
+}
+
+function WeekStats({ weekKey, viewerId }: WeekStatsProps) {
+  const { t } = useTranslation();
+  const { data: cellMap, error, refetch } = usePastCellMap(weekKey);
+  if (!cellMap) return error ? <LoadError isInline error={error} onRetry={refetch} /> : <StatsSkeleton />;
+
+  const visitedCount = cellMap.visitedCellIds.length;
+  const ownedCount = getOwnedCellIds(cellMap, viewerId).length;
+  if (visitedCount === 0) {
+    return (
+      <Text tone="muted" className="py-4">
+        {t('map.week.empty')}
+      </Text>
+    );
+  }
+  return (
+    <StatRow>
+      <Stat tone="accent" value={ownedCount} label={t('map.summary.owned', { count: ownedCount })} />
+      <Stat value={visitedCount} label={t('map.week.ridden', { count: visitedCount })} />
+    </StatRow>
+  );
+}

@@ -1,0 +1,58 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+
+import { Avatar } from '../../../components/Avatar';
+import { Icon } from '../../../components/Icon';
+import { RadioRow } from '../../../components/RadioRow';
+import { Sheet } from '../../../components/Sheet';
+import { Text } from '../../../components/Text';
+import type { Scope } from '../hooks/useScopes';
+
+interface ScopeSwitchProps {
+  scope: Scope;
+  scopes: readonly Scope[];
+  onChange: (value: string) => void;
+}
+
+export function ScopeSwitch({ scope, scopes, onChange }: ScopeSwitchProps) {
+  const { t } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+
+  function selectScope(value: string) {
+    setIsOpen(false);
+    onChange(value);
+  }
+
+  return (
+    <>
+      <Pressable
+        role="button"
+        aria-label={t('map.scope.switchLabel', { name: scope.label })}
+        onPress={() => setIsOpen(true)}
+        className="min-h-touch max-w-[36%] flex-row items-center gap-1.5 rounded-control border border-border bg-surface pl-2.5 pr-2 active:opacity-70"
+      >
+        <View className="h-3 w-3 rounded" style={{ backgroundColor: scope.color }} />
+        <Text variant="strong" numberOfLines={1} maxFontSizeMultiplier={1.4} className="shrink">
+          {scope.label}
+        </Text>
+        <Icon icon={ChevronDown} tone="foreground" size={16} />
+      </Pressable>
+      <Sheet isOpen={isOpen} title={t('map.scope.title')} onClose={() => setIsOpen(false)}>
+        <View role="radiogroup" aria-label={t('map.scope.title')}>
+          {scopes.map(({ value, label, name, color, isPack }) => (
+            <RadioRow
+              key={value}
+              leading={<Avatar name={name} color={color} />}
+              title={label}
+              subtitle={t(isPack ? 'map.scope.packHint' : 'map.scope.meHint')}
+              isSelected={value === scope.value}
+              onPress={() => selectScope(value)}
+            />
+          ))}
+        </View>
+      </Sheet>
+    </>
+  );
+}
