@@ -1,11 +1,9 @@
-import { existsSync } from 'node:fs';
-import path from 'node:path';
+import type { ExpoConfig } from 'expo/config';
+import { withEntitlementsPlist } from 'expo/config-plugins';
 
-import type { ConfigContext, ExpoConfig } from 'expo/config';
+import { firebaseFiles, hasFirebase } from './firebaseFiles';
 
 const APPLICATION_ID = 'com.spokeland.app';
-const ANDROID_FIREBASE_FILE = './google-services.json';
-const IOS_FIREBASE_FILE = './GoogleService-Info.plist';
 
 const DARK_BACKGROUND = '#0f172a';
 const LIGHT_BACKGROUND = '#f8fafc';
@@ -15,6 +13,7 @@ const HEALTH_PERMISSIONS = ['READ_EXERCISE', 'READ_EXERCISE_ROUTES', 'READ_HEALT
 
 /** Libraries and the project template declare these, and the app uses none of them. */
 const UNUSED_PERMISSIONS = [
+  'ACCESS_WIFI_STATE',
   'SYSTEM_ALERT_WINDOW',
   'READ_EXTERNAL_STORAGE',
   'READ_MEDIA_VISUAL_USER_SELECTED',
@@ -74,38 +73,37 @@ const plugins: NonNullable<ExpoConfig['plugins']> = [
   ],
 ];
 
-export default function createConfig({ projectRoot }: ConfigContext): ExpoConfig {
-  // The Firebase plugins fail without these files, which are not in the repository.
-  const hasFirebase = [ANDROID_FIREBASE_FILE, IOS_FIREBASE_FILE].some((file) =>
-    existsSync(path.join(projectRoot, file)),
-  );
+const config: ExpoConfig = {
+  name: 'Spokeland',
+  slug: 'spokeland',
+  scheme: 'spokeland',
+  version: '1.0.0',
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    config: { usesNonExemptEncryption: false },
+    googleServicesFile: hasFirebase ? firebaseFiles.ios : undefined,
+  },
+  android: {
+    package: APPLICATION_ID,
+    adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: DARK_BACKGROUND },
+    // The cache holds the rider's routes.
+    allowBackup: false,
+    permissions: HEALTH_PERMISSIONS.map((name) => `android.permission.health.${name}`),
+    blockedPermissions: UNUSED_PERMISSIONS.map((name) => `android.permission.${name}`),
+    googleServicesFile: hasFirebase ? firebaseFiles.android : undefined,
+  },
+  plugins: hasFirebase
+    ? [...plugins, '@react-native-firebase/app', '@react-native-firebase/crashlytics']
+    : plugins,
+  extra: { apiUrl: process.env.API_URL, hasFirebase },
+};
 
-  return {
-    name: 'Spokeland',
-    slug: 'spokeland',
-    scheme: 'spokeland',
-    version: '1.0.0',
-    platforms: ['ios', 'android'],
-    orientation: 'portrait',
-    userInterfaceStyle: 'automatic',
-    icon: './assets/icon.png',
-    ios: {
-      bundleIdentifier: APPLICATION_ID,
-      config: { usesNonExemptEncryption: false },
-      googleServicesFile: hasFirebase ? IOS_FIREBASE_FILE : undefined,
-    },
-    android: {
-      package: APPLICATION_ID,
-      adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: DARK_BACKGROUND },
-      // The cache holds the rider's routes.
-      allowBackup: false,
-      permissions: HEALTH_PERMISSIONS.map((name) => `android.permission.health.${name}`),
-      blockedPermissions: UNUSED_PERMISSIONS.map((name) => `android.permission.${name}`),
-      googleServicesFile: hasFirebase ? ANDROID_FIREBASE_FILE : undefined,
-    },
-    plugins: hasFirebase
-      ? [...plugins, '@react-native-firebase/app', '@react-native-firebase/crashlytics']
-      : plugins,
-    extra: { apiUrl: process.env.API_URL },
-  };
-}
+// expo-notifications adds the push entitlement, but every notification here is local.
+export default withEntitlementsPlist(config, (entitlements) => {
+  delete entitlements.modResults['aps-environment'];
+  return entitlements;
+});

@@ -1,5 +1,5 @@
-import { getApps } from '@react-native-firebase/app';
-import { getCrashlytics, recordError } from '@react-native-firebase/crashlytics';
+import type * as Crashlytics from '@react-native-firebase/crashlytics';
+import Constants from 'expo-constants';
 
 import type { CrashReporter } from '../ports/crashReporter';
 
@@ -11,13 +11,12 @@ function redactError(error: unknown): Error {
   return redactedError;
 }
 
-/** Creating the Crashlytics instance also installs its handler for uncaught errors. */
 export function createCrashReporter(): CrashReporter {
-  // A build without the Firebase files has no default app.
-  const crashlytics = getApps().length > 0 ? getCrashlytics() : null;
-  return {
-    recordError(error) {
-      if (crashlytics) recordError(crashlytics, redactError(error));
-    },
-  };
+  if (!Constants.expoConfig?.extra?.hasFirebase) return { recordError: () => undefined };
+
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- Loading it throws unless Firebase is linked.
+  const { getCrashlytics, recordError } = require('@react-native-firebase/crashlytics') as typeof Crashlytics;
+  // Creating the instance also installs its handler for uncaught errors.
+  const crashlytics = getCrashlytics();
+  return { recordError: (error) => recordError(crashlytics, redactError(error)) };
 }

@@ -44,11 +44,11 @@ export const errors = {
   crash: {
     title: 'Something went wrong',
     message: "This screen couldn't be shown. Your rides and squares are safe.",
-    retry: 'Try again',
   },
   notFound: {
     title: 'Off the map',
     message: "That link doesn't lead anywhere in Spokeland.",
   },
   backToMap: 'Back to the map',
+  backToStart: 'Back to the start',
 } as const;

@@ -1,23 +1,19 @@
 import { useRouter } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../../components/Button';
-import { EmptyState } from '../../../components/EmptyState';
-import { Screen } from '../../../components/Screen';
+import { useSession } from '../../../store/SessionContext';
+import { useProfile } from '../../profile/api/useProfile';
+import { ErrorScreen } from './ErrorScreen';
 
 export function NotFoundScreen() {
-  const { t } = useTranslation();
   const router = useRouter();
+  const session = useSession();
+  const { data: profile } = useProfile();
 
-  return (
-    <Screen>
-      <EmptyState
-        illustration="route"
-        title={t('errors.notFound.title')}
-        message={t('errors.notFound.message')}
-      >
-        <Button label={t('errors.backToMap')} onPress={() => router.dismissTo('/')} />
-      </EmptyState>
-    </Screen>
-  );
+  // The router ignores a navigation to a guarded route.
+  function openFirstScreen() {
+    if (!session) router.dismissTo('/welcome');
+    else router.dismissTo(profile?.isOnboarded ? '/' : '/onboarding/profile');
+  }
+
+  return <ErrorScreen kind="notFound" onLeave={openFirstScreen} />;
 }

@@ -24,7 +24,7 @@ const liveEventSchema = z.object({ topic: z.enum(liveEventTopicValues) });
 /** The `/live` WebSocket. While open, it reconnects with back-off and repeats the last `watch` command. */
 export class LiveConnection {
   private socket: Socket | undefined;
-  private isReady = false;
+  private isOpen = false;
   private position: WatchedPosition | undefined;
   private retryIndex = 0;
   private retryTimer: ReturnType<typeof setTimeout> | undefined;
@@ -34,7 +34,10 @@ export class LiveConnection {
   open(token: string, handlers: LiveHandlers): void {
     const socket = this.transport.openSocket('/live', {
       onOpen: () => {
-        if (socket === this.socket) this.sendCommand({ type: 'authenticate', token });
+        if (socket !== this.socket) return;
+        this.isOpen = true;
+        this.sendCommand({ type: 'authenticate', token });
+        this.sendPosition();
       },
       onMessage: (text) => {
         if (socket === this.socket) this.handleMessage(text, handlers);
@@ -42,7 +45,7 @@ export class LiveConnection {
       onClose: (code) => {
         if (socket !== this.socket) return;
         this.socket = undefined;
-        this.isReady = false;
+        this.isOpen = false;
         if (code === SESSION_EXPIRED_CLOSE_CODE) return handlers.onSessionExpired();
         this.retryTimer = setTimeout(() => this.open(token, handlers), getRetryDelayMs(this.retryIndex++));
         handlers.onDisconnect();
@@ -55,7 +58,7 @@ export class LiveConnection {
     const { socket } = this;
     clearTimeout(this.retryTimer);
     this.socket = undefined;
-    this.isReady = false;
+    this.isOpen = false;
     this.retryIndex = 0;
     socket?.close();
   }
@@ -71,16 +74,12 @@ export class LiveConnection {
     const event = liveEventSchema.safeParse(JSON.parse(text));
     if (!event.success) return;
 
-    if (event.data.topic === 'ready') {
-      this.isReady = true;
-      this.retryIndex = 0;
-      this.sendPosition();
-    }
+    if (event.data.topic === 'ready') this.retryIndex = 0;
     handlers.onEvent(event.data.topic);
   }
 
   private sendPosition(): void {
-    if (this.isReady && this.position) this.sendCommand({ type: 'watch', ...this.position });
+    if (this.isOpen && this.position) this.sendCommand({ type: 'watch', ...this.position });
   }
 
   private sendCommand(command: LiveCommand): void {

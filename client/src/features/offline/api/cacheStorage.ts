@@ -4,9 +4,9 @@ import type { AsyncStorage as PersisterStorage } from '@tanstack/react-query-per
 import { listStorageKeys } from '../../../store/userStorage';
 
 /** Android cannot read a row that exceeds its 2 MB cursor window. */
-export const MAX_ENTRY_BYTES = 1_800_000;
+const MAX_ENTRY_BYTES = 1_800_000;
 /** Android's AsyncStorage holds 6 MB in all, and the edit queue must always fit. */
-export const MAX_CACHE_BYTES = 4_000_000;
+const MAX_CACHE_BYTES = 4_000_000;
 
 interface CacheStorageOptions {
   keyPrefix: string;

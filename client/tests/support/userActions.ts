@@ -1,0 +1,33 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
+
+import type { Session } from '../../src/api/schema';
+import type { FakeBackend } from './FakeBackend';
+import { advanceTime } from './renderApp';
+
+/** Presses the last match, which is the one in an open dialog, and waits for the result. */
+export async function pressControl(name: string | RegExp, role = 'button'): Promise<void> {
+  fireEvent.press(screen.getAllByRole(role, { name }).at(-1));
+  await advanceTime();
+}
+
+export async function openRoute(url: string): Promise<void> {
+  act(() => router.navigate(url));
+  await advanceTime();
+}
+
+/** Goes from Welcome through the code screen. */
+export async function signIn(backend: FakeBackend, session: Session): Promise<void> {
+  backend.setRoute('POST /auth/code', undefined);
+  backend.setRoute('POST /auth/verify', session);
+  fireEvent.changeText(screen.getByLabelText('E-mail address'), 'rider@example.com');
+  await pressControl('Send me a code');
+  fireEvent.changeText(screen.getByLabelText('6-digit code'), '123456');
+  await advanceTime();
+}
+
+export async function signOut(): Promise<void> {
+  await openRoute('/profile');
+  await pressControl('Sign out');
+  await pressControl('Sign out');
+}
