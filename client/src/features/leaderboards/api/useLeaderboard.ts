@@ -1,4 +1,4 @@
-import type { LeaderboardKind, LeaderboardPeriod, LeaderboardRow } from '../../../api/schema';
+import type { Leaderboard, LeaderboardKind, LeaderboardPeriod, LeaderboardRow } from '../../../api/schema';
 import { useApi } from '../../../api/useApi';
 import { useHasWeekEnded } from '../../../hooks/useCurrentWeekData';
 import { usePagedQuery } from '../../../hooks/usePagedQuery';
@@ -8,7 +8,7 @@ const getRowKey = (row: LeaderboardRow) => row.id;
 /** Returns the home city's leaderboard. A weekly one has no rows from its reset until the new week arrives. */
 export function useLeaderboard(kind: LeaderboardKind, period: LeaderboardPeriod) {
   const api = useApi();
-  const query = usePagedQuery({
+  const query = usePagedQuery<Leaderboard>({
     queryKey: ['territory', 'leaderboard', kind, period],
     fetchPage: (cursor, signal) => api.get('/leaderboards', { query: { kind, period, cursor }, signal }),
     getItemKey: getRowKey,
