@@ -1,5 +1,6 @@
 import { type ApiClient, createApiClient } from './api/apiClient';
 import { raiseNotifications } from './features/notifications/api/raiseNotifications';
+import { syncHealthStoreInBackground } from './features/sources/api/syncHealthStore';
 import type { Ports } from './ports/ports';
 import { readSession } from './store/sessionStorage';
 
@@ -9,7 +10,10 @@ export interface BackgroundContext {
   userId: string;
 }
 
-const backgroundJobs: ((context: BackgroundContext) => Promise<void>)[] = [raiseNotifications];
+const backgroundJobs: ((context: BackgroundContext) => Promise<void>)[] = [
+  raiseNotifications,
+  syncHealthStoreInBackground,
+];
 
 /** The body of the background task. A job that fails does not cut the others short. */
 export async function runBackgroundSync(ports: Ports): Promise<void> {

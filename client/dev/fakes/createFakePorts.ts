@@ -5,6 +5,7 @@ import { FakeBackgroundTask } from './FakeBackgroundTask';
 import { FakeClock } from './FakeClock';
 import { FakeConsentBrowser } from './FakeConsentBrowser';
 import { FakeCrashReporter } from './FakeCrashReporter';
+import { FakeHealthStore } from './FakeHealthStore';
 import { FakeLocalNotifications } from './FakeLocalNotifications';
 import { FakeLocation } from './FakeLocation';
 import { FakeNetworkStatus } from './FakeNetworkStatus';
@@ -21,18 +22,20 @@ export function createFakePorts(
   transport: Transport,
   onSystemUi?: SystemUiListener,
 ) {
+  const systemSettings = new FakeSystemSettings(onSystemUi);
   return {
     backgroundTask: new FakeBackgroundTask(),
     clock: new FakeClock(settings),
     consentBrowser: new FakeConsentBrowser(),
     crashReporter: new FakeCrashReporter(),
+    healthStore: new FakeHealthStore(settings, systemSettings),
     location: new FakeLocation(settings),
     networkStatus: new FakeNetworkStatus(settings),
     notifications: new FakeLocalNotifications(settings),
     photoLibrary: new FakePhotoLibrary(settings, onSystemUi),
     secureStorage: new FakeSecureStorage(),
     sharing: new FakeSharing(onSystemUi),
-    systemSettings: new FakeSystemSettings(onSystemUi),
+    systemSettings,
     transport: withAirplaneMode(transport, settings),
   } satisfies Partial<Ports>;
 }

@@ -1,3 +1,5 @@
+import { Platform } from 'react-native';
+
 import type { Ports } from '../ports/ports';
 import { getApiUrl } from './apiUrl';
 import { backgroundTask } from './backgroundTask';
@@ -5,6 +7,8 @@ import { clock } from './clock';
 import { consentBrowser } from './consentBrowser';
 import { createCrashReporter } from './crashReporter';
 import { filePicker } from './filePicker';
+import { healthConnect } from './health/healthConnect';
+import { healthKit } from './health/healthKit';
 import { localNotifications } from './localNotifications';
 import { location } from './location';
 import { NativeMapView } from './map/NativeMapView';
@@ -22,6 +26,7 @@ export function createNativePorts(): Ports {
     consentBrowser,
     crashReporter: createCrashReporter(),
     filePicker,
+    healthStore: Platform.OS === 'ios' ? healthKit : healthConnect,
     location,
     MapView: NativeMapView,
     networkStatus,

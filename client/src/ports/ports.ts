@@ -3,6 +3,7 @@ import type { Clock } from './clock';
 import type { ConsentBrowser } from './consentBrowser';
 import type { CrashReporter } from './crashReporter';
 import type { FilePicker } from './filePicker';
+import type { HealthStore } from './healthStore';
 import type { LocalNotifications } from './localNotifications';
 import type { LocationService } from './location';
 import type { MapViewPort } from './mapView';
@@ -20,6 +21,7 @@ export interface Ports {
   consentBrowser: ConsentBrowser;
   crashReporter: CrashReporter;
   filePicker: FilePicker;
+  healthStore: HealthStore;
   location: LocationService;
   MapView: MapViewPort;
   networkStatus: NetworkStatus;

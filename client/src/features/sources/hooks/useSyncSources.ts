@@ -1,0 +1,36 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useCallback } from 'react';
+
+import type { LinkableSource } from '../../../api/schema';
+import { invalidateTopics } from '../../../api/topics';
+import { useApi } from '../../../api/useApi';
+import { useHealthSync } from '../api/useHealthSync';
+
+/** Returns a function that reads the health store, or has the server queue a sync of a platform. */
+export function useSyncSource(): (source: LinkableSource) => Promise<void> {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  const syncHealth = useHealthSync().mutateAsync;
+  return useCallback(
+    async (source) => {
+      if (source === 'health') return syncHealth({ canPrompt: false });
+      await api.post('/rides/import', { body: { source } });
+      await invalidateTopics(queryClient, ['imports']);
+    },
+    [api, queryClient, syncHealth],
+  );
+}
+
+/**
+ * Returns a function that syncs every linked source. It never rejects: a source that fails delays no other,
+ * and is tried again by the next sync. A platform's rides arrive afterwards, with a live event.
+ */
+export function useSyncSources(): () => Promise<void> {
+  const api = useApi();
+  const syncSource = useSyncSource();
+  return useCallback(async () => {
+    const links = await api.get('/sources').catch(() => []);
+    const activeLinks = links.filter((link) => link.isAvailable && link.status === 'linked');
+    await Promise.allSettled(activeLinks.map((link) => syncSource(link.source)));
+  }, [api, syncSource]);
+}
