@@ -24,5 +24,5 @@ export const mapExport = {
     title: "The image wasn't saved",
     message: 'Allow Spokeland to add photos in Settings, or use Share.',
   },
-  failed: "The image couldn't be made. Try again.",
+  failed: "The image couldn't be exported. Try again.",
 } as const;

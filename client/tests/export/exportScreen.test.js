@@ -1,0 +1,77 @@
+import { screen } from '@testing-library/react-native';
+
+import { OWN_CELL_ID, PACK, PACK_CELL_ID, renderContest, RIVAL_CELL_ID, VIEWER } from '../map/contest';
+import { getCellColors, pressControl } from '../map/mapDriver';
+import { buildCellMap } from '../support/fixtures';
+import { renderApp } from '../support/renderApp';
+
+const url = '/export';
+
+test('the image has the viewer’s cells and no rival’s', async () => {
+  await renderContest({ url });
+  expect([getCellColors(OWN_CELL_ID), getCellColors(RIVAL_CELL_ID)]).toEqual([[VIEWER.color], []]);
+});
+
+test('the caption has the count, the city, the rider and the week', async () => {
+  await renderContest({ url });
+  expect(screen.getByLabelText('Preview of the image')).toHaveTextContent(
+    /1 square of Berlin.*Mara · week 19, 2025/,
+  );
+});
+
+test('the caption does not name the home city over a territory elsewhere', async () => {
+  const cellMap = buildCellMap({ owners: [{ ...VIEWER, cellIds: ['31S-470-4380'] }] });
+  await renderContest({ url, routes: { 'GET /cells': cellMap } });
+  expect(screen.getByText('1 square')).toBeOnTheScreen();
+});
+
+test('My explored counts every explored cell', async () => {
+  await renderContest({ url });
+  await pressControl('radio', 'My explored');
+  expect(screen.getByText('3 squares of Berlin')).toBeOnTheScreen();
+});
+
+test('a pack’s image has the pack’s cells', async () => {
+  await renderContest({ url });
+  await pressControl('radio', PACK.name);
+  expect(getCellColors(PACK_CELL_ID)).toEqual([PACK.color]);
+});
+
+test('Save and Share deliver the same 1080 px image in the chosen style', async () => {
+  const { ports } = await renderContest({ url });
+  await pressControl('radio', 'Satellite');
+
+  await pressControl('button', 'Save to photos');
+  await pressControl('button', 'Share');
+
+  expect(ports.photoLibrary.savedImageUris).toEqual(['file:///map-satellite-1080.png']);
+  expect(ports.sharing.sharedImageUris).toEqual(ports.photoLibrary.savedImageUris);
+});
+
+describe('without the photo permission', () => {
+  test('Save shows an error', async () => {
+    await renderContest({ url, device: { isPhotosDenied: true } });
+    await pressControl('button', 'Save to photos');
+    expect(screen.getByText("The image wasn't saved")).toBeOnTheScreen();
+  });
+
+  test('Share still works', async () => {
+    const { ports } = await renderContest({ url, device: { isPhotosDenied: true } });
+    await pressControl('button', 'Save to photos');
+    await pressControl('button', 'Share');
+    expect(ports.sharing.sharedImageUris).toHaveLength(1);
+  });
+});
+
+test('a failure of the photo library is reported', async () => {
+  const configurePorts = (ports) =>
+    jest.spyOn(ports.photoLibrary, 'saveImage').mockRejectedValue(new Error('disk full'));
+  await renderContest({ url, configurePorts });
+  await pressControl('button', 'Save to photos');
+  expect(screen.getByText("The image couldn't be exported. Try again.")).toBeOnTheScreen();
+});
+
+test('an empty territory cannot be saved', async () => {
+  await renderApp({ url });
+  expect(screen.getByRole('button', { name: 'Save to photos' })).toBeDisabled();
+});
