@@ -2,6 +2,7 @@ package activity
 
 import (
 	"regexp"
+	"strings"
 
 	"github.com/muktihari/fit/profile/typedef"
 )
@@ -10,10 +11,11 @@ import (
 var (
 	motorSportPattern = regexp.MustCompile(`(?i)motor|horse`)
 	cyclingPattern    = regexp.MustCompile(`(?i)cycl|bik|ride|mtb|gravel|velo`)
-	// The numbers are Strava's codes for a hike, a run and a walk.
-	otherSportPattern = regexp.MustCompile(`(?i)^(4|9|10)$|run|jog|walk|hik|trek|swim|ski|skat|snow|rowing|paddl|` +
+	// The numbers are Strava's codes for a hike, a run, a walk and a swim.
+	otherSportPattern = regexp.MustCompile(`(?i)^(4|9|10|16)$|run|jog|walk|hik|trek|swim|ski|skat|snow|rowing|paddl|` +
 		`kayak|canoe|sail|surf|boat|climb|mountaineer|golf|driv|flying|glid|transition|yoga|strength|elliptical`)
-	indoorPattern = regexp.MustCompile(`(?i)virtual|indoor|trainer|spinning|stationary`)
+	// 17 is Strava's code for a virtual ride.
+	indoorPattern = regexp.MustCompile(`(?i)^17$|virtual|indoor|trainer|spinning|stationary`)
 
 	trainerAppPattern = regexp.MustCompile(`(?i)zwift|trainer.?(road|day)|whoosh|rouvy|virtual.?training|` +
 		`training.?peaks.?virtual|indievelo|sufferfest|\bsystm\b|\brgt\b|bkool|fulgaz|kinomap|tacx|peloton|wattbike`)
@@ -35,6 +37,14 @@ func classifySportLabel(label string) Kind {
 
 func classifyCreator(creator string) Kind {
 	if trainerAppPattern.MatchString(normalizeName(creator)) {
+		return KindIndoor
+	}
+	return KindCycling
+}
+
+// classifyTitle recognizes the title that Zwift gives a ride, which survives an export by another app.
+func classifyTitle(title string) Kind {
+	if strings.Contains(title, "Zwift - ") {
 		return KindIndoor
 	}
 	return KindCycling

@@ -23,7 +23,7 @@ var gzipMagic = []byte{0x1f, 0x8b}
 // of r. The file is streamed, so memory is proportional to its points.
 func Decode(r io.Reader) ([]Activity, error) {
 	file := &limitedReader{source: r, quantity: "bytes", limit: MaxFileBytes}
-	activities, err := decodeFile(bufio.NewReader(file))
+	activities, err := decodeFile(file)
 	if file.err != nil {
 		return nil, fmt.Errorf("read activity file: %w", file.err)
 	}
@@ -40,15 +40,16 @@ func Decode(r io.Reader) ([]Activity, error) {
 	return activities, nil
 }
 
-func decodeFile(file *bufio.Reader) ([]Activity, error) {
-	if magic, _ := file.Peek(len(gzipMagic)); !bytes.Equal(magic, gzipMagic) {
-		return decodeContent(file)
+func decodeFile(file *limitedReader) ([]Activity, error) {
+	buffered := bufio.NewReader(file)
+	if magic, _ := buffered.Peek(len(gzipMagic)); !bytes.Equal(magic, gzipMagic) {
+		return decodeContent(buffered)
 	}
-	archive, err := gzip.NewReader(file)
+	archive, err := gzip.NewReader(buffered)
 	if err != nil {
 		return nil, fmt.Errorf("%w: %w", ErrInvalidFormat, err)
 	}
-	content := &limitedReader{source: gzipContent{archive}, quantity: "decompressed bytes", limit: MaxFileBytes}
+	content := &limitedReader{source: &gzipContent{file: file, archive: archive}, quantity: "decompressed bytes", limit: MaxFileBytes}
 	activities, err := decodeContent(bufio.NewReader(content))
 	if err == nil {
 		// The checksum follows the content, and only reading to the end verifies it.
@@ -62,12 +63,17 @@ func decodeFile(file *bufio.Reader) ([]Activity, error) {
 
 // gzipContent reads a gzip stream. One that was cut short just ends; a corrupt one is ErrInvalidFormat.
 type gzipContent struct {
-	archive *gzip.Reader
+	file      *limitedReader
+	archive   *gzip.Reader
+	byteCount int
 }
 
-func (c gzipContent) Read(buffer []byte) (int, error) {
+func (c *gzipContent) Read(buffer []byte) (int, error) {
 	count, err := c.archive.Read(buffer)
+	c.byteCount += count
 	switch {
+	case (c.byteCount-compressionGraceBytes)/maxCompressionRatio > c.file.byteCount:
+		return 0, newLimitError("decompressed bytes for each compressed byte", maxCompressionRatio)
 	case err == nil:
 		return count, nil
 	// ErrHeader after the first header means padding behind a complete stream.

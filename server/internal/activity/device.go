@@ -58,6 +58,7 @@ func formatFITDevice(fileID *mesgdef.FileId, deviceProductName string) string {
 // formatGarminProduct turns a profile name such as "fr920xt_japan" into "Forerunner 920XT".
 func formatGarminProduct(product typedef.GarminProduct) string {
 	name := strings.Replace(strings.ToLower(product.String()), "vivo_", "vivo", 1)
+	name = strings.Replace(name, "venusq", "venu_sq", 1)
 	name = garminVariantPattern.ReplaceAllString(name, "$2")
 	name = garminModelNumberPattern.ReplaceAllString(name, "${1}_$2")
 	if model, isForerunner := strings.CutPrefix(name, "fr_"); isForerunner {

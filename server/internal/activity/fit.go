@@ -45,7 +45,8 @@ type fitFile struct {
 	// A session is written after its leg and a sport message before it, so a file that was cut short has
 	// more of the latter.
 	sessionLegs, sportLegs []fitLeg
-	fieldDescriptionCount  int
+
+	messageCount, fieldDescriptionCount int
 }
 
 func isFITHeader(header []byte) bool {
@@ -87,6 +88,8 @@ func decodeFIT(content io.Reader) ([]Activity, error) {
 
 // OnMesg implements decoder.MesgListener.
 func (f *fitFile) OnMesg(message proto.Message) {
+	f.messageCount++
+	f.enforceLimit(f.messageCount, "FIT messages", maxFITMessageCount)
 	switch message.Num {
 	case typedef.MesgNumRecord:
 		if point := readFITPoint(&message); point.HasPosition() {

@@ -15,7 +15,9 @@ type gpxFormat struct {
 	title   string
 	// tracks holds each trk and rte element.
 	tracks activityList
-	point  scoring.Point
+	// hasTrackType limits the costly classification to one type element for each track.
+	hasTrackType bool
+	point        scoring.Point
 }
 
 func (f *gpxFormat) startElement(parent string, element xml.StartElement) error {
@@ -27,8 +29,10 @@ func (f *gpxFormat) startElement(parent string, element xml.StartElement) error 
 			UnixS: math.NaN(),
 		}
 	case parent == "gpx" && name == "trk":
+		f.hasTrackType = false
 		return f.tracks.startActivity(KindCycling)
 	case parent == "gpx" && name == "rte":
+		f.hasTrackType = false
 		return f.tracks.startActivity(KindCourse)
 	}
 	return nil
@@ -45,9 +49,9 @@ func (f *gpxFormat) endElement(parent, name string, text []byte) error {
 		f.tracks.last().Title = normalizeName(string(text))
 	case name == "name" && (parent == "metadata" || parent == "gpx"):
 		f.title = string(text)
-	case name == "type" && isTrackChild:
+	case name == "type" && isTrackChild && !f.hasTrackType:
 		track := f.tracks.last()
-		track.Kind = max(track.Kind, classifySportLabel(string(text)))
+		track.Kind, f.hasTrackType = max(track.Kind, classifySportLabel(string(text))), true
 	}
 	return nil
 }
@@ -64,7 +68,7 @@ func (f *gpxFormat) listActivities() []Activity {
 	}
 	kind := slices.MinFunc(tracks, func(a, b Activity) int { return cmp.Compare(a.Kind, b.Kind) }).Kind
 
-	joined := Activity{DeviceName: formatCreator(f.creator), Kind: max(kind, classifyCreator(f.creator))}
+	joined := Activity{DeviceName: formatCreator(f.creator)}
 	for _, track := range tracks {
 		if track.Kind == kind {
 			joined.Title = cmp.Or(joined.Title, track.Title)
@@ -72,6 +76,7 @@ func (f *gpxFormat) listActivities() []Activity {
 		}
 	}
 	joined.Title = cmp.Or(joined.Title, f.title)
+	joined.Kind = max(kind, classifyCreator(f.creator), classifyTitle(joined.Title))
 	return []Activity{joined}
 }
 

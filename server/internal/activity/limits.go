@@ -17,11 +17,18 @@ const (
 	maxDistanceM     = 5_000_000
 	maxActivityCount = 1_000
 
-	maxFITBytes = 64 << 20
-	// The FIT decoder keeps every developer field description, and searches them for each field.
-	maxFITFieldDescriptionCount = 512
+	// Ride files compress by less than 100 to 1. The ratio refuses a decompression bomb long before
+	// MaxFileBytes does, and applies beyond the first compressionGraceBytes.
+	maxCompressionRatio   = 200
+	compressionGraceBytes = 2 << 20
 
-	maxXMLDepth = 32
+	maxFITBytes        = 64 << 20
+	maxFITMessageCount = 5_000_000
+	// The FIT decoder keeps every developer field description, and searches them for each field.
+	maxFITFieldDescriptionCount = 256
+
+	maxXMLDepth        = 32
+	maxXMLElementCount = 10_000_000
 	// The XML decoder buffers a whole tag, comment or run of text.
 	maxXMLTokenBytes = 1 << 20
 )

@@ -53,7 +53,7 @@ func (f *tcxFormat) listActivities() []Activity {
 	activities := f.activities.list()
 	for i := range activities {
 		activity := &activities[i]
-		activity.Kind = max(activity.Kind, classifyCreator(activity.DeviceName), classifyCreator(f.author))
+		activity.Kind = max(activity.Kind, classifyCreator(activity.DeviceName), classifyCreator(f.author), classifyTitle(activity.Title))
 		activity.DeviceName = formatCreator(cmp.Or(activity.DeviceName, f.author))
 	}
 	return activities

@@ -28,13 +28,15 @@ type Track struct {
 	AverageSpeedKmh float64
 }
 
-// section is a run of points with no gap between them.
-type section struct {
-	points []Point
-	// stepsM[i] is the distance from points[i] to points[i+1].
-	stepsM []float64
-	// isMotorized marks a section that is dropped and always leaves a gap.
-	isMotorized bool
+// Start returns the first point of a track that has a segment.
+func (t Track) Start() Point {
+	return t.Segments[0][0]
+}
+
+// End returns the last point of a track that has a segment.
+func (t Track) End() Point {
+	last := t.Segments[len(t.Segments)-1]
+	return last[len(last)-1]
 }
 
 // CleanTrack drops unusable points, spikes, motorized sections and short segments, and splits the rest at
@@ -55,27 +57,6 @@ func CleanTrack(recorded []Point) Track {
 	}
 	segments, distanceM := joinSections(classified, gapThresholdM)
 	return Track{Segments: segments, DistanceM: distanceM, AverageSpeedKmh: averageSpeedKmh}
-}
-
-func newSection(points []Point) section {
-	stepsM := make([]float64, len(points)-1)
-	for i := range stepsM {
-		stepsM[i] = MeasureDistance(points[i], points[i+1])
-	}
-	return section{points: points, stepsM: stepsM}
-}
-
-func (s section) measureLength() float64 {
-	lengthM := 0.0
-	for _, stepM := range s.stepsM {
-		lengthM += stepM
-	}
-	return lengthM
-}
-
-// slice returns the part from the point at index first to the one at index last, inclusive.
-func (s section) slice(first, last int) section {
-	return section{points: s.points[first : last+1], stepsM: s.stepsM[first:last]}
 }
 
 // repairTimes makes times non-decreasing and interpolates the missing ones. Outside the first and last
@@ -112,10 +93,6 @@ func (s section) interpolateTimes() {
 	for i := 1; i < len(s.points)-1; i++ {
 		s.points[i].UnixS = s.points[i-1].UnixS + s.stepsM[i-1]*secondsPerMetre
 	}
-}
-
-func (s section) measureDuration() float64 {
-	return s.points[len(s.points)-1].UnixS - s.points[0].UnixS
 }
 
 func findGapThreshold(stepsM []float64) float64 {
@@ -182,7 +159,7 @@ func measureAverageSpeed(sections []section) float64 {
 
 // splitAtMotorized splits the section into alternating ridden and motorized parts.
 func (s section) splitAtMotorized() []section {
-	isMotorized := markMotorizedPoints(s.points)
+	isMotorized := s.markMotorizedPoints()
 	var parts []section
 	first := 0
 	for i := range s.points {
@@ -196,22 +173,27 @@ func (s section) splitAtMotorized() []section {
 	return parts
 }
 
-func markMotorizedPoints(points []Point) []bool {
-	isMotorized := make([]bool, len(points))
-	end, firstUnmarked := 0, 0
-	for i, start := range points {
-		for end < len(points) && points[end].UnixS-start.UnixS < motorizedWindowS {
-			end++
+func (s section) markMotorizedPoints() []bool {
+	isMotorized := make([]bool, len(s.points))
+	end, firstUnmarked, pathM := 0, 0, 0.0
+	for i, stepM := range s.stepsM {
+		start := s.points[i]
+		for ; s.points[end].UnixS-start.UnixS < motorizedWindowS; end++ {
+			if end == len(s.stepsM) {
+				return isMotorized
+			}
+			pathM += s.stepsM[end]
 		}
-		if end == len(points) {
-			break
-		}
-		if isFasterThan(minMotorizedSpeedKmh, MeasureDistance(start, points[end]), points[end].UnixS-start.UnixS) {
+		// The path is at least as long as the straight line, and is already measured.
+		durationS := s.points[end].UnixS - start.UnixS
+		if isFasterThan(minMotorizedSpeedKmh, pathM, durationS) &&
+			isFasterThan(minMotorizedSpeedKmh, MeasureDistance(start, s.points[end]), durationS) {
 			for j := max(i, firstUnmarked); j <= end; j++ {
 				isMotorized[j] = true
 			}
 			firstUnmarked = end + 1
 		}
+		pathM -= stepM
 	}
 	return isMotorized
 }
@@ -241,15 +223,4 @@ func joinSections(sections []section, gapThresholdM float64) (segments [][]Point
 		canJoin = true
 	}
 	return segments, distanceM
-}
-
-// Start returns the first point of a track that has a segment.
-func (t Track) Start() Point {
-	return t.Segments[0][0]
-}
-
-// End returns the last point of a track that has a segment.
-func (t Track) End() Point {
-	last := t.Segments[len(t.Segments)-1]
-	return last[len(last)-1]
 }

@@ -1,7 +1,7 @@
 package scoring
 
 const (
-	edgesPerLeaf = 8
+	edgesPerLeaf = 16
 	rootNode     = 1
 )
 

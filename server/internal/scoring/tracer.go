@@ -14,6 +14,14 @@ type cursor struct {
 	fraction float64
 }
 
+// advanceEdge returns the start of the adjacent edge of the track, in the direction of travel.
+func (c cursor) advanceEdge() cursor {
+	if c.isReversed {
+		return cursor{edgeIndex: c.edgeIndex - 1, isReversed: true}
+	}
+	return cursor{edgeIndex: c.edgeIndex + 1}
+}
+
 // boundaryTracer walks the boundary of a face by taking the leftmost branch at every node. It computes
 // only the nodes that it passes: laps and stationary jitter have quadratically many others.
 type boundaryTracer struct {
@@ -23,9 +31,8 @@ type boundaryTracer struct {
 	isVertexVisited   []bool
 	isCrossingVisited map[cursor]bool
 
-	// nearbyEdges are the edges that can touch those of cachedLeaf, in which a walk tends to continue.
-	nearbyEdges []int
-	cachedLeaf  int
+	// nearby describes the leaf of the latest step, in which a walk tends to continue.
+	nearby neighborhood
 
 	corners orb.Ring
 }
@@ -35,6 +42,7 @@ func newBoundaryTracer(edges []edge, budget *workBudget) *boundaryTracer {
 		edgeTree:          newEdgeTree(edges, budget),
 		isVertexVisited:   make([]bool, 2*len(edges)),
 		isCrossingVisited: map[cursor]bool{},
+		corners:           make(orb.Ring, 0, len(edges)),
 	}
 }
 
@@ -85,12 +93,16 @@ func (t *boundaryTracer) orientEdge(c cursor) edge {
 // findNextCorner advances to the next change of direction. Along overlapping edges a position has several
 // cursors, but a corner always gets that of the lowest edge index, so it identifies the boundary.
 func (t *boundaryTracer) findNextCorner(c cursor) cursor {
-	for !t.budget.isExhausted() {
-		if leaf := t.findLeaf(c.edgeIndex); leaf != t.cachedLeaf {
-			t.nearbyEdges, t.cachedLeaf = t.appendIntersecting(t.nearbyEdges[:0], rootNode, t.boxes[leaf]), leaf
+	for t.budget.spend(len(t.nearby.edgeIndexes)) {
+		if leaf := t.findLeaf(c.edgeIndex); leaf != t.nearby.leaf {
+			t.nearby.load(t.edgeTree, leaf)
 		}
 		current := t.orientEdge(c)
-		c = t.findNextBranch(current, c.fraction, t.nearbyEdges)
+		if next := c.advanceEdge(); t.nearby.isOnlyBranch(current, next.edgeIndex) {
+			c = next
+		} else {
+			c = t.findNextBranch(current, c.fraction, t.nearby.edgeIndexes)
+		}
 		if rankTurn(current.direction(), t.orientEdge(c).direction()) != turnNone {
 			break
 		}
@@ -106,7 +118,6 @@ func (t *boundaryTracer) findWestCursor(vertex vector) cursor {
 
 // findNextBranch returns the leftmost branch at the first node of current after startFraction.
 func (t *boundaryTracer) findNextBranch(current edge, startFraction float64, candidates []int) cursor {
-	t.budget.spend(len(candidates))
 	heading, bounds := current.direction(), current.bounds()
 
 	var best cursor
