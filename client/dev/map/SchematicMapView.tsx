@@ -1,26 +1,30 @@
+import { toPng } from 'html-to-image';
 import type { GeoJSONSource, Map as MapLibreMap, MapMouseEvent } from 'maplibre-gl';
 import { useEffect, useEffectEvent, useImperativeHandle, useRef, type CSSProperties } from 'react';
-import { Text } from 'react-native';
-import { captureRef } from 'react-native-view-shot';
+import { Text, useWindowDimensions } from 'react-native';
 
 import type { MapViewProps } from '../../src/ports/mapView';
 import { BASEMAP_COLORS } from '../../src/theme/basemapColors';
 import { createOverlayData, OVERLAY_SOURCE } from './schematicStyle';
-import { useMapLibre } from './useMapLibre';
+import { useMapLibre, type MapElement } from './useMapLibre';
 
 const CAMERA_ANIMATION_MS = 500;
 const USER_POSITION_COLOR = '#3b82f6';
 const FILL_PARENT: CSSProperties = { position: 'absolute', inset: 0, overflow: 'hidden' };
 
-async function captureImage(map: MapLibreMap | undefined, sizePx: number): Promise<string> {
-  const frame = map?.getContainer().parentElement;
-  if (!map || !frame) throw new Error('capture map: the map has not loaded');
+async function captureImage(frame: HTMLElement | null, sizePx: number): Promise<string> {
+  const map = frame?.querySelector<MapElement>('[data-testid=map]')?.map;
+  if (!frame || !map) throw new Error('capture map: the map is not mounted');
+  // A map that was just created for another style gets its overlays only after it has loaded.
+  if (!map.loaded()) await map.once('idle');
   map.setPixelRatio(sizePx / frame.clientWidth);
   await map.once('idle');
-  return captureRef({ current: frame }, { result: 'data-uri', width: sizePx, height: sizePx });
+  return toPng(frame, { canvasWidth: sizePx, canvasHeight: sizePx, pixelRatio: 1 });
 }
 
 function useCamera(map: MapLibreMap | undefined, { cameraBounds, padding, isInteractive }: MapViewProps) {
+  // Unlike a phone, a browser window can be resized.
+  const { width: windowWidth } = useWindowDimensions();
   const fittedMapRef = useRef<MapLibreMap>(undefined);
   const fitCamera = useEffectEvent((loadedMap: MapLibreMap) => {
     const { west, south, east, north } = cameraBounds;
@@ -30,7 +34,7 @@ function useCamera(map: MapLibreMap | undefined, { cameraBounds, padding, isInte
   });
   useEffect(() => {
     if (map) fitCamera(map);
-  }, [map, cameraBounds]);
+  }, [map, cameraBounds, windowWidth]);
 }
 
 function useMapEvents(map: MapLibreMap | undefined, { onLoad, onPress, onViewportChange }: MapViewProps) {
@@ -64,14 +68,15 @@ function useOverlays(map: MapLibreMap | undefined, { overlays, marker, userPosit
 /** The browser's stand-in for the phone's map. */
 export function SchematicMapView({ ref, ...props }: MapViewProps) {
   const { accessibilityLabel, mapStyle, padding, isInteractive, children } = props;
+  const frameRef = useRef<HTMLDivElement>(null);
   const { map, mountMap } = useMapLibre(mapStyle, isInteractive);
   useMapEvents(map, props);
   useCamera(map, props);
   useOverlays(map, props);
-  useImperativeHandle(ref, () => ({ captureImage: (sizePx) => captureImage(map, sizePx) }));
+  useImperativeHandle(ref, () => ({ captureImage: (sizePx) => captureImage(frameRef.current, sizePx) }));
 
   return (
-    <div style={{ ...FILL_PARENT, background: BASEMAP_COLORS[mapStyle].land }}>
+    <div ref={frameRef} style={{ ...FILL_PARENT, background: BASEMAP_COLORS[mapStyle].land }}>
       <div
         ref={mountMap}
         role="group"

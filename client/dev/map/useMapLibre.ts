@@ -6,7 +6,7 @@ import { createSchematicStyle } from './schematicStyle';
 
 /** Browser tests read what is drawn through the `map` property of the map's element. */
 export interface MapElement extends HTMLDivElement {
-  map?: MapLibreMap;
+  map: MapLibreMap;
 }
 
 /** `mountMap` is the ref callback of the map's element. `map` is defined once its style has loaded. */
@@ -14,7 +14,7 @@ export function useMapLibre(mapStyle: MapStyle, isInteractive: boolean) {
   const [loadedMap, setLoadedMap] = useState<MapLibreMap>();
 
   const mountMap = useCallback(
-    (element: MapElement) => {
+    (element: HTMLDivElement) => {
       const map = new MapLibreMap({
         container: element,
         style: createSchematicStyle(mapStyle),
@@ -27,7 +27,7 @@ export function useMapLibre(mapStyle: MapStyle, isInteractive: boolean) {
       });
       map.touchZoomRotate.disableRotation();
       map.on('load', () => setLoadedMap(map));
-      element.map = map;
+      Object.assign(element, { map }) satisfies MapElement;
       return () => {
         setLoadedMap(undefined);
         map.remove();

@@ -10,7 +10,6 @@ export const mapExport = {
     squaresOfCity_other: '{{count, number}} squares of {{city}}',
     week: '{{name}} · week {{week}}, {{year}}',
     explored: '{{name}} · explored so far',
-    garminCredit: 'Includes data from Garmin devices',
   },
   empty: {
     title: 'No squares to show yet',

@@ -9,9 +9,11 @@ import { getMapPalette } from '../../map/core/palette';
 import { parseWeekKey } from '../../map/core/weekKey';
 import type { Scope } from '../../map/hooks/useScopes';
 import { useProfile } from '../../profile/api/useProfile';
+import { useSourceLinks } from '../../sources/api/useSourceLinks';
+import { formatPlatformCredit } from '../../sources/core/sourceNames';
 import { isTerritoryInCity } from '../core/homeTerritory';
 
-export const CAPTION_HEIGHT = 60;
+export const CAPTION_HEIGHT = 72;
 
 export interface ExportCaptionProps {
   mapStyle: MapStyle;
@@ -30,6 +32,7 @@ export function ExportCaption({ mapStyle, scope: { name }, cellIds, weekKey }: E
     () => (homeCity && isTerritoryInCity(cellIds, homeCity) ? homeCity.name : undefined),
     [cellIds, homeCity],
   );
+  const credit = formatPlatformCredit(useSourceLinks().data ?? []);
   const count = cellIds.length;
   const textProps = { allowFontScaling: false, style: { color: palette.foreground } };
 
@@ -52,6 +55,11 @@ export function ExportCaption({ mapStyle, scope: { name }, cellIds, weekKey }: E
             ? t('export.caption.week', { name, ...parseWeekKey(weekKey) })
             : t('export.caption.explored', { name })}
         </Text>
+        {credit ? (
+          <Text {...textProps} variant="tag" className="opacity-80">
+            {credit}
+          </Text>
+        ) : null}
       </View>
     </View>
   );

@@ -1,12 +1,10 @@
 import { useRouter } from 'expo-router';
-import Bike from 'lucide-react-native/icons/bike';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { ListGroup } from '../../../components/ListGroup';
-import { ListRow } from '../../../components/ListRow';
 import { Text } from '../../../components/Text';
 import { useIsOffline } from '../../../hooks/useIsOffline';
 import { useProfile } from '../../profile/api/useProfile';
@@ -15,6 +13,7 @@ import type { MapSelection } from '../core/mapRequest';
 import type { Scope } from '../hooks/useScopes';
 import { LoadError } from './LoadError';
 import { MapStats } from './MapStats';
+import { RidesRow } from './RidesRow';
 import { StatsSkeleton } from './StatsSkeleton';
 import { TargetLegend } from './TargetLegend';
 
@@ -52,7 +51,7 @@ export function MapCard({ scope, mode, areTargetsShown }: MapCardProps) {
   return (
     <ListGroup>
       <View className="py-3">{renderSummary()}</View>
-      <ListRow icon={Bike} title={t('map.actions.myRides')} onPress={() => router.navigate('/rides')} />
+      <RidesRow />
     </ListGroup>
   );
 }

@@ -2,6 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 
 import { useTheme } from '../../../theme/useTheme';
+import { useSourceLinks } from '../../sources/api/useSourceLinks';
+import { ReconnectBanner } from '../../sources/components/ReconnectBanner';
 import type { MapMode, MapSelection } from '../core/mapRequest';
 import type { Scope } from '../hooks/useScopes';
 import { MapPill } from './MapPill';
@@ -19,7 +21,7 @@ interface MapHeaderProps {
 
 export function MapHeader({ scope, scopes, mode, isLocating, onChange }: MapHeaderProps) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const isSyncing = useSourceLinks().data?.some((link) => link.isSyncing && !link.retryAt);
   return (
     <View pointerEvents="box-none" className="gap-2 pt-3">
       <View className="flex-row gap-2">
@@ -35,15 +37,17 @@ export function MapHeader({ scope, scopes, mode, isLocating, onChange }: MapHead
           onChange={(value) => onChange({ scope: value, cellId: undefined, cameraBounds: undefined })}
         />
       </View>
+      <ReconnectBanner />
       <View pointerEvents="none" className="items-center gap-2">
         {mode === 'week' && <ResetCountdown />}
-        {isLocating && (
-          <MapPill
-            label={t('map.location.searching')}
-            leading={<ActivityIndicator aria-hidden color={colors.accent} />}
-          />
-        )}
+        {isSyncing && <ProgressPill label={t('map.syncing')} />}
+        {isLocating && <ProgressPill label={t('map.location.searching')} />}
       </View>
     </View>
   );
+}
+
+function ProgressPill({ label }: { label: string }) {
+  const { colors } = useTheme();
+  return <MapPill label={label} leading={<ActivityIndicator aria-hidden color={colors.accent} />} />;
 }

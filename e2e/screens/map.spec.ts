@@ -1,0 +1,123 @@
+import type { Page } from '@playwright/test';
+
+import { shiftWeekKey } from '../../client/src/features/map/core/weekKey';
+import { captureScreen } from '../support/captureScreen';
+import { setDevice } from '../support/device';
+import { waitForMap } from '../support/map';
+import { expect, test } from '../support/test';
+
+const CELL_MAP_URL = /\/cells\?/;
+const CELL_ID = '33U-391-5820';
+const FAILURE = { status: 500, json: { code: 'internal', message: '' } };
+
+async function captureState(page: Page, expectedText: string | RegExp, name: string): Promise<void> {
+  await expect(page.getByText(expectedText).filter({ visible: true }).first()).toBeVisible();
+  await waitForMap(page);
+  await captureScreen(page, name);
+}
+
+test('this week, its targets and their list', async ({ openApp, demoRider }) => {
+  const page = await openApp(demoRider);
+  await captureState(page, 'within reach', 'map/week');
+  await page.getByRole('switch', { name: 'Highlight targets' }).click();
+  await captureState(page, 'At risk', 'map/targets');
+  await page.getByRole('button', { name: 'List targets and squares' }).click();
+  await captureState(page, /of the centre/, 'map/targets-list');
+});
+
+test('a contested cell', async ({ openApp, demoRider }) => {
+  const { withinReachCellIds } = await demoRider.api.get('/targets');
+  const page = await openApp(demoRider, `/?cellId=${withinReachCellIds[0] ?? CELL_ID}`);
+  await captureState(page, 'Passes this week', 'map/cell');
+});
+
+test('My explored, online and offline', async ({ openApp, demoRider }) => {
+  const page = await openApp(demoRider, '/?mode=explored');
+  await captureState(page, 'max square', 'map/explored');
+  await setDevice(page, { isAirplaneMode: true });
+  await captureState(page, 'Offline, showing last sync', 'map/offline');
+});
+
+test('a pack’s map', async ({ openApp, demoRider }) => {
+  const page = await openApp(demoRider);
+  await page.getByRole('button', { name: 'Whose map: Me' }).click();
+  await captureState(page, 'Your pack against other packs', 'map/scopes');
+  await page.getByRole('radio', { name: 'Your pack against other packs' }).first().click();
+  await captureState(page, 'within reach', 'map/pack');
+});
+
+test('a past week', async ({ openApp, demoRider }) => {
+  const { weekKey } = await demoRider.api.get('/me');
+  const page = await openApp(demoRider, `/week/${shiftWeekKey(weekKey, -1)}`);
+  await captureState(page, 'squares ridden', 'map/past-week');
+});
+
+test('the export and its denied permission', async ({ openApp, demoRider }) => {
+  const page = await openApp(demoRider, '/export', { isPhotosDenied: true });
+  await captureState(page, /squares of Berlin/, 'export/light');
+  await page.getByRole('radio', { name: 'Dark' }).click();
+  await page.getByRole('radio', { name: 'My explored' }).click();
+  await captureState(page, /explored so far/, 'export/dark-explored');
+  await page.getByRole('radio', { name: 'Satellite' }).click();
+  await page.getByRole('button', { name: 'Save to photos' }).click();
+  await captureState(page, "The image wasn't saved", 'export/denied');
+});
+
+test.describe('in an empty city', () => {
+  test.use({ isSeeded: false });
+
+  test('no rides, and location denied', async ({ openApp, rider }) => {
+    const page = await openApp(rider, '/', { isLocationDenied: true });
+    await captureState(page, 'Link a source', 'map/empty');
+    await page.getByRole('button', { name: 'Show my location' }).click();
+    await captureState(page, 'Location is off for Spokeland', 'map/location-denied');
+  });
+
+  test('the other screens without rides', async ({ openApp, rider }) => {
+    const page = await openApp(rider, `/?cellId=${CELL_ID}`);
+    await captureState(page, 'Nobody owns this square', 'map/cell-unowned');
+    await page.goto('/week/2025-W18');
+    await captureState(page, 'You rode no squares', 'map/past-week-empty');
+    await page.goto('/export');
+    await captureState(page, 'No squares to show yet', 'export/empty');
+    await page.goto('/targets');
+    await expect(page.getByText('No squares this week yet')).toBeVisible();
+    await captureScreen(page, 'map/targets-empty');
+  });
+
+  test('no rides this week', async ({ openApp, rider }) => {
+    await rider.uploadRide([CELL_ID, '33U-393-5820'], { startedAt: new Date('2025-04-20T10:00:00Z') });
+    await captureState(await openApp(rider), 'Claim your first square', 'map/invitation');
+  });
+
+  test('the longest names and a hidden rider, in London', async ({ openApp, createRider }) => {
+    const route = ['30U-706-5707', { zone: 30, easting: 710.5, northing: 5709.2 }];
+    const rival = await createRider({ displayName: 'W'.repeat(24), color: '#f97316', cityName: 'London' });
+    const hiddenRival = await createRider({ visibility: 'private' });
+    const viewer = await createRider({ cityName: 'London' });
+    for (const rider of [rival, rival, hiddenRival, viewer]) await rider.uploadRide(route);
+
+    await captureState(await openApp(viewer, '/?cellId=30U-708-5708'), 'hidden rider', 'map/cell-london');
+    await captureState(await openApp(rival, '/export'), /squares of London/, 'export/long-name');
+  });
+
+  for (const [name, url] of [
+    ['map/week', '/'],
+    ['map/past-week', '/week/2025-W18'],
+    ['map/targets', '/targets'],
+    ['export/preview', '/export'],
+  ]) {
+    test(`${url} while loading and after a failure`, async ({ openApp, rider }) => {
+      const page = await openApp(rider, '/credits');
+      await page.route(CELL_MAP_URL, () => undefined);
+      await page.goto(url);
+      await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+      await captureScreen(page, `${name}-loading`);
+
+      await page.route(CELL_MAP_URL, (route) => route.fulfill(FAILURE));
+      await page.reload();
+      await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+      await captureScreen(page, `${name}-error`);
+    });
+  }
+});

@@ -1,0 +1,117 @@
+import { listGridZones, listPaintedCellIds, readCellColors, tapCell } from '../support/map';
+import { expect, test } from '../support/test';
+
+const CELL_ID = '33U-391-5820';
+const EAST_CELL_ID = '33U-392-5820';
+const NORTH_CELL_ID = '33U-391-5821';
+
+/** Enters `CELL_ID` three times. */
+function buildShuttleRoute(neighborCellId: string): string[] {
+  return [CELL_ID, neighborCellId, CELL_ID, neighborCellId, CELL_ID];
+}
+
+test('check 1: a new account sees the empty state and the grid over the home city', async ({
+  openApp,
+  rider,
+}) => {
+  const page = await openApp(rider);
+
+  await expect(page.getByText('No rides yet — link a source or go ride.')).toBeVisible();
+  await expect.poll(() => listGridZones(page)).toEqual([33]);
+  await expect(await tapCell(page, CELL_ID)).toContainText('Nobody owns this square');
+});
+
+test('check 5: a tie goes to the rider who reached the total first', async ({ openApp, createRider }) => {
+  const first = await createRider({ displayName: 'Anna', color: '#ef4444' });
+  const second = await createRider({ displayName: 'Ben' });
+  // The later ride is imported first, so that import order would give the wrong owner.
+  await second.uploadRide(buildShuttleRoute(NORTH_CELL_ID), { startedAt: new Date('2025-05-07T08:00:00Z') });
+  await first.uploadRide(buildShuttleRoute(EAST_CELL_ID), { startedAt: new Date('2025-05-06T08:00:00Z') });
+  const page = await openApp(second);
+  await expect.poll(() => readCellColors(page, [CELL_ID])).toEqual([first.color]);
+
+  const sheet = await tapCell(page, CELL_ID);
+
+  await expect(sheet).toContainText('Anna owns this square');
+  await expect(sheet.getByRole('listitem', { name: /^(Anna|You), 3 passes$/ })).toHaveCount(2);
+});
+
+test('check 7: Monday empties the weekly map and leaves the explored one', async ({
+  openApp,
+  rider,
+  server,
+}) => {
+  await rider.uploadRide([CELL_ID, EAST_CELL_ID]);
+  const page = await openApp(rider);
+  await expect.poll(() => listPaintedCellIds(page, rider.color)).toEqual([CELL_ID, EAST_CELL_ID]);
+
+  await server.setClock(new Date('2025-05-12T00:00:30+02:00'));
+  await page.getByRole('button', { name: 'Start the new week' }).click();
+
+  await expect(page.getByText('Claim your first square this week')).toBeVisible();
+  await expect.poll(() => listPaintedCellIds(page, rider.color)).toEqual([]);
+  await page.getByRole('radio', { name: 'My explored' }).click();
+  await expect.poll(() => listPaintedCellIds(page, rider.color)).toEqual([CELL_ID, EAST_CELL_ID]);
+});
+
+test('check 9: a private rider’s cell shows "hidden rider" as its owner', async ({
+  openApp,
+  createRider,
+  rider,
+}) => {
+  const privateRider = await createRider({ displayName: 'Anna', color: '#ef4444', visibility: 'private' });
+  await privateRider.uploadRide([CELL_ID, EAST_CELL_ID]);
+  const page = await openApp(rider);
+
+  const sheet = await tapCell(page, CELL_ID);
+
+  await expect(sheet).toContainText('hidden rider owns this square');
+  await expect(sheet).not.toContainText('Anna');
+  expect(await listPaintedCellIds(page, privateRider.color)).toEqual([]);
+});
+
+test.describe('in London, where two zones meet', () => {
+  test('both grids are drawn', async ({ openApp, createRider }) => {
+    const page = await openApp(await createRider({ cityName: 'London' }), '/?cellId=30U-708-5707');
+    await expect.poll(() => listGridZones(page)).toEqual([30, 31]);
+  });
+
+  test('a ride across the meridian paints the clipped cell on each side', async ({
+    openApp,
+    createRider,
+  }) => {
+    const rider = await createRider({ cityName: 'London' });
+    await rider.uploadRide(['30U-707-5707', { zone: 30, easting: 709.2, northing: 5707.5 }]);
+
+    const page = await openApp(rider);
+
+    await expect
+      .poll(() => listPaintedCellIds(page, rider.color))
+      .toEqual(['30U-707-5707', '30U-708-5707', '31U-291-5707', '31U-292-5707']);
+    await expect(await tapCell(page, '31U-291-5707')).toContainText('You own this square');
+  });
+});
+
+test('a cell in the list opens on the Map', async ({ openApp, rider }) => {
+  await rider.uploadRide([CELL_ID, EAST_CELL_ID]);
+  const page = await openApp(rider);
+  await page.getByRole('switch', { name: 'Highlight targets' }).click();
+  await page.getByRole('button', { name: 'List targets and squares' }).click();
+
+  await page.getByRole('button', { name: EAST_CELL_ID }).click();
+
+  await expect(page.getByRole('dialog', { name: `Square ${EAST_CELL_ID}` })).toContainText(
+    'You own this square',
+  );
+});
+
+test('the targets export as GPX', async ({ openApp, rider }) => {
+  await rider.uploadRide([CELL_ID, EAST_CELL_ID]);
+  const page = await openApp(rider, '/targets');
+
+  await page.getByRole('button', { name: 'Export GPX' }).click();
+
+  await expect
+    .poll(() => page.evaluate(() => window.spokeland.ports.sharing.sharedTextFiles[0]?.content))
+    .toContain('<gpx');
+});
