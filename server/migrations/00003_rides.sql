@@ -63,6 +63,11 @@ CREATE TABLE ride_tombstones (
   PRIMARY KEY (user_id, source, external_id)
 );
 
+CREATE VIEW known_rides AS
+SELECT user_id, source, external_id, started_at, distance_m, false AS is_deleted FROM rides
+UNION ALL
+SELECT user_id, source, external_id, started_at, distance_m, true FROM ride_tombstones;
+
 CREATE TABLE skipped_activities (
   id bigint GENERATED ALWAYS AS IDENTITY PRIMARY KEY,
   user_id bigint NOT NULL REFERENCES users ON DELETE CASCADE,

@@ -22,7 +22,7 @@ CREATE TABLE cell_totals (
   reached_at timestamptz NOT NULL,
   PRIMARY KEY (owner_id, scope, week_key, cell_id)
 );
-CREATE INDEX cell_totals_by_rank ON cell_totals (week_key, scope, cell_id, traversal_count DESC, reached_at, owner_id);
+CREATE INDEX cell_totals_by_rank ON cell_totals (cell_id, week_key, scope, traversal_count DESC, reached_at, owner_id);
 
 CREATE TABLE weekly_owners (
   week_key text COLLATE "C" NOT NULL,

@@ -21,10 +21,10 @@ var (
 		`training.?peaks.?virtual|indievelo|sufferfest|\bsystm\b|\brgt\b|bkool|fulgaz|kinomap|tacx|peloton|wattbike`)
 )
 
-// classifySportLabel classifies the type of a GPX track or the sport of a TCX activity. An unknown label
+// ClassifySportLabel classifies the type of a GPX track or the sport of a TCX activity. An unknown label
 // is cycling.
-func classifySportLabel(label string) Kind {
-	label = normalizeName(label)
+func ClassifySportLabel(label string) Kind {
+	label = NormalizeName(label)
 	switch {
 	case motorSportPattern.MatchString(label), otherSportPattern.MatchString(label) && !cyclingPattern.MatchString(label):
 		return KindNotCycling
@@ -36,7 +36,7 @@ func classifySportLabel(label string) Kind {
 }
 
 func classifyCreator(creator string) Kind {
-	if trainerAppPattern.MatchString(normalizeName(creator)) {
+	if trainerAppPattern.MatchString(NormalizeName(creator)) {
 		return KindIndoor
 	}
 	return KindCycling

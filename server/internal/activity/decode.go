@@ -32,7 +32,7 @@ func Decode(r io.Reader) ([]Activity, error) {
 	}
 	for i := range activities {
 		activity := &activities[i]
-		activity.Title, activity.DeviceName = normalizeName(activity.Title), normalizeName(activity.DeviceName)
+		activity.Title, activity.DeviceName = NormalizeName(activity.Title), NormalizeName(activity.DeviceName)
 		if first := slices.IndexFunc(activity.Points, scoring.Point.HasTime); first >= 0 {
 			activity.StartedAt = activity.Points[first].Time()
 		}
@@ -91,8 +91,8 @@ func decodeContent(content *bufio.Reader) ([]Activity, error) {
 	return decodeXML(content)
 }
 
-// normalizeName returns text as one line of valid UTF-8 with at most maxNameLength characters.
-func normalizeName(text string) string {
+// NormalizeName returns text as one line of valid UTF-8 with at most maxNameLength characters.
+func NormalizeName(text string) string {
 	words := strings.FieldsFunc(text, func(r rune) bool { return unicode.IsSpace(r) || unicode.IsControl(r) })
 	characters := []rune(strings.Join(words, " "))
 	return string(characters[:min(len(characters), maxNameLength)])

@@ -73,6 +73,6 @@ func formatProfileName(name string) string {
 
 // formatCreator returns the name of the app or device in a GPX or TCX creator.
 func formatCreator(creator string) string {
-	name := creatorSuffixPattern.ReplaceAllString(normalizeName(creator), "")
+	name := creatorSuffixPattern.ReplaceAllString(NormalizeName(creator), "")
 	return strings.Replace(urlPattern.ReplaceAllString(name, "$1"), "StravaGPX", "Strava", 1)
 }

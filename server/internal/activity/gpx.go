@@ -46,12 +46,12 @@ func (f *gpxFormat) endElement(parent, name string, text []byte) error {
 	case name == "time" && parent == "trkpt":
 		f.point.UnixS = parseUnixSeconds(string(text))
 	case name == "name" && isTrackChild:
-		f.tracks.last().Title = normalizeName(string(text))
+		f.tracks.last().Title = NormalizeName(string(text))
 	case name == "name" && (parent == "metadata" || parent == "gpx"):
 		f.title = string(text)
 	case name == "type" && isTrackChild && !f.hasTrackType:
 		track := f.tracks.last()
-		track.Kind, f.hasTrackType = max(track.Kind, classifySportLabel(string(text))), true
+		track.Kind, f.hasTrackType = max(track.Kind, ClassifySportLabel(string(text))), true
 	}
 	return nil
 }

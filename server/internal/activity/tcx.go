@@ -20,7 +20,7 @@ func (f *tcxFormat) startElement(parent string, element xml.StartElement) error 
 	case name == "Trackpoint":
 		f.point = scoring.Point{Lat: math.NaN(), Lon: math.NaN(), UnixS: math.NaN()}
 	case name == "Activity":
-		return f.activities.startActivity(classifySportLabel(findAttribute(element, "Sport")))
+		return f.activities.startActivity(ClassifySportLabel(findAttribute(element, "Sport")))
 	case name == "Course":
 		return f.activities.startActivity(KindCourse)
 	case name == "Transition" && parent == "NextSport":
@@ -40,11 +40,11 @@ func (f *tcxFormat) endElement(parent, name string, text []byte) error {
 	case name == "LongitudeDegrees":
 		f.point.Lon = parseDegrees(string(text))
 	case name == "Notes" && parent == "Activity", name == "Name" && parent == "Course":
-		f.activities.last().Title = normalizeName(string(text))
+		f.activities.last().Title = NormalizeName(string(text))
 	case name == "Name" && parent == "Creator":
-		f.activities.last().DeviceName = normalizeName(string(text))
+		f.activities.last().DeviceName = NormalizeName(string(text))
 	case name == "Name" && parent == "Author":
-		f.author = normalizeName(string(text))
+		f.author = NormalizeName(string(text))
 	}
 	return nil
 }

@@ -1,0 +1,42 @@
+package apitest
+
+import (
+	"spokeland/internal/db"
+	"spokeland/internal/grid"
+	"spokeland/internal/httpapi/api"
+)
+
+// BerlinCell is 33U-389-5819, in the centre of Berlin.
+var BerlinCell = grid.FindCell(52.5145, 13.3716)
+
+// ListRowCells returns cellCount cells from west to east.
+func ListRowCells(west grid.CellID, cellCount int) []grid.CellID {
+	cells := make([]grid.CellID, cellCount)
+	for index := range cells {
+		cells[index] = west.Offset(index, 0)
+	}
+	return cells
+}
+
+// GetCellMap returns the map for a query such as "week=all", or this week's for "".
+func (c Client) GetCellMap(query string) api.CellMap {
+	c.server.t.Helper()
+	return Decode[api.CellMap](c.Get("/cells?" + query))
+}
+
+// GetOwnedCells returns the cells of each owner on GetCellMap(query). Hidden users have the ID 0.
+func (c Client) GetOwnedCells(query string) map[db.ID][]grid.CellID {
+	c.server.t.Helper()
+	cellsByOwnerID := map[db.ID][]grid.CellID{}
+	for _, owner := range c.GetCellMap(query).Owners {
+		ownerID, _ := owner.ID.Get()
+		cellsByOwnerID[ownerID] = owner.CellIDs
+	}
+	return cellsByOwnerID
+}
+
+// GetCellRanking returns the contest between users in a cell.
+func (c Client) GetCellRanking(cell grid.CellID) api.CellRanking {
+	c.server.t.Helper()
+	return Decode[api.CellRanking](c.Get("/cells/" + cell.String()))
+}
