@@ -6,6 +6,11 @@ import { useRequiredContext } from '../hooks/useRequiredContext';
 /** Longer than the fade with which a native modal is dismissed. */
 const DISMISSAL_DELAY_MS = 400;
 
+/** Await it between closing a dialog and presenting a system sheet, which iOS would drop during the fade. */
+export function waitForModalDismissal(): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve, DISMISSAL_DELAY_MS));
+}
+
 const ModalQueueContext = createContext<StoreApi<string[]> | null>(null);
 
 export function ModalQueueProvider({ children }: { children: ReactNode }) {
@@ -26,7 +31,7 @@ export function useCanPresentModal(): boolean {
     return () => {
       const dequeue = (modalIds: string[]) =>
         modalIds.filter((_, index) => index !== modalIds.indexOf(modalId));
-      setTimeout(() => queue.setState(dequeue, true), DISMISSAL_DELAY_MS);
+      void waitForModalDismissal().then(() => queue.setState(dequeue, true));
     };
   }, [queue, modalId]);
 
