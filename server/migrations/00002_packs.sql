@@ -22,6 +22,10 @@ CREATE INDEX pack_members_by_user ON pack_members (user_id);
 ALTER TABLE users ADD FOREIGN KEY (default_pack_id, id) REFERENCES pack_members (pack_id, user_id)
   ON DELETE SET NULL (default_pack_id);
 
+-- A pack competes in the home city of each member. A pair occurs once for each such member.
+CREATE VIEW pack_cities AS
+SELECT pack_id, home_city_id AS city_id FROM pack_members JOIN users ON users.id = pack_members.user_id;
+
 -- Reports whether a viewer may see the cells and identity of a user who has the given visibility.
 CREATE FUNCTION can_see_user(viewer_id bigint, user_id bigint, visibility visibility) RETURNS boolean
 LANGUAGE sql STABLE PARALLEL SAFE

@@ -1,9 +1,14 @@
 package app
 
 import (
+	"context"
+
 	"spokeland/internal/jobs"
+	"spokeland/internal/leaderboard"
 	"spokeland/internal/notification"
+	"spokeland/internal/pack"
 	"spokeland/internal/realtime"
+	"spokeland/internal/user"
 )
 
 // SocialOptions selects the push sender.
@@ -25,4 +30,18 @@ func (a *App) addEventServices() error {
 	return a.jobs.Schedule("purge_notifications", purgeSchedule, a.Notifications.PurgeExpired)
 }
 
-func (a *App) addSocialServices() error { return nil }
+func (a *App) addSocialServices() error {
+	database, now := a.options.Database, a.options.Now
+	a.Leaderboards = &leaderboard.Service{Database: database, Now: now}
+	a.Packs = &pack.Service{
+		Database: database, Rides: a.Rides, Leaderboards: a.Leaderboards, Events: a.Events, RateLimiter: a.RateLimiter, Now: now,
+	}
+	a.Hub = realtime.NewHub(database, a.authenticateSocket, a.options.Logger)
+	a.backgroundLoops = append(a.backgroundLoops, a.Hub.Run)
+	return nil
+}
+
+func (a *App) authenticateSocket(ctx context.Context, token string) (user.User, error) {
+	session, err := a.Auth.Authenticate(ctx, token)
+	return session.User, err
+}

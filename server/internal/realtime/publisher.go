@@ -5,6 +5,7 @@ package realtime
 import (
 	"context"
 	"encoding/json"
+	"fmt"
 	"log/slog"
 	"maps"
 	"slices"
@@ -55,12 +56,19 @@ type TerritoryChange struct {
 	// UserIDs and PackIDs are those whose totals, owned cells or appearance changed.
 	UserIDs []db.ID
 	PackIDs []db.ID
+	// CityIDs adds cities that the users and packs no longer lead to once the change has committed.
+	CityIDs []db.ID
 }
 
 // PublishToUser sends topics to the sockets of one user.
 func (p *Publisher) PublishToUser(ctx context.Context, userID db.ID, topics ...Topic) {
+	p.PublishToUsers(ctx, []db.ID{userID}, topics...)
+}
+
+// PublishToUsers sends topics to the sockets of any number of users.
+func (p *Publisher) PublishToUsers(ctx context.Context, userIDs []db.ID, topics ...Topic) {
 	p.publishAfterCommit(ctx, func(ctx context.Context) error {
-		return p.sendMessages(ctx, message{topics, []audience{buildUserAudience(userID)}})
+		return p.sendMessages(ctx, message{topics, buildAudiences(userIDs, buildUserAudience)})
 	})
 }
 
@@ -81,12 +89,31 @@ func (p *Publisher) PublishTerritoryChange(ctx context.Context, change Territory
 		}
 		packs := buildAudiences(change.PackIDs, buildPackAudience)
 		users := buildAudiences(change.UserIDs, buildUserAudience)
-		cities := buildAudiences(cityIDs, buildCityAudience)
+		cities := buildAudiences(append(cityIDs, change.CityIDs...), buildCityAudience)
 		return p.sendMessages(ctx,
 			message{[]Topic{TopicTerritory}, slices.Concat(users, packs, cities, listCellAreas(change.CellIDs))},
 			message{[]Topic{TopicPacks}, packs},
 		)
 	})
+}
+
+// PublishUserChange reports a change to how a user appears on maps, leaderboards and member lists. previous is the user
+// before the change, so that a former home city is told too. Call it while the user's memberships and totals still exist.
+func (p *Publisher) PublishUserChange(ctx context.Context, previous db.User) error {
+	packIDs, err := p.Database.ListUserPackIDs(ctx, previous.ID)
+	if err != nil {
+		return fmt.Errorf("list packs of user %d: %w", previous.ID, err)
+	}
+	cellIDs, err := p.Database.ListLatestWeekCellIDs(ctx, previous.ID)
+	if err != nil {
+		return fmt.Errorf("list cells of user %d: %w", previous.ID, err)
+	}
+	change := TerritoryChange{CellIDs: cellIDs, UserIDs: []db.ID{previous.ID}, PackIDs: packIDs}
+	if previous.HomeCityID != nil {
+		change.CityIDs = []db.ID{*previous.HomeCityID}
+	}
+	p.PublishTerritoryChange(ctx, change)
+	return nil
 }
 
 func listCellAreas(cellIDs []grid.CellID) []audience {

@@ -7,3 +7,9 @@ SELECT DISTINCT home_city_id::bigint
 FROM users
 WHERE home_city_id IS NOT NULL
   AND id = ANY(@user_ids::bigint[] || ARRAY(SELECT user_id FROM pack_members WHERE pack_id = ANY(@pack_ids::bigint[])));
+
+-- name: ListLatestWeekCellIDs :many
+SELECT cell_id
+FROM cell_totals
+WHERE owner_id = @user_id::bigint AND scope = 'individual'
+  AND week_key = (SELECT max(week_key) FROM cell_totals WHERE owner_id = @user_id::bigint AND scope = 'individual');
