@@ -39,10 +39,6 @@ func (f fixture) uploadRide(client apitest.Client, cellCount int) db.ID {
 	return client.UploadRide(f.Clock.Now().Add(-time.Hour), apitest.BerlinCell, apitest.BerlinCell.Offset(cellCount-1, 0))
 }
 
-func findRidePackID(client apitest.Client, rideID db.ID) *db.ID {
-	return apitest.Decode[api.RideDetail](client.Get("/rides/" + rideID.String())).Ride.PackID
-}
-
 func setDefaultPack(client apitest.Client, packID db.ID) apitest.Response {
 	return client.Patch("/me", map[string]db.ID{"defaultPackId": packID})
 }

@@ -43,8 +43,7 @@ func TestOnlyThisWeeksVisibleRidesForThePackCountAsTraversals(t *testing.T) {
 	f.uploadPackRide(f.member, 2)
 	f.Clock.Set(f.pack.ResetsAt)
 	f.uploadRide(f.member, 3)
-	hiddenRideID := f.uploadPackRide(f.member, 4)
-	f.member.Patch("/rides/"+hiddenRideID.String(), map[string]bool{"hidden": true}).RequireSuccess()
+	f.member.SetRideHidden(f.uploadPackRide(f.member, 4), true)
 
 	apitest.AssertEqual(t, []string{"Ada: 0", "Ben: 0"}, f.listMembers())
 }

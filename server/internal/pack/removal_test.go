@@ -30,8 +30,8 @@ func TestDepartureUnassignsOnlyTheCurrentWeek(t *testing.T) {
 
 		endMembership()
 
-		apitest.AssertEqual(t, &f.pack.ID, findRidePackID(f.member, earlierRideID))
-		apitest.AssertEqual(t, nil, findRidePackID(f.member, currentRideID))
+		apitest.AssertEqual(t, &f.pack.ID, f.member.GetRide(earlierRideID).Ride.PackID)
+		apitest.AssertEqual(t, nil, f.member.GetRide(currentRideID).Ride.PackID)
 		apitest.AssertEqual(t, 2, f.owner.ListPacks()[0].ExploredCellCount)
 	})
 }
@@ -91,7 +91,7 @@ func TestPackIsDeletedWhenItsLastMemberLeaves(t *testing.T) {
 	f.owner.RemoveMember(f.pack.ID, f.owner.ID).RequireSuccess()
 
 	apitest.AssertEqual(t, 0, f.CountRows("SELECT count(*) FROM packs"))
-	apitest.AssertEqual(t, nil, findRidePackID(f.member, earlierRideID))
+	apitest.AssertEqual(t, nil, f.member.GetRide(earlierRideID).Ride.PackID)
 }
 
 func TestDeletingPackLeavesItsMembersTheirRides(t *testing.T) {
@@ -103,7 +103,7 @@ func TestDeletingPackLeavesItsMembersTheirRides(t *testing.T) {
 	f.owner.Delete(f.path).RequireSuccess()
 
 	apitest.AssertEqual(t, nil, f.member.ListPacks())
-	apitest.AssertEqual(t, nil, findRidePackID(f.member, rideID))
+	apitest.AssertEqual(t, nil, f.member.GetRide(rideID).Ride.PackID)
 	apitest.AssertEqual(t, 3, f.member.GetProfile().Stats.DistinctCells)
 }
 
