@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { OWN_CELL_ID, PACK, PACK_CELL_ID, renderContest, RIVAL_CELL_ID, VIEWER } from '../map/contest';
 import { getCellColors, pressControl } from '../map/mapDriver';
-import { buildCellMap } from '../support/fixtures';
+import { buildCellMap, buildSourceLink } from '../support/fixtures';
 import { renderApp } from '../support/renderApp';
 
 const url = '/export';
@@ -23,6 +23,15 @@ test('the caption does not name the home city over a territory elsewhere', async
   const cellMap = buildCellMap({ owners: [{ ...VIEWER, cellIds: ['31S-470-4380'] }] });
   await renderContest({ url, routes: { 'GET /cells': cellMap } });
   expect(screen.getByText('1 square')).toBeOnTheScreen();
+});
+
+test('the caption credits Garmin while it is linked', async () => {
+  const link = buildSourceLink({ source: 'garmin', status: 'linked' });
+  await renderContest({
+    url,
+    routes: { 'GET /sources': [link], 'POST /rides/import': { link, results: [] } },
+  });
+  expect(screen.getByLabelText('Preview of the image')).toHaveTextContent(/Garmin/);
 });
 
 test('My explored counts every explored cell', async () => {

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { getCellCenter } from '../../src/features/map/core/cells';
 import { buildFailure, respondNever } from '../support/FakeBackend';
-import { BERLIN, buildCellMap, buildRide, CURRENT_WEEK } from '../support/fixtures';
+import { BERLIN, buildCellMap, buildRide, buildSourceLink, CURRENT_WEEK } from '../support/fixtures';
 import { advanceTime, renderApp } from '../support/renderApp';
 import {
   CONTEST_ROUTES,
@@ -126,6 +126,25 @@ describe('after an import', () => {
     const { backend } = await renderContest();
     await importRide(backend, { weekKey: '2025-W17' });
     expect(screen.getByRole('radio', { name: 'My explored', includeHiddenElements: true })).toBeChecked();
+  });
+});
+
+describe('sources', () => {
+  test('a revoked link shows the banner', async () => {
+    await renderContest({ routes: { 'GET /sources': [buildSourceLink({ status: 'error' })] } });
+    expect(screen.getByText('Reconnect source')).toBeOnTheScreen();
+  });
+
+  test('the sync button syncs a linked source again', async () => {
+    const link = buildSourceLink({ status: 'linked' });
+    const { backend } = await renderContest({
+      routes: { 'GET /sources': [link], 'POST /rides/import': { link, results: [] } },
+    });
+    const initialCount = backend.listRequests('POST /rides/import').length;
+
+    await pressControl('button', 'Sync rides');
+
+    expect(backend.listRequests('POST /rides/import')).toHaveLength(initialCount + 1);
   });
 });
 

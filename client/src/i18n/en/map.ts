@@ -3,6 +3,7 @@ export const map = {
   rideMapLabel: "Map of the ride's route and squares",
   resetsIn: 'Resets Monday in {{countdown}}',
   hiddenRider: 'hidden rider',
+  hiddenPack: 'Another pack',
   loadFailed: "The squares didn't load",
   mode: { label: 'Period', week: 'This week', explored: 'My explored', packExplored: 'Explored' },
   scope: {

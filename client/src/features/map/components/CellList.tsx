@@ -119,7 +119,7 @@ function CellRow({
       }
       subtitle={
         isRivalOwned
-          ? t('map.targets.ownedBy', { cellId, name: owner.displayName ?? t('map.hiddenRider') })
+          ? t('map.targets.ownedBy', { cellId, name: owner.displayName ?? scope.anonymizedName })
           : cellId
       }
       onPress={() => openMap({ scope: scope.value, cellId })}

@@ -86,7 +86,7 @@ function CellTitle({ cellId, scope, owner }: CellTitleProps) {
     if (owner === undefined) return t('map.cell.unknownOwner');
     if (owner === null) return t('map.cell.unowned');
     if (owner.id === scope.id && !scope.isPack) return t('map.cell.ownedByViewer');
-    return t('map.cell.ownedByOther', { name: owner.displayName ?? t('map.hiddenRider') });
+    return t('map.cell.ownedByOther', { name: owner.displayName ?? scope.anonymizedName });
   }
 
   return (

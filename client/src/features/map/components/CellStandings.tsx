@@ -33,7 +33,7 @@ export function CellStandings({ ranking, scope }: CellStandingsProps) {
   const maxCount = topEntries[0]?.traversalCount ?? 1;
   const scopeName = scope.isPack ? scope.name : t('map.cell.you');
   const getName = (entry: CellEntry) =>
-    entry.id === scope.id ? scopeName : (entry.displayName ?? t('map.hiddenRider'));
+    entry.id === scope.id ? scopeName : (entry.displayName ?? scope.anonymizedName);
 
   return (
     <>

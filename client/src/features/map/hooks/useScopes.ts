@@ -16,6 +16,8 @@ export interface Scope {
   id: string;
   name: string;
   color: string;
+  /** Stands for a rival whose name the server withholds. */
+  anonymizedName: string;
 }
 
 /** Lists the viewer's scopes. The selected one falls back to the viewer, as after leaving a pack. */
@@ -30,11 +32,18 @@ export function useScopes(selectedValue: string): { scopes: Scope[]; scope: Scop
     id,
     name: displayName,
     color,
+    anonymizedName: t('map.hiddenRider'),
   };
   // A pack that is still waiting to be created has a placeholder id and no map.
   const packScopes = packs
     .filter((pack) => PACK_ID_PATTERN.test(pack.id))
-    .map((pack) => ({ ...pack, value: pack.id, label: pack.name, isPack: true }));
+    .map((pack) => ({
+      ...pack,
+      value: pack.id,
+      label: pack.name,
+      isPack: true,
+      anonymizedName: t('map.hiddenPack'),
+    }));
   return {
     scopes: [viewerScope, ...packScopes],
     scope: packScopes.find((scope) => scope.value === selectedValue) ?? viewerScope,
