@@ -59,8 +59,11 @@ func (r *limitedReader) Read(buffer []byte) (int, error) {
 	case r.byteCount > r.limit:
 		r.err = newLimitError(r.quantity, r.limit)
 		return 0, r.err
+	case errors.Is(err, io.EOF) && count > 0:
+		// A buffered consumer would keep the EOF, and never ask again.
+		return count, nil
 	case errors.Is(err, io.EOF):
-		r.isDrained = count == 0
+		r.isDrained = true
 	default:
 		r.err = err
 	}

@@ -48,6 +48,10 @@ func TestPathThatEndsExactlyOnAnEdgeClosesAFace(t *testing.T) {
 	assertFaceAreas(t, buildPath([][2]float64{{0, 0}, {3000, 0}, {3000, 2000}, {1000, 2000}, {1000, 0}}...), 4)
 }
 
+func TestPathThatTouchesAnEdgeFromOutsideLeavesTheFaceClosed(t *testing.T) {
+	assertFaceAreas(t, slices.Concat(buildSquare(0, 2000), buildPath([][2]float64{{1000, -1000}, {1000, 0}}...)), 4)
+}
+
 func TestPathThatEndsOneMillimetreFromAnEdgeClosesNothing(t *testing.T) {
 	assertFaceAreas(t, buildPath([][2]float64{{0, 0}, {3000, 0}, {3000, 2000}, {1000, 2000}, {1000, 0.001}}...))
 }

@@ -133,8 +133,13 @@ func (t *boundaryTracer) findNextBranch(current edge, startFraction float64, can
 			if !ok || fraction <= startFraction || fraction > nodeFraction {
 				break
 			}
-			if branchFraction < 1 && (fraction < nodeFraction || isFurtherLeft(heading, branch.direction(), bestDirection)) {
-				best, bestDirection, nodeFraction = cursor{index, isReversed, branchFraction}, branch.direction(), fraction
+			direction := branch.direction()
+			// Before its end, current itself goes straight on, so only a left turn leaves it.
+			if branchFraction == 1 || fraction < 1 && rankTurn(heading, direction) != turnLeft {
+				continue
+			}
+			if fraction < nodeFraction || isFurtherLeft(heading, direction, bestDirection) {
+				best, bestDirection, nodeFraction = cursor{index, isReversed, branchFraction}, direction, fraction
 			}
 		}
 	}
