@@ -9,7 +9,7 @@ const DARK_BACKGROUND = '#0f172a';
 const LIGHT_BACKGROUND = '#f8fafc';
 const PRIMARY = '#22c55e';
 
-const HEALTH_PERMISSIONS = ['READ_EXERCISE', 'READ_EXERCISE_ROUTES', 'READ_HEALTH_DATA_IN_BACKGROUND'];
+const HEALTH_PERMISSIONS = ['READ_EXERCISE', 'READ_EXERCISE_ROUTES'];
 
 /** Libraries and the project template declare these, and the app uses none of them. */
 const UNUSED_PERMISSIONS = [

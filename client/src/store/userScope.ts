@@ -10,6 +10,7 @@ import { persistQueries } from '../features/offline/api/persistQueries';
 import { sendEdit } from '../features/offline/api/sendEdit';
 import { getAffectedTopics } from '../features/offline/core/edit';
 import { EditQueue } from '../features/offline/core/EditQueue';
+import { UploadQueue } from '../features/sources/api/UploadQueue';
 import type { Ports } from '../ports/ports';
 import type { ConnectivityMonitor } from './connectivityMonitor';
 
@@ -22,6 +23,7 @@ export interface UserScope {
   api: ApiClient;
   queryClient: QueryClient;
   editQueue: EditQueue;
+  uploadQueue: UploadQueue;
   liveConnection: LiveConnection;
   /** Stops all background work and writes to storage. */
   close: () => void;
@@ -52,6 +54,8 @@ export async function openUserScope(options: UserScopeOptions): Promise<UserScop
     onSettled: (edit) => void invalidateTopics(queryClient, getAffectedTopics(edit)),
     onError: (error) => ports.crashReporter.recordError(error),
   });
+  const uploadQueue = new UploadQueue(api, queryClient);
+  const liveConnection = new LiveConnection(ports.transport);
 
   const stopPersisting = session
     ? await persistQueries(queryClient, session.userId, ports.crashReporter)
@@ -68,8 +72,9 @@ export async function openUserScope(options: UserScopeOptions): Promise<UserScop
     unsubscribe();
     stopPersisting?.();
     editQueue.stop();
+    uploadQueue.cancel();
     void queryClient.cancelQueries();
   }
 
-  return { session, api, queryClient, editQueue, liveConnection: new LiveConnection(ports.transport), close };
+  return { session, api, queryClient, editQueue, uploadQueue, liveConnection, close };
 }

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { renderApp } from '../support/renderApp';
+import { advanceTime, renderApp } from '../support/renderApp';
 import { openRoute, pressControl } from '../support/userActions';
 
 const EMPTY_MAP_TEXT = 'No rides yet — link a source or go ride.';
@@ -37,6 +37,19 @@ test('a launch link that fails to render leads back to the map', async () => {
   await pressControl('Back to the map');
 
   expect(screen.getByText(EMPTY_MAP_TEXT)).toBeOnTheScreen();
+});
+
+test('a cached response that breaks a screen does not break it again', async () => {
+  const { backend } = await renderWithBrokenRoute('/profile');
+  backend.setRoute('GET /me/weeks', { items: [null] });
+  backend.emitLiveEvent('rides');
+  await advanceTime(1000);
+
+  backend.setRoute('GET /me/weeks', { items: [] });
+  await pressControl('Back to the map');
+  await openRoute('/profile');
+
+  expect(screen.getByText('Mara')).toBeOnTheScreen();
 });
 
 test('an unknown link leads back to the map', async () => {

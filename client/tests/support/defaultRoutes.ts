@@ -30,6 +30,7 @@ export const DEFAULT_ROUTES: Routes = {
   }),
   'GET /targets': { ...CURRENT_WEEK, withinReachCellIds: [], atRiskCellIds: [] },
   'GET /rides': { items: [] },
+  'POST /rides/import': { link: buildSourceLink(), results: [] },
   'GET /skipped-activities': { items: [] },
   'GET /archive-imports': [],
   'GET /sources': linkableSourceValues.map((source) => buildSourceLink({ source })),

@@ -1,0 +1,82 @@
+import { screen } from '@testing-library/react-native';
+
+import { getCellColors } from '../map/mapDriver';
+import {
+  buildCellMap,
+  buildCellOwner,
+  buildPack,
+  buildProfile,
+  buildRide,
+  CURRENT_WEEK,
+  NEXT_WEEK,
+} from '../support/fixtures';
+import { advanceTime, renderApp } from '../support/renderApp';
+
+const OFFLINE_BAR = 'Offline, showing last sync';
+const owner = buildCellOwner();
+const [cellId] = owner.cellIds;
+
+const routes = {
+  'GET /me': buildProfile({ stats: { distinctCells: 139, rides: 12, distanceM: 480_000, rings: 3 } }),
+  'GET /cells': buildCellMap({ visitedCellIds: owner.cellIds, owners: [owner] }),
+  'GET /rides': { items: [buildRide()] },
+  'GET /packs': [buildPack()],
+};
+
+describe.each([
+  ['without a network', (app) => app.setDevice({ isAirplaneMode: true })],
+  ['while the server is down', (app) => (app.backend.isDown = true)],
+])('a cold start %s', (_, disconnect) => {
+  async function restartOffline(url) {
+    const app = await renderApp({ url, routes });
+    await disconnect(app);
+    await app.restart();
+    expect(screen.getByText(OFFLINE_BAR)).toBeOnTheScreen();
+  }
+
+  test('shows the cached map', async () => {
+    await restartOffline('/');
+
+    expect(getCellColors(cellId)).toEqual([owner.color]);
+  });
+
+  test.each([['statistics', '/profile', '139']])('shows the cached %s', async (_, url, expectedText) => {
+    await restartOffline(url);
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+});
+
+describe("last week's owners", () => {
+  test('are not shown at an offline start after the reset', async () => {
+    const { restart, setDevice, setNow } = await renderApp({ routes });
+    await setDevice({ isAirplaneMode: true });
+
+    await setNow(CURRENT_WEEK.resetsAt);
+    await restart();
+
+    expect(getCellColors(cellId)).toEqual([]);
+  });
+
+  test('leave an open map at the reset, also offline', async () => {
+    const { setDevice, setNow } = await renderApp({ routes });
+    await setDevice({ isAirplaneMode: true });
+    await setNow('2025-05-11T21:59:58Z');
+    expect(getCellColors(cellId)).toEqual([owner.color]);
+
+    await advanceTime(2000);
+
+    expect(getCellColors(cellId)).toEqual([]);
+  });
+
+  test("give way to the new week's when the server resets later than the phone", async () => {
+    const { backend, setNow } = await renderApp({ routes });
+    const rival = buildCellOwner({ id: '2', color: '#2563eb' });
+    await setNow(CURRENT_WEEK.resetsAt);
+
+    backend.setRoute('GET /cells', buildCellMap({ ...NEXT_WEEK, owners: [rival] }));
+    await advanceTime(30_000);
+
+    expect(getCellColors(cellId)).toEqual([rival.color]);
+  });
+});

@@ -1,0 +1,28 @@
+import { captureScreen } from '../support/captureScreen';
+import { waitForMap } from '../support/map';
+import { expect, test } from '../support/test';
+
+const CELL_IDS = ['33U-391-5820', '33U-392-5820'];
+const BANNER_DURATION_MS = 8000;
+
+test.use({ isSeeded: false });
+
+test('the banner for a taken cell', async ({ createRider, openApp, rider }) => {
+  const rival = await createRider({ displayName: 'Wilhelmine von Weißensee', color: '#2563eb' });
+  await rider.uploadRide(CELL_IDS);
+  await rival.uploadRide(CELL_IDS);
+  const page = await openApp(rider);
+  await waitForMap(page);
+  // Four captures take longer than the banner stays.
+  await page.evaluate((durationMs) => {
+    window.setTimeout = new Proxy(window.setTimeout, {
+      apply: (setTimer, _, [callback, delayMs, ...rest]) =>
+        delayMs === durationMs ? 0 : setTimer(callback, delayMs, ...rest),
+    });
+  }, BANNER_DURATION_MS);
+
+  await rival.uploadRide(CELL_IDS);
+
+  await expect(page.getByText('Your cell was taken')).toBeVisible();
+  await captureScreen(page, 'notifications/banner');
+});
