@@ -16,6 +16,8 @@ module.exports = {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/**/*.test.[jt]s?(x)'],
+    // A test of a single-platform library, such as x.ios.test.ts, runs only under that platform's preset.
+    testPathIgnorePatterns: ['/node_modules/', `\\.${platform === 'ios' ? 'android' : 'ios'}\\.test\\.`],
     setupFilesAfterEnv: ['<rootDir>/tests/setup.js'],
     // lucide-react-native resolves to .mjs files.
     transform: { '\\.mjs$': 'babel-jest' },

@@ -14,6 +14,8 @@ const variants = {
   link: { className: '', tone: 'accent' },
 } as const;
 
+const disabledAppearance = { className: 'bg-border', tone: 'muted' } as const;
+
 interface ButtonProps {
   label: string;
   onPress: () => void;
@@ -37,8 +39,9 @@ export function Button({
   className,
 }: ButtonProps) {
   const { colors } = useTheme();
-  const { tone } = variants[variant];
   const isTextOnly = variant === 'ghost' || variant === 'link';
+  const { className: appearanceClassName, tone } =
+    isDisabled && !isTextOnly ? disabledAppearance : variants[variant];
   return (
     <Pressable
       role="button"
@@ -49,8 +52,8 @@ export function Button({
       className={clsx(
         'flex-row items-center justify-center gap-2 rounded-control px-4 py-2 active:opacity-70',
         isCompact || isTextOnly ? 'min-h-touch' : 'min-h-control',
-        variants[variant].className,
-        isDisabled && 'opacity-50',
+        appearanceClassName,
+        isDisabled && 'opacity-70',
         className,
       )}
     >

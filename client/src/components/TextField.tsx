@@ -50,9 +50,8 @@ export function TextField({
         <TextInput
           aria-label={label}
           maxFontSizeMultiplier={2}
-          placeholderTextColor={colors.muted}
           cursorColor={colors.accent}
-          className="min-h-[50px] min-w-0 flex-1 px-0 font-regular text-[16px] text-foreground outline-none"
+          className="min-h-[50px] min-w-0 flex-1 px-0 font-regular text-[16px] text-foreground outline-none placeholder:text-muted"
           onFocus={(event) => {
             setIsFocused(true);
             onFocus?.(event);

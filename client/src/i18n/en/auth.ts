@@ -2,7 +2,7 @@ export const auth = {
   welcome: {
     headline: 'Ride your city.\nOwn it by Sunday.',
     description:
-      'Every ride paints the squares it crosses. Close a loop of up to 100 km² and claim the inside.',
+      'Every ride paints the squares it crosses. Close a loop of up to 100\u00a0km² and claim the inside.',
     email: 'E-mail address',
     invalidEmail: 'Enter an e-mail address like name@example.com.',
     submit: 'Send me a code',
@@ -12,7 +12,7 @@ export const auth = {
     title: 'Check your e-mail',
     description: 'Enter the 6-digit code we sent to',
     label: '6-digit code',
-    hint: "It works for 10 minutes. Can't find it? Look in your spam folder.",
+    hint: 'It works for 10 minutes. No e-mail? Check spam.',
     submit: 'Sign in',
     resend: 'Send a new code',
     resendIn: 'Send a new code in {{time}}',

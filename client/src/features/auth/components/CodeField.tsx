@@ -26,7 +26,7 @@ export function CodeField({ code, error, onChange }: CodeFieldProps) {
             <View
               key={index}
               className={clsx(
-                'h-16 flex-1 items-center justify-center rounded-control bg-surface',
+                'h-14 flex-1 items-center justify-center rounded-control bg-surface',
                 isFocused && index === code.length
                   ? 'border-2 border-accent'
                   : ['border', inactiveBorderClassName],

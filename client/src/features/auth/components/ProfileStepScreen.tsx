@@ -74,7 +74,8 @@ export function ProfileStepScreen() {
             label={t('profile.city.title')}
             value={field.value}
             error={fieldState.error?.message}
-            onChange={field.onChange}
+            // Resetting the field keeps its error away while the user is still searching.
+            onChange={(city) => form.resetField('homeCity', { defaultValue: city })}
           />
         )}
       />

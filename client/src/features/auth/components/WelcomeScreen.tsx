@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
@@ -15,7 +16,7 @@ const MIN_HERO_WINDOW_HEIGHT = 640;
 export function WelcomeScreen() {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const { height } = useWindowDimensions();
+  const isCompact = useWindowDimensions().height < MIN_HERO_WINDOW_HEIGHT;
   return (
     <KeyboardAwareScrollView
       bottomOffset={KEYBOARD_CLEARANCE}
@@ -23,7 +24,7 @@ export function WelcomeScreen() {
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ flexGrow: 1, paddingBottom: insets.bottom }}
     >
-      <View className="-mb-9 min-h-48 grow">
+      <View className={clsx('min-h-40 grow', !isCompact && '-mb-9')}>
         <TerritoryArtwork />
       </View>
       <View className="gap-4 px-6 pb-4">
@@ -32,7 +33,7 @@ export function WelcomeScreen() {
           <Text variant="heading">{t('common.appName')}</Text>
         </View>
         <View className="gap-2">
-          <Text role="heading" variant={height < MIN_HERO_WINDOW_HEIGHT ? 'headline' : 'hero'}>
+          <Text role="heading" variant={isCompact ? 'headline' : 'hero'}>
             {t('auth.welcome.headline')}
           </Text>
           <Text tone="muted">{t('auth.welcome.description')}</Text>

@@ -24,7 +24,7 @@ interface CitySearchProps {
   label: string;
   value: City | null;
   error?: string;
-  /** Receives null when the user edits the text of a selected city. */
+  /** Receives null whenever the user edits the text. */
   onChange: (city: City | null) => void;
   ref?: Ref<TextInput>;
 }
@@ -36,7 +36,7 @@ export function CitySearch({ value, onChange, ...fieldProps }: CitySearchProps) 
 
   function changeText(nextText: string) {
     setText(nextText);
-    if (value) onChange(null);
+    onChange(null);
   }
 
   function selectCity(city: City) {
@@ -45,7 +45,8 @@ export function CitySearch({ value, onChange, ...fieldProps }: CitySearchProps) 
   }
 
   return (
-    <View className="gap-3">
+    // The minimum height lets the screen scroll the field clear of the keyboard before results arrive.
+    <View className="min-h-48 gap-3">
       <TextField
         {...fieldProps}
         placeholder={t('profile.city.placeholder')}

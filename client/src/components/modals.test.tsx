@@ -1,0 +1,68 @@
+import { act, render, screen } from '@testing-library/react-native';
+import { BackHandler, Platform } from 'react-native';
+import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
+
+import { Dialog } from './Dialog';
+import { Sheet } from './Sheet';
+import { SpinnerOverlay } from './SpinnerOverlay';
+import { UiProvider } from './UiProvider';
+
+function Wrapper({ children }) {
+  return (
+    <SafeAreaInsetsContext value={{ top: 0, right: 0, bottom: 0, left: 0 }}>
+      <UiProvider>{children}</UiProvider>
+    </SafeAreaInsetsContext>
+  );
+}
+
+function TwoDialogs({ isFirstOpen }) {
+  return (
+    <>
+      <Dialog isOpen={isFirstOpen} title="First" footer={null} onClose={jest.fn()} />
+      <Dialog isOpen title="Second" footer={null} onClose={jest.fn()} />
+    </>
+  );
+}
+
+const advanceTimers = (durationMs) => act(() => jest.advanceTimersByTime(durationMs));
+
+beforeEach(() => jest.useFakeTimers());
+
+test('a second dialog waits while the first is open', () => {
+  render(<TwoDialogs isFirstOpen />, { wrapper: Wrapper });
+
+  expect(screen.getByRole('heading')).toHaveTextContent('First');
+});
+
+test('a waiting dialog opens only after the first has been dismissed', () => {
+  render(<TwoDialogs isFirstOpen />, { wrapper: Wrapper });
+
+  screen.rerender(<TwoDialogs isFirstOpen={false} />);
+  expect(screen.queryByRole('heading')).toBeNull();
+
+  advanceTimers(400);
+  expect(screen.getByRole('heading')).toHaveTextContent('Second');
+});
+
+test('the spinner overlay appears after 400 ms', () => {
+  render(<SpinnerOverlay isBusy label="Saving" />, { wrapper: Wrapper });
+
+  advanceTimers(399);
+  expect(screen.queryByText('Saving')).toBeNull();
+
+  advanceTimers(1);
+  expect(screen.getByText('Saving')).toBeOnTheScreen();
+});
+
+test("Android's back button closes a sheet instead of the screen", () => {
+  const platform = jest.replaceProperty(Platform, 'OS', 'android');
+  const addListener = jest.spyOn(BackHandler, 'addEventListener');
+  const onClose = jest.fn();
+  render(<Sheet isOpen title="Options" onClose={onClose} />, { wrapper: Wrapper });
+  platform.restore();
+
+  const [, handleBackPress] = addListener.mock.lastCall;
+
+  expect(handleBackPress()).toBe(true);
+  expect(onClose).toHaveBeenCalledTimes(1);
+});

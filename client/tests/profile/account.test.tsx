@@ -1,0 +1,59 @@
+import { fireEvent, screen, within } from '@testing-library/react-native';
+
+import { NETWORK_FAILURE } from '../support/FakeBackend';
+import { pressControl } from '../support/interactions';
+import { advanceTime, renderApp } from '../support/renderApp';
+
+async function openDeletionDialog(response) {
+  const app = await renderApp({ url: '/profile', routes: { 'DELETE /me': response } });
+  await pressControl('Delete account');
+  return app;
+}
+
+test('signing out returns to Welcome', async () => {
+  await renderApp({ url: '/profile' });
+  await pressControl('Sign out');
+  fireEvent.press(within(screen.getByLabelText('Sign out?')).getByRole('button', { name: 'Sign out' }));
+  await advanceTime();
+
+  expect(screen.getByRole('button', { name: 'Send me a code' })).toBeOnTheScreen();
+});
+
+test('the sign-out dialog counts unsynced changes', async () => {
+  const { setDevice } = await renderApp({ url: '/profile' });
+  await setDevice({ isAirplaneMode: true });
+  await pressControl('When a square is taken', 'switch');
+  await pressControl('Sign out');
+
+  expect(screen.getByText(/1 change hasn't synced/)).toBeOnTheScreen();
+});
+
+test('a confirmed deletion deletes the account and returns to Welcome', async () => {
+  const { backend } = await openDeletionDialog(undefined);
+  await pressControl('Delete for good');
+
+  expect(backend.listRequests('DELETE /me')).toHaveLength(1);
+  expect(screen.getByRole('button', { name: 'Send me a code' })).toBeOnTheScreen();
+});
+
+test('a cancelled deletion sends nothing', async () => {
+  const { backend } = await openDeletionDialog(undefined);
+  await pressControl('Cancel');
+
+  expect(backend.listRequests('DELETE /me')).toEqual([]);
+});
+
+test('a failed deletion shows the reason in the dialog', async () => {
+  await openDeletionDialog(NETWORK_FAILURE);
+  await pressControl('Delete for good');
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/Can't reach Spokeland/);
+});
+
+test('the credits name the city data and its licence', async () => {
+  await renderApp({ url: '/profile' });
+  await pressControl('Credits');
+
+  expect(screen.getByRole('button', { name: 'GeoNames' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'CC BY 4.0' })).toBeOnTheScreen();
+});

@@ -1,0 +1,72 @@
+import { enterCode, pickCity, requestCode } from '../support/signIn';
+import { expect, test } from '../support/test';
+
+const FIVE_CELL_ROUTE = ['33U-389-5819', '33U-393-5819'];
+const NEXT_MONDAY = new Date('2025-05-12T06:00:00Z');
+
+test('five explored squares raise the level', async ({ openApp, rider }) => {
+  const page = await openApp(rider, '/profile');
+  await expect(page.getByRole('heading', { name: 'Level 1' })).toBeVisible();
+
+  await rider.uploadRide(FIVE_CELL_ROUTE);
+
+  await expect(page.getByRole('heading', { name: 'Level 2' })).toBeVisible();
+});
+
+test('a new name and colour are saved', async ({ openApp, rider }) => {
+  const page = await openApp(rider, '/profile');
+  await page.getByRole('button', { name: 'Edit profile' }).click();
+  await page.getByLabel('Display name').fill('Kettenblatt');
+  await page.getByRole('radio', { name: 'Sky' }).click();
+  await page.getByRole('button', { name: 'Save' }).click();
+
+  await expect(page.getByRole('heading', { name: 'Kettenblatt' })).toBeVisible();
+  expect(await rider.api.get('/me')).toMatchObject({ displayName: 'Kettenblatt', color: '#38bdf8' });
+});
+
+test('a new home city is saved', async ({ openApp, rider }) => {
+  const page = await openApp(rider, '/profile');
+  await page.getByRole('button', { name: 'Home city' }).click();
+  await pickCity(page, 'london', /United Kingdom/);
+  await page.getByRole('button', { name: 'Change home city' }).click();
+
+  await expect(page.getByRole('button', { name: 'Home city London' })).toBeVisible();
+});
+
+test('a new visibility is saved', async ({ openApp, rider }) => {
+  const page = await openApp(rider, '/profile');
+  await page.getByRole('button', { name: 'Who sees my squares' }).click();
+  await page.getByRole('radio', { name: 'Only me' }).click();
+
+  await expect.poll(() => rider.api.get('/me')).toMatchObject({ visibility: 'private' });
+});
+
+test('signing out revokes the session', async ({ openApp, rider }) => {
+  const page = await openApp(rider, '/profile');
+  await page.getByRole('button', { name: 'Sign out' }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+
+  await expect(page.getByRole('button', { name: 'Send me a code' })).toBeVisible();
+  await expect(() => expect(rider.api.get('/me')).rejects.toMatchObject({ status: 401 })).toPass();
+});
+
+test('a deleted account starts again from onboarding', async ({ openApp, rider, server }) => {
+  const page = await openApp(rider, '/profile');
+  await page.getByRole('button', { name: 'Delete account' }).click();
+  await page.getByRole('button', { name: 'Delete for good' }).click();
+  await enterCode(page, await requestCode(page, server, rider.email));
+
+  await expect(page.getByLabel('Display name')).toHaveValue('');
+});
+
+test('the reset brings a recap of the week, which is marked as seen', async ({ openApp, rider, server }) => {
+  await rider.uploadRide(FIVE_CELL_ROUTE);
+  const page = await openApp(rider, '/profile');
+  await expect(page.getByRole('button', { name: 'This week: 5 squares' })).toBeVisible();
+
+  await server.setClock(NEXT_MONDAY);
+  await expect(page.getByRole('dialog')).toContainText(/5\s*squares were yours/);
+  await page.getByRole('button', { name: 'Start the new week' }).click();
+
+  await expect.poll(() => rider.api.get('/me')).toMatchObject({ lastRecapWeekKey: '2025-W19' });
+});
