@@ -1,6 +1,57 @@
 package app
 
-// SourceOptions holds the source adapters.
-type SourceOptions struct{}
+import (
+	"errors"
 
-func (a *App) addSourceServices() error { return nil }
+	"spokeland/internal/source"
+	"spokeland/internal/source/apiclient"
+	"spokeland/internal/source/garmin"
+	"spokeland/internal/source/strava"
+	"spokeland/internal/source/wahoo"
+)
+
+// SourceOptions holds the source adapters.
+type SourceOptions struct {
+	// Platforms are the sources that users can link, besides the health store.
+	Platforms []source.Platform
+}
+
+// SourceConfig holds the environment variables of the real platforms.
+type SourceConfig struct {
+	Garmin garmin.Config `envPrefix:"GARMIN_"`
+	Strava strava.Config `envPrefix:"STRAVA_"`
+	Wahoo  wahoo.Config  `envPrefix:"WAHOO_"`
+}
+
+// BuildPlatforms returns the platforms that have credentials. The error names what a partly configured one lacks.
+func (c SourceConfig) BuildPlatforms() (platforms []source.Platform, err error) {
+	addPlatform := func(prefix string, registration apiclient.Registration, build func() source.Platform) {
+		if !registration.IsEmpty() {
+			platforms, err = append(platforms, build()), errors.Join(err, registration.Validate(prefix))
+		}
+	}
+	addPlatform("GARMIN_", c.Garmin.Registration, c.Garmin.BuildPlatform)
+	addPlatform("STRAVA_", c.Strava.Registration, c.Strava.BuildPlatform)
+	addPlatform("WAHOO_", c.Wahoo.Registration, c.Wahoo.BuildPlatform)
+	return platforms, err
+}
+
+func (a *App) addSourceServices() error {
+	cipher, err := source.NewCipher(a.deriveKey("source tokens"))
+	if err != nil {
+		return err
+	}
+	a.Sources = &source.Service{
+		Database:    a.options.Database,
+		Jobs:        a.jobs,
+		Rides:       a.Rides,
+		Events:      a.Events,
+		RateLimiter: a.RateLimiter,
+		Logger:      a.options.Logger,
+		Now:         a.options.Now,
+		Cipher:      cipher,
+		PublicURL:   a.options.PublicURL,
+		Platforms:   a.options.Platforms,
+	}
+	return errors.Join(a.Sources.AddWorkers(), a.jobs.Schedule("purge_sources", purgeSchedule, a.Sources.PurgeExpired))
+}

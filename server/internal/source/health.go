@@ -1,0 +1,49 @@
+package source
+
+import (
+	"context"
+	"errors"
+
+	"spokeland/internal/activity"
+	"spokeland/internal/db"
+	"spokeland/internal/ride"
+)
+
+// HealthActivity is a workout that the app read on the device. See activity.DecodePolyline for its track.
+type HealthActivity struct {
+	activity.Activity
+	Polyline string
+	OffsetsS []float64
+}
+
+// ImportHealthActivities records a sync of the health store and returns one outcome for each activity.
+func (s *Service) ImportHealthActivities(ctx context.Context, userID db.ID, activities []HealthActivity) ([]ride.Outcome, error) {
+	receivedAt := s.Now()
+	link, err := s.findLink(ctx, userID, db.SourceHealth)
+	if err != nil {
+		return nil, err
+	}
+	err = s.changeLink(ctx, link, func(ctx context.Context) error {
+		return errors.Join(
+			s.Database.ResetSyncCounts(ctx, link.ID),
+			s.Database.AddSyncCounts(ctx, db.AddSyncCountsParams{ID: link.ID, LastSyncAt: &receivedAt}),
+		)
+	})
+	if err != nil {
+		return nil, err
+	}
+
+	outcomes := make([]ride.Outcome, len(activities))
+	for index, workout := range activities {
+		var decodeErr error
+		workout.Points, decodeErr = activity.DecodePolyline(workout.Polyline, workout.StartedAt, workout.OffsetsS)
+		err := s.changeLink(ctx, link, func(ctx context.Context) (err error) {
+			outcomes[index], err = s.importActivity(ctx, link, receivedAt, workout.Activity, decodeErr)
+			return err
+		})
+		if err != nil {
+			return nil, err
+		}
+	}
+	return outcomes, nil
+}
