@@ -18,6 +18,7 @@ export function useLeaderboard(kind: LeaderboardKind, period: LeaderboardPeriod)
 
   return {
     ...query,
+    isLoaded: firstPage !== undefined && !hasWeekEnded,
     items: hasWeekEnded ? [] : query.items,
     pinnedRows: hasWeekEnded ? [] : (firstPage?.pinnedRows ?? []),
   };

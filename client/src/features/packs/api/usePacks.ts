@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { useCallback } from 'react';
+import { useCallback, useMemo } from 'react';
 
 import type { Pack } from '../../../api/schema';
 import { useApi } from '../../../api/useApi';
@@ -9,7 +9,9 @@ import type { QueuedEdit } from '../../offline/core/edit';
 import { useEditOverlay } from '../../offline/hooks/useEditOverlay';
 import { applyPackEdit } from '../core/applyPackEdit';
 
-/** Returns the viewer's packs with pending edits applied. Their weekly figures are outdated if `hasWeekEnded`. */
+const clearWeeklyFigures = (pack: Pack): Pack => ({ ...pack, ownedCellCount: 0, rank: undefined });
+
+/** Returns the viewer's packs with pending edits applied, and without the figures of a week that has ended. */
 export function usePacks() {
   const api = useApi();
   const viewerId = useSession()?.userId;
@@ -19,5 +21,7 @@ export function usePacks() {
     (packs: Pack[], edit: QueuedEdit) => applyPackEdit(packs, edit, viewerId),
     [viewerId],
   );
-  return { ...query, data: useEditOverlay(query, applyEdit), hasWeekEnded };
+  const packs = useEditOverlay(query, applyEdit);
+  const data = useMemo(() => (hasWeekEnded ? packs?.map(clearWeeklyFigures) : packs), [hasWeekEnded, packs]);
+  return { ...query, data };
 }

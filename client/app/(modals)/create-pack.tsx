@@ -1,0 +1,1 @@
+export { CreatePackScreen as default } from '../../src/features/packs/components/CreatePackScreen';

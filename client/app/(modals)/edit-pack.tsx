@@ -1,0 +1,1 @@
+export { EditPackScreen as default } from '../../src/features/packs/components/EditPackScreen';

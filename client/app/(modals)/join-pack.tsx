@@ -1,0 +1,1 @@
+export { JoinPackScreen as default } from '../../src/features/packs/components/JoinPackScreen';

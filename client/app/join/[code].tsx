@@ -1,0 +1,1 @@
+export { InviteRedirect as default } from '../../src/features/packs/components/InviteRedirect';

@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+
+import { useErrorMessage } from '../api/useErrorMessage';
+import { ErrorState } from './ErrorState';
+import { SkeletonGroup } from './Skeleton';
+
+interface QueryFallbackProps {
+  query: { error: unknown; isFetching: boolean; refetch: () => unknown };
+  errorTitle: string;
+  isInline?: boolean;
+  /** The `Skeleton`s to show while loading. */
+  children: ReactNode;
+}
+
+/** Stands where a query's data is missing: its error with Retry, or else skeletons. */
+export function QueryFallback({ query, errorTitle, isInline, children }: QueryFallbackProps) {
+  const getErrorMessage = useErrorMessage();
+  if (!query.error) return <SkeletonGroup>{children}</SkeletonGroup>;
+
+  return (
+    <ErrorState
+      title={errorTitle}
+      message={getErrorMessage(query.error)}
+      isInline={isInline}
+      isRetrying={query.isFetching}
+      onRetry={query.refetch}
+    />
+  );
+}
