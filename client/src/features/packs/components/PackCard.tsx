@@ -40,7 +40,7 @@ export function PackCard({ pack }: { pack: Pack }) {
         <Stat tone="accent" value={pack.ownedCellCount} label={t('packs.list.owned')} />
         <Stat
           value={pack.rank ? t('packs.list.rank', { rank: pack.rank }) : t('packs.list.unranked')}
-          label={t('packs.list.inCity', { city: profile?.homeCity?.name })}
+          label={t('packs.list.inCity', { city: profile?.homeCity?.name ?? '' })}
         />
         <Stat value={pack.exploredCellCount} label={t('packs.list.explored')} />
       </StatRow>

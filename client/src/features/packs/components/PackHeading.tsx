@@ -11,7 +11,7 @@ const MAX_TITLE_LENGTH = 16;
 
 export function PackHeading({ pack }: { pack: Pack }) {
   const { t } = useTranslation();
-  const city = useProfile().data?.homeCity?.name;
+  const city = useProfile().data?.homeCity?.name ?? '';
   const facts = [
     t('packs.memberCount', { count: pack.memberCount }),
     pack.rank && t('packs.rankInCity', { rank: pack.rank, city }),

@@ -1,6 +1,6 @@
 import Eye from 'lucide-react-native/icons/eye';
 import Lock from 'lucide-react-native/icons/lock';
-import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import History from 'lucide-react-native/icons/rotate-ccw-clock';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -40,7 +40,7 @@ export function useDisclosure(subject: 'ride' | 'newRides') {
       }}
     >
       <Bullet icon={Eye} text={t(`packs.disclosure.${subject}`)} />
-      <Bullet icon={RotateCcw} text={t('packs.disclosure.history')} />
+      <Bullet icon={History} text={t('packs.disclosure.history')} />
       <Bullet icon={Lock} text={t('packs.disclosure.privacy')} />
     </ConfirmDialog>
   );
