@@ -54,14 +54,16 @@ func runServer(address string, _ bool) error {
 	}
 	go city.Preload()
 
-	server := &devServer{clock: &fake.Clock{}, mailer: &fake.Mailer{Output: os.Stdout}}
+	server := &devServer{clock: &fake.Clock{}, mailer: &fake.Mailer{Output: os.Stdout}, pushSender: &fake.PushSender{}, fakeSources: fake.NewSources()}
 	server.App, err = app.New(app.Options{
-		Database:  database,
-		Mailer:    server.mailer,
-		Now:       server.clock.Now,
-		Logger:    slog.New(slog.NewTextHandler(os.Stderr, &slog.HandlerOptions{Level: slog.LevelWarn})),
-		SecretKey: "development secret key",
-		PublicURL: "http://" + listener.Addr().String(),
+		Database:      database,
+		Mailer:        server.mailer,
+		Now:           server.clock.Now,
+		Logger:        slog.New(slog.NewTextHandler(os.Stderr, &slog.HandlerOptions{Level: slog.LevelWarn})),
+		SecretKey:     "development secret key",
+		PublicURL:     cmp.Or(os.Getenv("PUBLIC_URL"), "http://"+listener.Addr().String()),
+		SocialOptions: app.SocialOptions{WrapPushSender: server.pushSender.Wrap},
+		SourceOptions: app.SourceOptions{Platforms: server.fakeSources.ListPlatforms()},
 	})
 	if err != nil {
 		return err

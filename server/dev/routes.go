@@ -14,8 +14,10 @@ import (
 // devServer is the server with the stand-ins that the /dev routes control.
 type devServer struct {
 	*app.App
-	clock  *fake.Clock
-	mailer *fake.Mailer
+	clock       *fake.Clock
+	mailer      *fake.Mailer
+	pushSender  *fake.PushSender
+	fakeSources *fake.Sources
 }
 
 type clockState struct {
@@ -35,6 +37,10 @@ func (s *devServer) addDevRoutes(product http.Handler) http.Handler {
 		s.clock.Set(time.Now())
 		s.getClock(w, r)
 	})
+	mux.HandleFunc("GET /dev/notifications", func(w http.ResponseWriter, _ *http.Request) {
+		writeJSON(w, s.pushSender.ListNotifications())
+	})
+	sourceRoutes{s, s.fakeSources}.addRoutes(mux)
 	return cors.AllowAll().Handler(mux)
 }
 

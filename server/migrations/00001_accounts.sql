@@ -20,7 +20,7 @@ CREATE TABLE users (
   last_seen_ride_id bigint NOT NULL DEFAULT 0,
   created_at timestamptz NOT NULL
 );
-CREATE INDEX users_by_home_city ON users (home_city_id);
+CREATE INDEX users_by_home_city ON users (home_city_id, id);
 
 CREATE TABLE sessions (
   token_id text PRIMARY KEY,

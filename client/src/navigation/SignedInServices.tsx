@@ -3,6 +3,7 @@ import { useSegments } from 'expo-router';
 import { useLiveUpdates } from '../features/live/hooks/useLiveUpdates';
 import { useNotifications } from '../features/notifications/hooks/useNotifications';
 import { EditRefusalDialog } from '../features/offline/components/EditRefusalDialog';
+import { InvitePrompt } from '../features/packs/components/InvitePrompt';
 import { WeeklyRecap } from '../features/profile/components/WeeklyRecap';
 import { useSyncOnOpen } from '../features/sources/hooks/useSyncOnOpen';
 
@@ -18,6 +19,7 @@ export function SignedInServices() {
   return (
     <>
       <EditRefusalDialog />
+      <InvitePrompt />
       <WeeklyRecap />
     </>
   );

@@ -83,10 +83,11 @@ func (a *App) addAccountServices() error {
 	database, now := a.options.Database, a.options.Now
 	a.RateLimiter = &ratelimit.Limiter{Database: database, Now: now}
 	a.Idempotency = &idempotency.Store{Database: database, Now: now}
-	a.Profiles = &profile.Service{Database: database, Now: now}
+	a.Profiles = &profile.Service{Database: database, Events: a.Events, Now: now}
 	a.Auth = &auth.Service{
 		Database:    database,
 		RateLimiter: a.RateLimiter,
+		Events:      a.Events,
 		Mailer:      a.options.Mailer,
 		Now:         now,
 		TokenKey:    a.deriveKey("session tokens"),

@@ -13,6 +13,7 @@ import (
 	"spokeland/internal/db"
 	"spokeland/internal/mail"
 	"spokeland/internal/ratelimit"
+	"spokeland/internal/realtime"
 	"spokeland/internal/user"
 )
 
@@ -23,6 +24,7 @@ const challengeRetention = 24 * time.Hour
 type Service struct {
 	Database    *db.Database
 	RateLimiter *ratelimit.Limiter
+	Events      *realtime.Publisher
 	Mailer      mail.Mailer
 	Now         func() time.Time
 	// TokenKey signs session tokens.

@@ -11,6 +11,7 @@ import (
 
 	"spokeland/internal/apperror"
 	"spokeland/internal/db"
+	"spokeland/internal/realtime"
 	"spokeland/internal/user"
 )
 
@@ -79,7 +80,11 @@ func (s *Service) Authenticate(ctx context.Context, token string) (Session, erro
 	return Session{TokenID: claims.ID, User: user.FromRow(row.User)}, nil
 }
 
-// RevokeSession ends session.
+// RevokeSession ends session. The event makes the user's sockets check their sessions again.
 func (s *Service) RevokeSession(ctx context.Context, session Session) error {
-	return s.Database.DeleteSession(ctx, session.TokenID)
+	if err := s.Database.DeleteSession(ctx, session.TokenID); err != nil {
+		return fmt.Errorf("delete session: %w", err)
+	}
+	s.Events.PublishToUser(ctx, session.User.ID, realtime.TopicProfile)
+	return nil
 }

@@ -35,7 +35,8 @@ type routePolicy struct {
 	timeout      time.Duration
 	// isStreamed skips schema validation, which would buffer the whole body.
 	isStreamed bool
-	// isDeduplicated marks an import, which commits ride by ride and needs no Idempotency-Key.
+	// isDeduplicated ignores Idempotency-Key, whose single transaction would stay open for too long.
+	// Such a route detects a repeat by itself.
 	isDeduplicated bool
 	hasEntityTag   bool
 }
@@ -55,6 +56,7 @@ var routePolicies = map[string]routePolicy{
 	"GET /me/display-name-check":     {access: sessionAccess},
 	"PUT /me/installation":           {access: sessionAccess},
 	"GET /cells":                     {hasEntityTag: true},
+	"PUT /sources/{source}/link":     {timeout: time.Minute, isDeduplicated: true},
 	"POST /rides/import":             {maxBodyBytes: 16 << 20, timeout: 5 * time.Minute, isDeduplicated: true},
 	"POST /rides/upload":             {maxBodyBytes: 2 << 30, timeout: 2 * time.Hour, isDeduplicated: true, isStreamed: true},
 }

@@ -8,6 +8,7 @@ import (
 	"time"
 
 	"spokeland/internal/db"
+	"spokeland/internal/realtime"
 	"spokeland/internal/user"
 	"spokeland/internal/week"
 )
@@ -17,6 +18,7 @@ const reminderCount = 4
 // Service reads and changes profiles.
 type Service struct {
 	Database *db.Database
+	Events   *realtime.Publisher
 	Now      func() time.Time
 }
 

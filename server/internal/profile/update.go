@@ -9,6 +9,7 @@ import (
 	"spokeland/internal/city"
 	"spokeland/internal/db"
 	"spokeland/internal/membership"
+	"spokeland/internal/realtime"
 	"spokeland/internal/user"
 	"spokeland/internal/week"
 )
@@ -34,6 +35,7 @@ func (s *Service) Update(ctx context.Context, userID db.ID, changes Changes) (Pr
 		if account, err = user.Lock(ctx, s.Database, userID); err != nil {
 			return err
 		}
+		previous := account.User
 		if err := applyDisplayName(&account, changes); err != nil {
 			return err
 		}
@@ -44,12 +46,24 @@ func (s *Service) Update(ctx context.Context, userID db.ID, changes Changes) (Pr
 			return err
 		}
 		applyPreferences(&account, changes)
-		return s.saveUser(ctx, account)
+		if err := s.saveUser(ctx, account); err != nil {
+			return err
+		}
+		return s.publishChanges(ctx, previous, changes)
 	})
 	if err != nil {
 		return Profile{}, err
 	}
 	return s.Get(ctx, account)
+}
+
+func (s *Service) publishChanges(ctx context.Context, previous db.User, changes Changes) error {
+	s.Events.PublishToUser(ctx, previous.ID, realtime.TopicProfile)
+	isVisibleToOthers := changes.DisplayName != nil || changes.Color != nil || changes.HomeCityID != nil || changes.Visibility != nil
+	if !isVisibleToOthers {
+		return nil
+	}
+	return s.Events.PublishUserChange(ctx, previous)
 }
 
 func applyDisplayName(account *user.User, changes Changes) error {
