@@ -3,6 +3,7 @@ package app
 import (
 	"context"
 
+	"spokeland/internal/account"
 	"spokeland/internal/jobs"
 	"spokeland/internal/leaderboard"
 	"spokeland/internal/notification"
@@ -35,6 +36,16 @@ func (a *App) addSocialServices() error {
 	a.Leaderboards = &leaderboard.Service{Database: database, Now: now}
 	a.Packs = &pack.Service{
 		Database: database, Rides: a.Rides, Leaderboards: a.Leaderboards, Events: a.Events, RateLimiter: a.RateLimiter, Now: now,
+	}
+	a.Accounts = &account.Service{
+		Database: database,
+		Auth:     a.Auth,
+		Sources:  a.Sources,
+		Rides:    a.Rides,
+		Packs:    a.Packs,
+		Jobs:     a.jobs,
+		Events:   a.Events,
+		Logger:   a.options.Logger,
 	}
 	a.Hub = realtime.NewHub(database, a.authenticateSocket, a.options.Logger)
 	a.backgroundLoops = append(a.backgroundLoops, a.Hub.Run)

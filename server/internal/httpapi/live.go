@@ -5,6 +5,7 @@ import (
 
 	"github.com/gorilla/websocket"
 
+	"spokeland/internal/account"
 	"spokeland/internal/apperror"
 	"spokeland/internal/leaderboard"
 	"spokeland/internal/notification"
@@ -19,6 +20,7 @@ type SocialServices struct {
 	Notifications *notification.Service
 	Leaderboards  *leaderboard.Service
 	Packs         *pack.Service
+	Accounts      *account.Service
 }
 
 var socketUpgrader = websocket.Upgrader{
