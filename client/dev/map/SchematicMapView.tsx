@@ -1,23 +1,22 @@
 import { toPng } from 'html-to-image';
-import type { GeoJSONSource, Map as MapLibreMap, MapMouseEvent } from 'maplibre-gl';
+import type { Map as MapLibreMap, MapMouseEvent } from 'maplibre-gl';
 import { useEffect, useEffectEvent, useImperativeHandle, useRef, type CSSProperties } from 'react';
 import { Text, useWindowDimensions } from 'react-native';
 
 import type { MapViewProps } from '../../src/ports/mapView';
 import { BASEMAP_COLORS } from '../../src/theme/basemapColors';
-import { createOverlayData, OVERLAY_SOURCE } from './schematicStyle';
-import { useMapLibre, type MapElement } from './useMapLibre';
+import { createSchematicStyle } from './schematicStyle';
+import { useMapLibre } from './useMapLibre';
 
 const CAMERA_ANIMATION_MS = 500;
 const USER_POSITION_COLOR = '#3b82f6';
 const FILL_PARENT: CSSProperties = { position: 'absolute', inset: 0, overflow: 'hidden' };
 
-async function captureImage(frame: HTMLElement | null, sizePx: number): Promise<string> {
-  const map = frame?.querySelector<MapElement>('[data-testid=map]')?.map;
-  if (!frame || !map) throw new Error('capture map: the map is not mounted');
-  // A map that was just created for another style gets its overlays only after it has loaded.
-  if (!map.loaded()) await map.once('idle');
+async function captureImage(map: MapLibreMap | undefined, sizePx: number): Promise<string> {
+  const frame = map?.getContainer().parentElement;
+  if (!frame || !map) throw new Error('capture map: the map has not loaded');
   map.setPixelRatio(sizePx / frame.clientWidth);
+  map.triggerRepaint();
   await map.once('idle');
   return toPng(frame, { canvasWidth: sizePx, canvasHeight: sizePx, pixelRatio: 1 });
 }
@@ -57,26 +56,28 @@ function useMapEvents(map: MapLibreMap | undefined, { onLoad, onPress, onViewpor
   }, [map]);
 }
 
-function useOverlays(map: MapLibreMap | undefined, { overlays, marker, userPosition }: MapViewProps) {
+function useSchematicStyle(
+  map: MapLibreMap | undefined,
+  { mapStyle, overlays, marker, userPosition }: MapViewProps,
+) {
   useEffect(() => {
     const userMarker = userPosition && { position: userPosition, color: USER_POSITION_COLOR };
     const markers = [marker, userMarker].filter((candidate) => candidate !== undefined);
-    map?.getSource<GeoJSONSource>(OVERLAY_SOURCE)?.setData(createOverlayData(overlays, markers));
-  }, [map, overlays, marker, userPosition]);
+    map?.setStyle(createSchematicStyle(mapStyle, overlays, markers));
+  }, [map, mapStyle, overlays, marker, userPosition]);
 }
 
 /** The browser's stand-in for the phone's map. */
 export function SchematicMapView({ ref, ...props }: MapViewProps) {
   const { accessibilityLabel, mapStyle, padding, isInteractive, children } = props;
-  const frameRef = useRef<HTMLDivElement>(null);
-  const { map, mountMap } = useMapLibre(mapStyle, isInteractive);
+  const { map, mountMap } = useMapLibre(isInteractive);
   useMapEvents(map, props);
   useCamera(map, props);
-  useOverlays(map, props);
-  useImperativeHandle(ref, () => ({ captureImage: (sizePx) => captureImage(frameRef.current, sizePx) }));
+  useSchematicStyle(map, props);
+  useImperativeHandle(ref, () => ({ captureImage: (sizePx) => captureImage(map, sizePx) }));
 
   return (
-    <div ref={frameRef} style={{ ...FILL_PARENT, background: BASEMAP_COLORS[mapStyle].land }}>
+    <div style={{ ...FILL_PARENT, background: BASEMAP_COLORS[mapStyle].land }}>
       <div
         ref={mountMap}
         role="group"

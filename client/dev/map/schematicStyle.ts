@@ -6,7 +6,7 @@ import type { MapMarker, MapOverlay, MapStyle, Position } from '../../src/ports/
 import { BASEMAP_COLORS } from '../../src/theme/basemapColors';
 import schematicBerlin from './schematic-berlin.json';
 
-export const OVERLAY_SOURCE = 'overlays';
+const OVERLAY_SOURCE = 'overlays';
 
 function getCoordinates({ latitude, longitude }: Position): [number, number] {
   return [longitude, latitude];
@@ -25,7 +25,7 @@ function createMarkerFeature({ position, color }: MapMarker): Feature {
   return { type: 'Feature', properties, geometry: { type: 'Point', coordinates: getCoordinates(position) } };
 }
 
-export function createOverlayData(overlays: readonly MapOverlay[], markers: MapMarker[]): FeatureCollection {
+function createOverlayData(overlays: readonly MapOverlay[], markers: MapMarker[]): FeatureCollection {
   return {
     type: 'FeatureCollection',
     features: [...overlays.map(createOverlayFeature), ...markers.map(createMarkerFeature)],
@@ -89,13 +89,18 @@ const OVERLAY_LAYERS: LayerSpecification[] = [
 ];
 
 /** A style that needs no tile service: a sketch of Berlin, and plain ground everywhere else. */
-export function createSchematicStyle(mapStyle: MapStyle): StyleSpecification {
+export function createSchematicStyle(
+  mapStyle: MapStyle,
+  overlays: readonly MapOverlay[],
+  markers: MapMarker[],
+): StyleSpecification {
   const colors = BASEMAP_COLORS[mapStyle];
   return {
     version: 8,
+    transition: { duration: 0 },
     sources: {
       basemap: { type: 'geojson', data: schematicBerlin as FeatureCollection },
-      [OVERLAY_SOURCE]: { type: 'geojson', data: createOverlayData([], []), tolerance: 0.1 },
+      [OVERLAY_SOURCE]: { type: 'geojson', data: createOverlayData(overlays, markers), tolerance: 0.1 },
     },
     layers: [
       { id: 'land', type: 'background', paint: { 'background-color': colors.land } },

@@ -1,23 +1,20 @@
 import { Map as MapLibreMap } from 'maplibre-gl';
 import { useCallback, useState } from 'react';
 
-import type { MapStyle } from '../../src/ports/mapView';
-import { createSchematicStyle } from './schematicStyle';
-
 /** Browser tests read what is drawn through the `map` property of the map's element. */
 export interface MapElement extends HTMLDivElement {
   map: MapLibreMap;
 }
 
-/** `mountMap` is the ref callback of the map's element. `map` is defined once its style has loaded. */
-export function useMapLibre(mapStyle: MapStyle, isInteractive: boolean) {
+/** `mountMap` is the ref callback of the map's element. `map` is defined once it has loaded, still without layers. */
+export function useMapLibre(isInteractive: boolean) {
   const [loadedMap, setLoadedMap] = useState<MapLibreMap>();
 
   const mountMap = useCallback(
     (element: HTMLDivElement) => {
       const map = new MapLibreMap({
         container: element,
-        style: createSchematicStyle(mapStyle),
+        style: { version: 8, sources: {}, layers: [], transition: { duration: 0 } },
         interactive: isInteractive,
         attributionControl: false,
         dragRotate: false,
@@ -33,7 +30,7 @@ export function useMapLibre(mapStyle: MapStyle, isInteractive: boolean) {
         map.remove();
       };
     },
-    [mapStyle, isInteractive],
+    [isInteractive],
   );
 
   return { map: loadedMap, mountMap };
