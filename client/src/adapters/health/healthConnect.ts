@@ -123,7 +123,8 @@ export const healthConnect: HealthStore = {
   getAccess,
 
   async requestAccess() {
-    await initialize();
+    const access = await getAccess();
+    if (access !== 'undetermined' && access !== 'denied') return access;
     // The route permission cannot be requested: the user grants it in a route's consent dialog.
     await requestPermission([{ accessType: 'read', recordType: RECORD_TYPE }]);
     await recordAccessRequest();

@@ -1,6 +1,7 @@
 import type { ImportResult } from '../../api/schema';
 
-const skipReasons = {
+const results = {
+  imported: { label: 'Imported', detail: 'Its squares are on your map.' },
   invalid_format: {
     label: 'Unreadable file',
     detail: "This isn't a FIT, GPX or TCX file, or it is damaged.",
@@ -17,10 +18,10 @@ const skipReasons = {
   speed_above_maximum: { label: 'Not a ride', detail: 'Its average speed is over 60 km/h.' },
   future_start_time: { label: 'Wrong date', detail: "It starts in the future. Check your device's clock." },
   duplicate: { label: 'Already imported', detail: 'The same ride came in earlier.' },
-} as const satisfies Record<Exclude<ImportResult, 'imported'>, { label: string; detail: string }>;
+} as const satisfies Record<ImportResult, { label: string; detail: string }>;
 
 export const sources = {
-  skipReasons,
+  results,
   names: {
     garmin: 'Garmin',
     strava: 'Strava',
@@ -85,9 +86,14 @@ export const sources = {
     refused: "{{name}} wasn't linked, as access wasn't allowed.",
     finishing: 'Finishing the link…',
   },
-  menu: { sync: 'Sync now', unlink: 'Unlink', unlinkDescription: 'Stop importing new rides' },
+  menu: {
+    sync: 'Sync now',
+    syncDescription: 'New rides also come in by themselves',
+    unlink: 'Unlink',
+    unlinkDescription: 'Stop importing new rides',
+  },
   unlink: {
-    action: 'Unlink {{name}}',
+    action: 'Unlink instead',
     title: 'Unlink {{name}}?',
     message: 'New rides will stop coming in. What about those already here?',
     keep: {
@@ -118,7 +124,7 @@ export const sources = {
     title: 'Import files',
     subtitle: 'FIT, GPX, TCX or your whole archive',
     introTitle: 'Add rides from files',
-    introMessage: 'Pick rides from any bike computer or app, or a zip of your whole history.',
+    introMessage: 'Pick FIT, GPX or TCX files from any bike computer or app, or a zip of your whole history.',
     limits: 'Rides up to {{fileMb}} MB, archives up to {{archiveGb}} GB',
     choose: 'Choose files',
     chooseMore: 'Choose more files',
@@ -139,7 +145,6 @@ export const sources = {
     retry_one: 'Retry {{count}} upload',
     retry_other: 'Retry {{count, number}} uploads',
     showOnMap: 'Show on map',
-    listTitle: 'Files',
     row: {
       queued: 'Waiting',
       uploading: 'Uploading…',
@@ -157,13 +162,13 @@ export const sources = {
     listDetail: 'Last 7 days',
     loadError: "Your archives couldn't be loaded",
     running: 'Importing your archive…',
-    counting: 'Looking for rides…',
-    progress: '{{processedFileCount, number}} of {{fileCount, number}} files',
+    progress_one: '{{processedFileCount}} of {{count}} file',
+    progress_other: '{{processedFileCount, number}} of {{count, number}} files',
     canClose: 'This carries on if you close Spokeland.',
     uploaded: 'Uploaded {{timeAgo}}',
     failed: "This archive couldn't be read to the end. Upload it again; no ride is imported twice.",
     empty: 'This archive holds no FIT, GPX or TCX files.',
-    showRides: 'See my rides',
+    showOnMap: 'Show my explored map',
   },
   exportGuide: {
     listTitle: 'Bring your whole history',
@@ -174,14 +179,13 @@ export const sources = {
       subtitle: 'Usually ready in a few hours',
       request:
         'On the Strava website, open Settings, then My Account, and request a download of your account.',
-      download: 'Strava e-mails you a link. Save the zip file to this phone.',
     },
     garmin: {
       title: 'Get your Garmin export',
       subtitle: 'Can take a few days',
       request: 'Sign in to your Garmin account, open Data Management and request a data export.',
-      download: 'Garmin e-mails you a link. Save the zip file to this phone.',
     },
+    download: '{{name}} e-mails you a link. Save the zip file to this phone.',
     upload: 'Come back here and choose the zip as it is. There is no need to unpack it.',
   },
   skipped: {
@@ -189,6 +193,7 @@ export const sources = {
     subtitle: 'Missing a ride? See why',
     description: "These came in during the last 30 days but didn't paint any squares.",
     loadError: "Skipped activities couldn't be loaded",
+    showRides: 'See my rides',
     untitled: 'Untitled activity',
     emptyTitle: 'Nothing skipped',
     emptyMessage: "When an activity can't count as a ride, it shows here for 30 days with the reason.",

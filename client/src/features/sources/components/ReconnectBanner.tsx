@@ -16,7 +16,7 @@ export function ReconnectBanner() {
   const { t } = useTranslation();
   const brokenLinks =
     useSourceLinks().data?.filter((link) => link.isAvailable && link.status === 'error') ?? [];
-  const consentCount = countBlockedWorkouts(useHealthStatus().syncState, 'consent_required');
+  const consentCount = countBlockedWorkouts(useHealthStatus().syncState, ['consent_required']);
 
   if (brokenLinks.length > 0) {
     const names = brokenLinks.map((link) => getSourceName(link.source)).join(', ');

@@ -54,9 +54,9 @@ export function isRouteOverdue(workout: HealthWorkout, now: Date): boolean {
 
 export function countBlockedWorkouts(
   state: HealthSyncState | null | undefined,
-  reason: QueuedWorkout['blockedBy'],
+  reasons: QueuedWorkout['blockedBy'][],
 ): number {
-  return state?.queue.filter((workout) => workout.blockedBy === reason).length ?? 0;
+  return state?.queue.filter((workout) => reasons.includes(workout.blockedBy)).length ?? 0;
 }
 
 /** True when HealthKit has rides but never gave a route, which is how denied access to routes looks. */

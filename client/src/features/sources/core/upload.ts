@@ -32,8 +32,12 @@ export function canRetry({ status }: Upload): boolean {
   return status === 'failed' || status === 'cancelled';
 }
 
+export function isUploadedArchive(upload: Upload): boolean {
+  return upload.status === 'completed' && upload.report.results.length === 0;
+}
+
 /** A multi-sport file has several outcomes, and an archive none. */
-export function listOutcomes(upload: Upload): ImportOutcome[] {
+function listOutcomes(upload: Upload): ImportOutcome[] {
   if (upload.status === 'too_large') return [{ result: 'limit_exceeded' }];
   return upload.status === 'completed' ? upload.report.results : [];
 }

@@ -1,0 +1,1 @@
+export { SourcesStepScreen as default } from '../../src/features/sources/components/SourcesStepScreen';

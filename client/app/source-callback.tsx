@@ -1,0 +1,1 @@
+export { SourceCallbackScreen as default } from '../src/features/sources/components/SourceCallbackScreen';

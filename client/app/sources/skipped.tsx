@@ -1,0 +1,1 @@
+export { SkippedActivitiesScreen as default } from '../../src/features/sources/components/SkippedActivitiesScreen';

@@ -1,0 +1,33 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { IconTile } from '../../../components/IconTile';
+import { ListRow } from '../../../components/ListRow';
+import { useArchiveImports } from '../api/useArchiveImports';
+import { describeUploadProgress } from '../core/uploadText';
+import { useUploads } from '../hooks/useUploads';
+import { RowSpinner } from './RowSpinner';
+import { sourceIcons } from './sourceIcons';
+
+export function ImportFilesRow() {
+  const { t } = useTranslation();
+  const { summary } = useUploads();
+  const isArchiveRunning = useArchiveImports().data?.some((archive) => archive.status === 'running');
+
+  function getSubtitle() {
+    if (summary.activeUpload) return describeUploadProgress(summary);
+    if (isArchiveRunning) return t('sources.archive.running');
+    if (summary.unsentCount > 0) return t('sources.files.unsentCount', { count: summary.unsentCount });
+    return t('sources.files.subtitle');
+  }
+
+  return (
+    <ListRow
+      title={t('sources.files.title')}
+      subtitle={getSubtitle()}
+      leading={<IconTile icon={sourceIcons.file} />}
+      trailing={summary.activeUpload || isArchiveRunning ? <RowSpinner /> : undefined}
+      onPress={() => router.push('/sources/import')}
+    />
+  );
+}
