@@ -15,5 +15,8 @@ export function buildHealthRecord(
     timeMs: startMs + index * POINT_INTERVAL_MS,
   }));
   const endedAt = new Date(startMs + POINT_COUNT * POINT_INTERVAL_MS).toISOString();
-  return { workout: { id: workout.startedAt, endedAt, ...workout }, route: { status: 'found', points } };
+  return {
+    workout: { id: workout.startedAt, endedAt, isIndoor: false, ...workout },
+    route: { status: 'found', points },
+  };
 }

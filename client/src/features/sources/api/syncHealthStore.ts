@@ -3,7 +3,6 @@ import type { HealthActivity } from '../../../api/schema';
 import type { HealthStore, RoutePoint } from '../../../ports/healthStore';
 import type { BackgroundContext } from '../../../runBackgroundSync';
 import { encodeHealthActivity } from '../core/healthActivity';
-import { canReadHealthStore } from '../core/healthIssue';
 import {
   deferWorkout,
   dequeueWorkout,
@@ -34,7 +33,8 @@ class HealthSyncRun {
   async run(): Promise<void> {
     const { healthStore } = this.options.ports;
     const storedState = await this.storage.read();
-    if (!storedState || !canReadHealthStore(await healthStore.getAccess())) return;
+    // Without access HealthKit lists nothing, and its cursor could pass the workouts that it withheld.
+    if (!storedState || (await healthStore.getAccess()) !== 'granted') return;
 
     const changes = await healthStore.listWorkouts(new Date(storedState.since), storedState.cursor);
     const state = await this.updateState((current) => enqueueWorkouts(current, changes));
@@ -86,7 +86,7 @@ class HealthSyncRun {
       await this.postActivities([encodeHealthActivity(workout, points)]);
     } catch (error) {
       const isUnacceptable =
-        error instanceof ApiError && (error.code === 'limit_exceeded' || error.status === 400);
+        error instanceof ApiError && (error.code === 'limit_exceeded' || error.code === 'invalid_request');
       if (!isUnacceptable) throw error;
       this.options.ports.crashReporter.recordError(error);
     }

@@ -1,0 +1,132 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
+
+import { buildFailure, respondNever } from '../support/FakeBackend';
+import { buildSourceLink } from '../support/fixtures';
+import { advanceTime, setAppState } from '../support/renderApp';
+import { pressButton, renderSources, SYNC_ROUTE, UNLINK_ROUTE } from './renderSources';
+
+const LINKED = { status: 'linked' } as const;
+
+describe('rows', () => {
+  test.each([
+    [{ ...LINKED, lastSyncAt: '2025-05-09T17:56:00Z' }, 'Synced 4 min ago'],
+    [{ status: 'error', lastSyncAt: '2025-05-06T12:00:00Z' }, 'Last synced 3 days ago'],
+    [{ ...LINKED, isSyncing: true }, 'Looking for rides…'],
+    [{ ...LINKED, isSyncing: true, importedCount: 3 }, 'Importing… 3 rides so far'],
+    [{ ...LINKED, isSyncing: true, retryAt: '2025-05-09T18:15:30Z' }, 'Delayed. Next try in 15m'],
+    [{ isAvailable: false }, 'Not available yet'],
+  ] as const)('a link %j reads "%s"', async (link, expected) => {
+    await renderSources({ garmin: link });
+    expect(screen.getByText(expected)).toBeVisible();
+  });
+
+  test('an unavailable source cannot be pressed', async () => {
+    await renderSources({ garmin: { isAvailable: false } });
+    expect(screen.queryByRole('button', { name: /Garmin/ })).toBeNull();
+  });
+
+  test('a skeleton shows during the first load', async () => {
+    await renderSources({}, { routes: { 'GET /sources': respondNever } });
+    expect(screen.getByLabelText('Loading')).toBeVisible();
+  });
+
+  test('a failed load can be retried', async () => {
+    const { backend } = await renderSources(
+      {},
+      { routes: { 'GET /sources': buildFailure(429, 'rate_limited') } },
+    );
+    backend.setRoute('GET /sources', [buildSourceLink()]);
+    await pressButton('Retry');
+    expect(screen.getByText('Strava')).toBeVisible();
+  });
+
+  test('offline, a press says that linking needs a connection', async () => {
+    const { setDevice } = await renderSources();
+    await setDevice({ isAirplaneMode: true });
+    await pressButton(/Strava/);
+    expect(screen.getByText(/Linking and syncing need a connection/)).toBeVisible();
+  });
+});
+
+describe('onboarding', () => {
+  test('the step can be skipped', async () => {
+    await renderSources({}, { url: '/onboarding/sources' });
+    await pressButton('Skip for now');
+    expect(screen.queryByText('Bring in your rides')).toBeNull();
+  });
+
+  test('a linked source leads on to the map', async () => {
+    await renderSources({ strava: LINKED }, { url: '/onboarding/sources' });
+    expect(screen.getByRole('button', { name: 'Go to my map' })).toBeVisible();
+  });
+});
+
+describe('sync', () => {
+  test('opening the app syncs only the working links', async () => {
+    const { backend } = await renderSources({ garmin: LINKED, strava: { status: 'error' } });
+    expect(backend.listRequests(SYNC_ROUTE)).toMatchObject([{ body: { source: 'garmin' } }]);
+  });
+
+  test('returning to the foreground syncs again', async () => {
+    const { backend } = await renderSources({ garmin: LINKED });
+    await setAppState('background');
+    await setAppState('active');
+    expect(backend.listRequests(SYNC_ROUTE)).toHaveLength(2);
+  });
+
+  test('pulling to refresh syncs again', async () => {
+    const { backend } = await renderSources({ garmin: LINKED });
+    act(() => void screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
+    await advanceTime();
+    expect(backend.listRequests(SYNC_ROUTE)).toHaveLength(2);
+  });
+
+  test('a source that does not respond delays no other', async () => {
+    const { backend } = await renderSources(
+      { garmin: LINKED, wahoo: LINKED },
+      { routes: { [SYNC_ROUTE]: respondNever } },
+    );
+    expect(backend.listRequests(SYNC_ROUTE)).toHaveLength(2);
+  });
+
+  test('Sync now shows its failure', async () => {
+    await renderSources(
+      { garmin: LINKED },
+      { routes: { [SYNC_ROUTE]: buildFailure(503, 'source_unavailable') } },
+    );
+    await pressButton(/Garmin/);
+    await pressButton(/Sync now/);
+    expect(screen.getByText(/That source isn't available right now/)).toBeVisible();
+  });
+});
+
+describe('unlinking', () => {
+  async function openUnlinkDialog() {
+    const app = await renderSources({ strava: LINKED });
+    await pressButton(/Strava/);
+    await pressButton(/Unlink/);
+    return app;
+  }
+
+  test('keeps the rides by default', async () => {
+    const { backend } = await openUnlinkDialog();
+    await pressButton('Unlink');
+    expect(backend.listRequests(UNLINK_ROUTE)).toMatchObject([{ query: { deleteRides: 'false' } }]);
+    expect(screen.queryByText('Linked')).toBeNull();
+  });
+
+  test('deletes the rides when the rider chooses to', async () => {
+    const { backend } = await openUnlinkDialog();
+    fireEvent.press(screen.getByRole('radio', { name: /Delete its rides/ }));
+    await pressButton('Unlink and delete rides');
+    expect(backend.listRequests(UNLINK_ROUTE)).toMatchObject([{ query: { deleteRides: 'true' } }]);
+  });
+
+  test('shows a failure in the dialog', async () => {
+    const { backend } = await openUnlinkDialog();
+    backend.setRoute(UNLINK_ROUTE, buildFailure(500, 'internal'));
+    await pressButton('Unlink');
+    expect(screen.getByText(/Something went wrong on our side/)).toBeVisible();
+  });
+});

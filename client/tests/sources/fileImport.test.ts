@@ -1,0 +1,134 @@
+import { screen } from '@testing-library/react-native';
+
+import type { ArchiveImport, ImportResult } from '../../src/api/schema';
+import { NETWORK_FAILURE, respondNever, type Routes } from '../support/FakeBackend';
+import { advanceTime, renderApp } from '../support/renderApp';
+import { pressButton } from './renderSources';
+
+const UPLOAD_ROUTE = 'POST /rides/upload';
+const ARCHIVES_ROUTE = 'GET /archive-imports';
+
+function buildReport(...results: ImportResult[]) {
+  return { results: results.map((result) => ({ result, rideId: '100' })), archiveImportIds: [] };
+}
+
+function buildArchive(overrides: Partial<ArchiveImport> = {}): ArchiveImport {
+  return {
+    id: '1',
+    fileName: 'export.zip',
+    status: 'running',
+    createdAt: '2025-05-09T17:50:00Z',
+    fileCount: 1200,
+    processedFileCount: 300,
+    resultCounts: [],
+    ...overrides,
+  };
+}
+
+function renderImport(routes?: Routes) {
+  return renderApp({ url: '/sources/import', routes });
+}
+
+/** Picks `names`, and answers the uploads with `responses` in order; further uploads stay in flight. */
+async function importFiles(names: string[], responses: object[], sizeBytes = 1000) {
+  const app = await renderImport({ [UPLOAD_ROUTE]: () => responses.shift() ?? respondNever() });
+  app.ports.filePicker.files = names.map((name) => ({ name, sizeBytes }));
+  await pressButton('Choose files');
+  return app;
+}
+
+describe('ride files', () => {
+  test('progress counts the files', async () => {
+    await importFiles(['a.fit', 'b.fit', 'c.fit'], [buildReport('imported')]);
+    expect(screen.getByText('Uploading 2 of 3')).toBeVisible();
+  });
+
+  test('a bad file gets its reason beside the imported ones', async () => {
+    await importFiles(['a.gpx', 'b.fit'], [buildReport('speed_above_maximum'), buildReport('imported')]);
+    expect(screen.getByText('1 ride imported')).toBeVisible();
+    expect(screen.getByText(/^Not a ride/)).toBeVisible();
+  });
+
+  test('a multi-sport file shows the reason of its cycling leg', async () => {
+    await importFiles(['a.fit'], [buildReport('not_cycling', 'duplicate')]);
+    expect(screen.getByText(/^Already imported/)).toBeVisible();
+  });
+
+  test('a retry sends only the failed file, with its idempotency key', async () => {
+    const { backend } = await importFiles(
+      ['a.fit', 'b.fit'],
+      [NETWORK_FAILURE, buildReport('imported'), buildReport('imported')],
+    );
+    await pressButton('Retry 1 upload');
+    const keys = backend.listRequests(UPLOAD_ROUTE).map(({ headers }) => headers['Idempotency-Key']);
+    expect(keys.map((key) => keys.indexOf(key))).toEqual([0, 1, 0]);
+    expect(screen.getByText('2 rides imported')).toBeVisible();
+  });
+
+  test('cancelling leaves the remaining files to retry', async () => {
+    await importFiles(['a.fit', 'b.fit', 'c.fit'], [buildReport('imported')]);
+    await pressButton('Cancel');
+    expect(screen.getByRole('button', { name: 'Retry 2 uploads' })).toBeVisible();
+  });
+
+  test.each([
+    ['ride.FIT.gz', 256_000_001, /up to 256 MB/],
+    ['export.zip', 2_000_000_001, /up to 2 GB/],
+  ])('%s of %i bytes is refused before uploading', async (name, sizeBytes, expected) => {
+    const { backend } = await importFiles([name], [], sizeBytes);
+    expect(backend.listRequests(UPLOAD_ROUTE)).toEqual([]);
+    expect(screen.getByText(expected)).toBeVisible();
+  });
+
+  test('cancelling the picker keeps the last result', async () => {
+    const { ports } = await importFiles(['a.fit'], [buildReport('imported')]);
+    ports.filePicker.files = [];
+    await pressButton('Choose more files');
+    expect(screen.getByText('1 ride imported')).toBeVisible();
+  });
+
+  test('an upload continues after leaving the screen', async () => {
+    await importFiles(['a.fit', 'b.fit'], [buildReport('imported')]);
+    await pressButton('Back');
+    expect(screen.getByRole('button', { name: /Uploading 2 of 2/ })).toBeVisible();
+  });
+
+  test('files cannot be chosen offline', async () => {
+    const { setDevice } = await renderImport();
+    await setDevice({ isAirplaneMode: true });
+    expect(screen.getByRole('button', { name: 'Choose files' })).toBeDisabled();
+  });
+});
+
+describe('archives', () => {
+  test("an uploaded archive shows its job's progress", async () => {
+    const { backend, ports } = await renderImport({
+      [UPLOAD_ROUTE]: { results: [], archiveImportIds: ['1'] },
+    });
+    backend.setRoute(ARCHIVES_ROUTE, [buildArchive()]);
+    ports.filePicker.files = [{ name: 'export.zip', sizeBytes: 1_500_000_000 }];
+    await pressButton('Choose files');
+    expect(screen.getByText('300 of 1,200 files')).toBeVisible();
+  });
+
+  test('a live event brings the result by reason', async () => {
+    const { backend } = await renderImport({ [ARCHIVES_ROUTE]: [buildArchive()] });
+    const resultCounts = [
+      { result: 'not_cycling' as const, count: 150 },
+      { result: 'imported' as const, count: 1050 },
+    ];
+    backend.setRoute(ARCHIVES_ROUTE, [buildArchive({ status: 'completed', resultCounts })]);
+    backend.emitLiveEvent('imports');
+    await advanceTime(2000);
+    expect(screen.getByLabelText('Imported: 1,050')).toBeVisible();
+    expect(screen.getByLabelText('Another sport: 150')).toBeVisible();
+  });
+
+  test.each([
+    [{ status: 'failed' }, /couldn't be read to the end/],
+    [{ status: 'completed', fileCount: 0 }, /holds no FIT, GPX or TCX files/],
+  ] as const)('an archive %j is explained', async (overrides, expected) => {
+    await renderImport({ [ARCHIVES_ROUTE]: [buildArchive(overrides)] });
+    expect(screen.getByText(expected)).toBeVisible();
+  });
+});
