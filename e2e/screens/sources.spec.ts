@@ -1,0 +1,117 @@
+import type { Page } from '@playwright/test';
+import { addMinutes } from 'date-fns';
+
+import { buildHealthRecord } from '../../client/dev/fakes/healthRecords';
+import type { HealthAccess } from '../../client/src/ports/healthStore';
+import { buildSourceLink } from '../../client/tests/support/fixtures';
+import { captureScreen } from '../support/captureScreen';
+import { setDevice } from '../support/device';
+import { getSourceRow, linkHealthStore, linkPlatform } from '../support/sources';
+import { test } from '../support/test';
+import { stubApiResponse } from '../support/stubApiResponse';
+
+test.use({ isSeeded: false });
+
+async function setHealthAccess(page: Page, access: HealthAccess) {
+  await page.evaluate((value) => (window.spokeland.ports.healthStore.access = value), access);
+}
+
+test('onboarding step', async ({ openApp, rider, server }) => {
+  const page = await openApp(rider, '/onboarding/sources');
+  await getSourceRow(page, 'Garmin').waitFor();
+  await captureScreen(page, 'sources/onboarding');
+
+  await linkPlatform(page, 'Garmin');
+  await linkPlatform(page, 'Strava');
+  await server.revokeLink(rider.session, 'strava');
+  await setDevice(page, { isHealthDenied: true });
+  await page.reload();
+  await page.getByText('Reconnect').waitFor();
+  await captureScreen(page, 'sources/onboarding-health-denied');
+
+  await getSourceRow(page, 'Strava').click();
+  await captureScreen(page, 'sources/reconnect-dialog');
+
+  await page.goto('/');
+  await page.getByText('Reconnect source').waitFor();
+  await captureScreen(page, 'sources/reconnect-banner');
+});
+
+test('linking and unlinking', async ({ openApp, rider }) => {
+  const page = await openApp(rider, '/sources');
+  await getSourceRow(page, 'Apple Health').click();
+  await captureScreen(page, 'sources/link-dialog');
+
+  await page.getByRole('button', { name: 'Not now' }).click();
+  await linkPlatform(page, 'Strava');
+  await page.reload();
+  await getSourceRow(page, 'Strava').click();
+  await captureScreen(page, 'sources/menu');
+
+  await page.getByRole('button', { name: 'Unlink' }).click();
+  await page.getByRole('radio', { name: 'Delete its rides' }).click();
+  await captureScreen(page, 'sources/unlink-dialog');
+});
+
+test('consent redirect after a cold start', async ({ openApp, rider }) => {
+  const page = await openApp(rider, '/sources');
+  await getSourceRow(page, 'Strava').click();
+  await page.getByRole('button', { name: 'Connect with Strava' }).click();
+  await page.getByRole('button', { name: 'Allow' }).waitFor();
+  const url = await page.evaluate(
+    () => window.spokeland.ports.consentBrowser.store.getState().request?.authorizationUrl,
+  );
+
+  await stubApiResponse(page, '/sources/strava/link', 'pending');
+  await page.goto(`/source-callback?code=1&state=${new URL(url ?? '').searchParams.get('state')}`);
+  await page.getByText('Finishing the link…').waitFor();
+  await captureScreen(page, 'sources/callback');
+});
+
+test('list states', async ({ openApp, rider, server }) => {
+  const page = await openApp(rider, '/sources/skipped', { isAirplaneMode: true });
+  await stubApiResponse(page, '/sources', 'pending');
+  await setDevice(page, { isAirplaneMode: false });
+  await page.goto('/sources');
+  await page.getByText('Bring in your rides').waitFor();
+  await captureScreen(page, 'sources/list-loading');
+
+  await stubApiResponse(page, '/sources', 'failure');
+  await page.reload();
+  await page.getByRole('button', { name: 'Retry' }).waitFor();
+  await captureScreen(page, 'sources/list-error');
+
+  const retryAt = addMinutes(await server.getClock(), 15).toISOString();
+  await stubApiResponse(page, '/sources', [
+    buildSourceLink({ source: 'garmin', status: 'linked', isSyncing: true, importedCount: 12 }),
+    buildSourceLink({ source: 'strava', status: 'linked', isSyncing: true, retryAt }),
+    buildSourceLink({ source: 'wahoo', isAvailable: false }),
+    buildSourceLink({ source: 'health' }),
+  ]);
+  await setHealthAccess(page, 'update_required');
+  await page.getByRole('button', { name: 'Retry' }).click();
+  await page.getByText('Get Health Connect').waitFor();
+  await captureScreen(page, 'sources/list-syncing');
+});
+
+test('health store notices', async ({ openApp, rider }) => {
+  const page = await openApp(rider, '/sources');
+  await setHealthAccess(page, 'nothing_readable');
+  await linkHealthStore(page);
+  await captureScreen(page, 'sources/health-nothing-readable');
+
+  await page.evaluate((record) => window.spokeland.ports.healthStore.saveRecord(record), {
+    ...buildHealthRecord({ startedAt: '2025-05-08T06:00:00Z' }),
+    isConsentRequired: true,
+  });
+  await page.reload();
+  await page.getByRole('button', { name: 'Allow routes' }).waitFor();
+  await captureScreen(page, 'sources/health-route-consent');
+});
+
+test('offline', async ({ openApp, rider }) => {
+  const page = await openApp(rider, '/sources');
+  await getSourceRow(page, 'Garmin').waitFor();
+  await setDevice(page, { isAirplaneMode: true });
+  await captureScreen(page, 'sources/list-offline');
+});

@@ -1,0 +1,83 @@
+import { buildHealthRecord } from '../../client/dev/fakes/healthRecords';
+import type { Rider } from '../support/riders';
+import { getSourceRow, linkHealthStore, linkPlatform } from '../support/sources';
+import { expect, test } from '../support/test';
+
+async function listRideSources({ api }: Rider) {
+  return (await api.get('/rides')).items.map((ride) => ride.source);
+}
+
+test('check 2: denied health access shows the denial message and a settings button', async ({
+  openApp,
+  rider,
+}) => {
+  const page = await openApp(rider, '/sources', { isHealthDenied: true });
+
+  await expect(page.getByText("Rides can't be read; enable access in Settings")).toBeVisible();
+  await page.getByRole('button', { name: 'Open Settings' }).click();
+
+  expect(await page.evaluate(() => window.spokeland.ports.systemSettings.openCount)).toBe(1);
+});
+
+test('check 12: the same ride from two sources is imported once', async ({ openApp, rider, server }) => {
+  await server.queueRide(rider.session, 'garmin', 'five_cells');
+  await server.queueRide(rider.session, 'strava', 'five_cells');
+  const page = await openApp(rider, '/sources');
+
+  await linkPlatform(page, 'Garmin');
+  await linkPlatform(page, 'Strava');
+
+  await page.getByRole('button', { name: 'Skipped activities' }).click();
+  await expect(page.getByText('Already imported')).toBeVisible();
+  expect(await listRideSources(rider)).toEqual(['garmin']);
+});
+
+test('linking the health store imports its rides', async ({ openApp, rider }) => {
+  const page = await openApp(rider, '/sources');
+  await page.evaluate(
+    (record) => window.spokeland.ports.healthStore.saveRecord(record),
+    buildHealthRecord({ startedAt: '2025-05-08T06:00:00Z' }),
+  );
+
+  await linkHealthStore(page);
+
+  await expect(getSourceRow(page, 'Apple Health')).toContainText('Synced just now');
+  expect(await listRideSources(rider)).toEqual(['health']);
+});
+
+test('a revoked link shows the banner, and reconnecting imports the missed ride', async ({
+  openApp,
+  rider,
+  server,
+}) => {
+  const page = await openApp(rider, '/sources');
+  await linkPlatform(page, 'Strava');
+  await server.revokeLink(rider.session, 'strava');
+  await server.queueRide(rider.session, 'strava', 'five_cells');
+
+  await page.goto('/');
+  await page.getByRole('button', { name: 'Reconnect source' }).click();
+  await linkPlatform(page, 'Strava');
+
+  await expect(page.getByText('Reconnect source')).toHaveCount(0);
+  expect(await listRideSources(rider)).toEqual(['strava']);
+});
+
+for (const { choice, confirmLabel, expected } of [
+  { choice: 'Keep its rides', confirmLabel: 'Unlink', expected: ['wahoo'] },
+  { choice: 'Delete its rides', confirmLabel: 'Unlink and delete rides', expected: [] },
+]) {
+  test(`unlinking follows the choice "${choice}"`, async ({ openApp, rider, server }) => {
+    await server.queueRide(rider.session, 'wahoo', 'five_cells');
+    const page = await openApp(rider, '/sources');
+    await linkPlatform(page, 'Wahoo');
+
+    await getSourceRow(page, 'Wahoo').click();
+    await page.getByRole('button', { name: 'Unlink' }).click();
+    await page.getByRole('radio', { name: choice }).click();
+    await page.getByRole('button', { name: confirmLabel, exact: true }).click();
+
+    await expect(getSourceRow(page, 'Wahoo')).toContainText('Not linked');
+    expect(await listRideSources(rider)).toEqual(expected);
+  });
+}
