@@ -6,15 +6,13 @@ import (
 	"context"
 	"flag"
 	"fmt"
-	"log/slog"
 	"net"
 	"os"
 	"os/signal"
 	"syscall"
 
-	"spokeland/dev/fake"
 	"spokeland/dev/localdb"
-	"spokeland/internal/app"
+	"spokeland/dev/seed"
 	"spokeland/internal/city"
 )
 
@@ -36,7 +34,7 @@ func main() {
 	}
 }
 
-func runServer(address string, _ bool) error {
+func runServer(address string, isSeeded bool) error {
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
 	defer stop()
 
@@ -54,22 +52,16 @@ func runServer(address string, _ bool) error {
 	}
 	go city.Preload()
 
-	server := &devServer{clock: &fake.Clock{}, mailer: &fake.Mailer{Output: os.Stdout}, pushSender: &fake.PushSender{}, fakeSources: fake.NewSources()}
-	server.App, err = app.New(app.Options{
-		Database:      database,
-		Mailer:        server.mailer,
-		Now:           server.clock.Now,
-		Logger:        slog.New(slog.NewTextHandler(os.Stderr, &slog.HandlerOptions{Level: slog.LevelWarn})),
-		SecretKey:     "development secret key",
-		PublicURL:     cmp.Or(os.Getenv("PUBLIC_URL"), "http://"+listener.Addr().String()),
-		SocialOptions: app.SocialOptions{WrapPushSender: server.pushSender.Wrap},
-		SourceOptions: app.SourceOptions{Platforms: server.fakeSources.ListPlatforms()},
-	})
+	server, err := newDevServer(database, cmp.Or(os.Getenv("PUBLIC_URL"), "http://"+listener.Addr().String()))
 	if err != nil {
 		return err
 	}
-	server.Handler = server.addDevRoutes(server.Handler)
-
+	if isSeeded {
+		fmt.Println("Importing the demo city's rides...")
+		if err := seed.Run(ctx, server.App, database, server.clock.Now()); err != nil {
+			return err
+		}
+	}
 	fmt.Printf("Spokeland's dev server listens on http://%s\n", listener.Addr())
 	return server.Serve(ctx, listener)
 }

@@ -7,18 +7,8 @@ import (
 
 	"github.com/rs/cors"
 
-	"spokeland/dev/fake"
-	"spokeland/internal/app"
+	"spokeland/dev/seed"
 )
-
-// devServer is the server with the stand-ins that the /dev routes control.
-type devServer struct {
-	*app.App
-	clock       *fake.Clock
-	mailer      *fake.Mailer
-	pushSender  *fake.PushSender
-	fakeSources *fake.Sources
-}
 
 type clockState struct {
 	Now time.Time `json:"now"`
@@ -31,6 +21,7 @@ func (s *devServer) addDevRoutes(product http.Handler) http.Handler {
 	mux.HandleFunc("GET /dev/mail", func(w http.ResponseWriter, r *http.Request) {
 		writeJSON(w, s.mailer.ListMessages(r.URL.Query().Get("to")))
 	})
+	mux.HandleFunc("GET /dev/users", listDemoUsers)
 	mux.HandleFunc("GET /dev/clock", s.getClock)
 	mux.HandleFunc("PUT /dev/clock", s.setClock)
 	mux.HandleFunc("DELETE /dev/clock", func(w http.ResponseWriter, r *http.Request) {
@@ -42,6 +33,16 @@ func (s *devServer) addDevRoutes(product http.Handler) http.Handler {
 	})
 	sourceRoutes{s, s.fakeSources}.addRoutes(mux)
 	return cors.AllowAll().Handler(mux)
+}
+
+func listDemoUsers(w http.ResponseWriter, _ *http.Request) {
+	var users []map[string]any
+	for _, demo := range seed.Users {
+		users = append(users, map[string]any{
+			"email": demo.GetEmail(), "displayName": demo.DisplayName, "color": demo.Color, "visibility": demo.Visibility,
+		})
+	}
+	writeJSON(w, users)
 }
 
 func (s *devServer) getClock(w http.ResponseWriter, _ *http.Request) {
