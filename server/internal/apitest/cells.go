@@ -9,6 +9,12 @@ import (
 // BerlinCell is 33U-389-5819, in the centre of Berlin.
 var BerlinCell = grid.FindCell(52.5145, 13.3716)
 
+// TwoCells are BerlinCell and its eastern neighbour, the shortest route that is a ride.
+var TwoCells = ListRowCells(BerlinCell, 2)
+
+// OwnedCells holds the cells of each owner. Hidden users share the ID 0.
+type OwnedCells map[db.ID][]grid.CellID
+
 // ListRowCells returns cellCount cells from west to east.
 func ListRowCells(west grid.CellID, cellCount int) []grid.CellID {
 	cells := make([]grid.CellID, cellCount)
@@ -24,10 +30,10 @@ func (c Client) GetCellMap(query string) api.CellMap {
 	return Decode[api.CellMap](c.Get("/cells?" + query))
 }
 
-// GetOwnedCells returns the cells of each owner on GetCellMap(query). Hidden users have the ID 0.
-func (c Client) GetOwnedCells(query string) map[db.ID][]grid.CellID {
+// GetOwnedCells returns the owners on GetCellMap(query).
+func (c Client) GetOwnedCells(query string) OwnedCells {
 	c.server.t.Helper()
-	cellsByOwnerID := map[db.ID][]grid.CellID{}
+	cellsByOwnerID := OwnedCells{}
 	for _, owner := range c.GetCellMap(query).Owners {
 		ownerID, _ := owner.ID.Get()
 		cellsByOwnerID[ownerID] = owner.CellIDs

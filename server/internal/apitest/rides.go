@@ -18,6 +18,13 @@ import (
 // RideSpeedKmh is the speed of the rides that this package builds: three minutes a cell.
 const RideSpeedKmh = 20
 
+var (
+	// MondayMorning is 08:00 in Berlin on the first day of StartTime's week.
+	MondayMorning = time.Date(2025, time.May, 5, 6, 0, 0, 0, time.UTC)
+	// WeekEnd is when that week ends in Berlin.
+	WeekEnd = time.Date(2025, time.May, 11, 22, 0, 0, 0, time.UTC)
+)
+
 // File is one part of an upload.
 type File struct {
 	Name    string
@@ -73,6 +80,20 @@ func (c Client) UploadRide(start time.Time, cells ...grid.CellID) db.ID {
 		c.server.t.Fatalf("expected result %s, actual %s", activity.ResultImported, outcome.Result)
 	}
 	return *outcome.RideID
+}
+
+// UploadHourlyRides uploads rideCount rides through cells, an hour apart.
+func (c Client) UploadHourlyRides(rideCount int, firstStart time.Time, cells ...grid.CellID) {
+	c.server.t.Helper()
+	for index := range rideCount {
+		c.UploadRide(firstStart.Add(time.Duration(index)*time.Hour), cells...)
+	}
+}
+
+// SetDefaultPack makes a pack, whose disclosure the user has accepted, that of all new rides.
+func (c Client) SetDefaultPack(packID db.ID) {
+	c.server.t.Helper()
+	c.UpdateProfile(api.ProfileUpdate{DefaultPackID: nullable.NewNullableWithValue(packID)})
 }
 
 // GetRide returns one of the user's rides.

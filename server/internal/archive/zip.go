@@ -48,7 +48,11 @@ func openZip(content *io.SectionReader) (directory, error) {
 	}
 	limiter.isDirectoryRead = true
 	index, err := readStravaIndex(reader.File)
-	return directory{entries: reader.File, index: index}, markDamage(err)
+	// The rides can do without a damaged index.
+	if err != nil && !errors.Is(markDamage(err), activity.ErrInvalidFormat) {
+		return directory{}, err
+	}
+	return directory{entries: reader.File, index: index}, nil
 }
 
 // extractZip opens a zip that is an entry of another. A deflated entry cannot be read at random, so it is copied to disk.

@@ -49,7 +49,7 @@ func (s *Service) DeleteSourceRides(ctx context.Context, userID db.ID, source db
 // can go on to end those memberships without breaking the lock order.
 func (s *Service) DeleteUserRides(ctx context.Context, userID db.ID) error {
 	return s.transactForUser(ctx, userID, func(ctx context.Context, _ user.User) error {
-		packIDs, err := s.Database.ListJoinedPackIDs(ctx, userID)
+		packIDs, err := s.Database.ListUserPackIDs(ctx, userID)
 		if err != nil {
 			return fmt.Errorf("list packs of user %d: %w", userID, err)
 		}

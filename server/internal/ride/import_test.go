@@ -7,53 +7,11 @@ import (
 
 	"github.com/paulmach/orb"
 
-	"spokeland/internal/activity"
-	"spokeland/internal/activity/activitytest"
 	"spokeland/internal/apitest"
 	"spokeland/internal/db"
 	"spokeland/internal/grid"
 	"spokeland/internal/httpapi/api"
-	"spokeland/internal/ride"
 )
-
-var (
-	// monday is 08:00 in Berlin on the first day of the tests' week.
-	monday   = time.Date(2025, time.May, 5, 6, 0, 0, 0, time.UTC)
-	weekEnd  = time.Date(2025, time.May, 11, 22, 0, 0, 0, time.UTC)
-	lastWeek = monday.AddDate(0, 0, -7)
-	twoCells = apitest.ListRowCells(apitest.BerlinCell, 2)
-)
-
-type ownedCells = map[db.ID][]grid.CellID
-
-func createServerAndUser(t *testing.T) (*apitest.Server, apitest.Client) {
-	t.Helper()
-	server := apitest.NewServer(t)
-	return server, server.CreateUser("Anna")
-}
-
-// buildPath returns a ride through positions given in km east and north of the south-west corner of BerlinCell.
-func buildPath(start time.Time, positionsKm ...orb.Point) activity.Activity {
-	waypoints := make([]orb.Point, len(positionsKm))
-	for index, position := range positionsKm {
-		lat, lon := apitest.BerlinCell.Zone().Unproject(orb.Point{(389 + position.X()) * 1000, (5819 + position.Y()) * 1000})
-		waypoints[index] = orb.Point{lon, lat}
-	}
-	return activity.Activity{StartedAt: start, Points: activitytest.BuildTrack(start, apitest.RideSpeedKmh, waypoints...)}
-}
-
-func buildSourceRide(externalID string, start time.Time) activity.Activity {
-	source := apitest.BuildRide(start, twoCells...)
-	source.ExternalID = externalID
-	return source
-}
-
-func importFromSource(t *testing.T, server *apitest.Server, userID db.ID, source db.Source, delivered activity.Activity) ride.Outcome {
-	t.Helper()
-	outcome, err := server.Rides.Import(t.Context(), ride.Origin{UserID: userID, Source: source, ReceivedAt: server.Clock.Now()}, delivered)
-	apitest.RequireNoError(t, err)
-	return outcome
-}
 
 func TestCheck3SyncedRideOwnsExactlyItsFiveCells(t *testing.T) {
 	t.Parallel()
@@ -69,7 +27,7 @@ func TestCheck3SyncedRideOwnsExactlyItsFiveCells(t *testing.T) {
 	actual := anna.GetRide(outcome.RideID).Ride
 	apitest.AssertEqual(t, 12, actual.DistanceM/1000)
 	apitest.AssertEqual(t, expected, actual.CrossedCellIDs)
-	apitest.AssertEqual(t, ownedCells{anna.ID: expected}, anna.GetOwnedCells(""))
+	apitest.AssertEqual(t, apitest.OwnedCells{anna.ID: expected}, anna.GetOwnedCells(""))
 	apitest.AssertEqual(t, apitest.DefaultColor, anna.GetCellMap("").Owners[0].Color.MustGet())
 }
 

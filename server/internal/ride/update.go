@@ -100,7 +100,7 @@ func (s *Service) UnassignPackRides(ctx context.Context, packID db.ID) error {
 }
 
 func (s *Service) setPack(ctx context.Context, account user.User, ride *db.Ride, packID *db.ID) error {
-	if getIDOrZero(ride.PackID) == getIDOrZero(packID) {
+	if isSamePack(ride.PackID, packID) {
 		return nil
 	}
 	if !s.isWeekOpen(account, ride) {
@@ -111,6 +111,10 @@ func (s *Service) setPack(ctx context.Context, account user.User, ride *db.Ride,
 		return nil
 	}
 	return membership.RequireDisclosure(ctx, s.Database, account.ID, *packID)
+}
+
+func isSamePack(a, b *db.ID) bool {
+	return a == b || a != nil && b != nil && *a == *b
 }
 
 // setHidden leaves the eligibility of a ride whose week has ended as it is, so past ownership stays frozen.

@@ -54,9 +54,6 @@ SELECT id FROM rides WHERE user_id = @user_id AND pack_id = @pack_id::bigint AND
 -- name: ListPackRideIDs :many
 SELECT id FROM rides WHERE pack_id = @pack_id::bigint;
 
--- name: ListJoinedPackIDs :many
-SELECT pack_id FROM pack_members WHERE user_id = $1;
-
 -- name: LockPacksOfRides :exec
 SELECT FROM packs
 WHERE packs.id = ANY(@other_pack_ids::bigint[] || ARRAY(SELECT DISTINCT pack_id FROM rides WHERE rides.id = ANY(@ride_ids::bigint[])))
