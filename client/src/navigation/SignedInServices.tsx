@@ -5,6 +5,7 @@ import { useNotifications } from '../features/notifications/hooks/useNotificatio
 import { EditRefusalDialog } from '../features/offline/components/EditRefusalDialog';
 import { InvitePrompt } from '../features/packs/components/InvitePrompt';
 import { WeeklyRecap } from '../features/profile/components/WeeklyRecap';
+import { RideResult } from '../features/rides/components/RideResult';
 import { useSyncOnOpen } from '../features/sources/hooks/useSyncOnOpen';
 
 /** Mounts what runs for as long as an onboarded user is signed in. */
@@ -21,6 +22,7 @@ export function SignedInServices() {
       <EditRefusalDialog />
       <InvitePrompt />
       <WeeklyRecap />
+      <RideResult />
     </>
   );
 }

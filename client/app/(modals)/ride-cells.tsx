@@ -1,0 +1,1 @@
+export { RideCellsScreen as default } from '../../src/features/rides/components/RideCellsScreen';

@@ -1,0 +1,1 @@
+export { RideListScreen as default } from '../../src/features/rides/components/RideListScreen';

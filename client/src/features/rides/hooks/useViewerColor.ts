@@ -1,0 +1,6 @@
+import { HIDDEN_RIDER_COLOR } from '../../../theme/presetColors';
+import { useProfile } from '../../profile/api/useProfile';
+
+export function useViewerColor(): string {
+  return useProfile().data?.color ?? HIDDEN_RIDER_COLOR;
+}
