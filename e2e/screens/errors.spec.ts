@@ -17,4 +17,8 @@ test('render error', async ({ openApp, rider }) => {
 
   await expect(page.getByText("This screen couldn't be shown.")).toBeVisible();
   await captureScreen(page, 'errors/crash');
+
+  await page.unrouteAll();
+  await page.getByRole('button', { name: 'Back to the map' }).click();
+  await expect(page.getByText('No rides yet')).toBeVisible();
 });

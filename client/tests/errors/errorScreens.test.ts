@@ -42,7 +42,7 @@ test('a launch link that fails to render leads back to the map', async () => {
 test('a cached response that breaks a screen does not break it again', async () => {
   const { backend } = await renderWithBrokenRoute('/profile');
   backend.setRoute('GET /me/weeks', { items: [null] });
-  backend.emitLiveEvent('rides');
+  backend.emitLiveEvent('ready');
   await advanceTime(1000);
 
   backend.setRoute('GET /me/weeks', { items: [] });

@@ -1,5 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
-import type { ErrorBoundaryProps } from 'expo-router';
+import { type ErrorBoundaryProps, router } from 'expo-router';
 import { useEffect } from 'react';
 
 import { UiProvider } from '../../../components/UiProvider';
@@ -7,7 +7,7 @@ import { useIsOffline } from '../../../hooks/useIsOffline';
 import { usePorts } from '../../../ports/PortsContext';
 import { ErrorScreen } from './ErrorScreen';
 
-/** Replaces the root layout after a render error. `retry` mounts a new navigator, at its first screen. */
+/** Replaces the root layout after a render error. */
 export function ErrorBoundary({ error, retry }: ErrorBoundaryProps) {
   const { crashReporter } = usePorts();
   const queryClient = useQueryClient();
@@ -18,6 +18,7 @@ export function ErrorBoundary({ error, retry }: ErrorBoundaryProps) {
     // A cached response that caused the error would cause it again before any refetch.
     // Offline, the cache is all that the rider has, so it stays.
     if (!isOffline) queryClient.removeQueries({ type: 'inactive' });
+    router.replace('/');
     void retry();
   }
 
