@@ -42,6 +42,7 @@ CREATE TABLE sync_requests (
   -- The one activity to look up, or empty for a listing.
   external_id text NOT NULL,
   received_at timestamptz NOT NULL,
+  -- It runs later, and the link does not show as syncing until then.
   is_deferred boolean NOT NULL,
   is_started boolean NOT NULL DEFAULT false
 );

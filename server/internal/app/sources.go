@@ -4,7 +4,6 @@ import (
 	"errors"
 
 	"spokeland/internal/source"
-	"spokeland/internal/source/apiclient"
 	"spokeland/internal/source/garmin"
 	"spokeland/internal/source/strava"
 	"spokeland/internal/source/wahoo"
@@ -23,17 +22,23 @@ type SourceConfig struct {
 	Wahoo  wahoo.Config  `envPrefix:"WAHOO_"`
 }
 
+type platformConfig interface {
+	IsEnabled() bool
+	Validate() error
+	BuildPlatform() source.Platform
+}
+
 // BuildPlatforms returns the platforms that have credentials. The error names what a partly configured one lacks.
-func (c SourceConfig) BuildPlatforms() (platforms []source.Platform, err error) {
-	addPlatform := func(prefix string, registration apiclient.Registration, build func() source.Platform) {
-		if !registration.IsEmpty() {
-			platforms, err = append(platforms, build()), errors.Join(err, registration.Validate(prefix))
+func (c SourceConfig) BuildPlatforms() ([]source.Platform, error) {
+	var platforms []source.Platform
+	var failures []error
+	for _, config := range []platformConfig{c.Garmin, c.Strava, c.Wahoo} {
+		if config.IsEnabled() {
+			platforms = append(platforms, config.BuildPlatform())
+			failures = append(failures, config.Validate())
 		}
 	}
-	addPlatform("GARMIN_", c.Garmin.Registration, c.Garmin.BuildPlatform)
-	addPlatform("STRAVA_", c.Strava.Registration, c.Strava.BuildPlatform)
-	addPlatform("WAHOO_", c.Wahoo.Registration, c.Wahoo.BuildPlatform)
-	return platforms, err
+	return platforms, errors.Join(failures...)
 }
 
 func (a *App) addSourceServices() error {

@@ -12,8 +12,12 @@ import (
 	"spokeland/internal/jobs"
 )
 
-// attemptTimeout leaves a job the time to record its failure.
-const attemptTimeout = jobs.Timeout - 10*time.Second
+const (
+	// attemptTimeout leaves a job the time to record its failure.
+	attemptTimeout = jobs.Timeout - 10*time.Second
+	// persistentAttemptCount spans about 6 minutes with the queue's backoff.
+	persistentAttemptCount = 5
+)
 
 var errLinkRevoked = errors.New("the link is revoked")
 
@@ -21,6 +25,12 @@ var errLinkRevoked = errors.New("the link is revoked")
 // refresh is not one: the grant is valid, so the fault is ours or the platform's.
 func isRevocation(err error) bool {
 	return errors.Is(err, ErrInvalidGrant) || errors.Is(err, ErrMissingPermission)
+}
+
+// isPersistentFailure reports whether the result of runAttempt is one of many failures. Waiting for a quota is not one.
+func isPersistentFailure(job *rivertype.JobRow, result error) bool {
+	_, isSnoozed := errors.AsType[*river.JobSnoozeError](result)
+	return result != nil && !isSnoozed && job.Attempt >= persistentAttemptCount
 }
 
 // runAttempt calls work and records a failure on the link. It returns errLinkRevoked, or the result for the job queue.

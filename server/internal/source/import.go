@@ -14,9 +14,6 @@ import (
 	"spokeland/internal/ride"
 )
 
-// maxImportAttemptCount spans about 6 minutes with the queue's backoff. The next listing then tries again.
-const maxImportAttemptCount = 5
-
 type importArgs struct {
 	UserID    db.ID     `json:"userId"`
 	Source    db.Source `json:"source"`
@@ -64,9 +61,7 @@ func (s *Service) workImport(ctx context.Context, job *river.Job[importArgs]) er
 	err = s.runAttempt(ctx, pending.SourceLink, job.JobRow, func(ctx context.Context) error {
 		return s.importPending(ctx, job.Args.PendingID, pending)
 	})
-	_, isSnoozed := errors.AsType[*river.JobSnoozeError](err)
-	isExhausted := err != nil && !isSnoozed && job.Attempt >= maxImportAttemptCount
-	if isExhausted || errors.Is(err, errLinkRevoked) {
+	if isPersistentFailure(job.JobRow, err) || errors.Is(err, errLinkRevoked) {
 		return ignoreObsolete(s.changeLinks(ctx, job.Args.UserID, func(ctx context.Context) error {
 			return s.Database.MarkPendingActivityFailed(ctx, job.Args.PendingID)
 		}))

@@ -111,9 +111,9 @@ func (s *Service) releasePreviousLink(ctx context.Context, userID db.ID, source 
 	if *previous.AccountID != accountID {
 		return s.removeLink(ctx, previous)
 	}
-	// A deferred request would hold up the first sync.
-	if err := s.Database.DeleteLinkSyncRequests(ctx, previous.ID); err != nil {
-		return fmt.Errorf("delete sync requests: %w", err)
+	// The first sync would coalesce with a deferred listing and wait for it.
+	if err := s.Database.DeleteDeferredListing(ctx, previous.ID); err != nil {
+		return fmt.Errorf("delete deferred listing: %w", err)
 	}
 	return s.releaseToken(ctx, previous)
 }

@@ -67,8 +67,8 @@ func (s *Service) enqueueNewActivities(ctx context.Context, link db.SourceLink, 
 	return nil
 }
 
-// reconcileRides applies the changes whose webhook was lost or never sent. Absence from a listing is only a hint, because
-// pages shift while they are read.
+// reconcileRides looks up the rides that seem to have changed without a webhook. Absence from a listing is only a hint,
+// because pages shift while they are read.
 func (s *Service) reconcileRides(ctx context.Context, link db.SourceLink, summaries []Summary, since time.Time) error {
 	rides, err := s.Database.ListRecentSourceRides(ctx, db.ListRecentSourceRidesParams{UserID: link.UserID, Source: link.Source, Since: since})
 	if err != nil {
@@ -76,13 +76,12 @@ func (s *Service) reconcileRides(ctx context.Context, link db.SourceLink, summar
 	}
 	for _, stored := range rides {
 		index := slices.IndexFunc(summaries, func(summary Summary) bool { return summary.ExternalID == stored.ExternalID })
-		switch {
-		case index < 0 && stored.ID > link.LastEarlierRideID:
-			err = s.enqueueSync(ctx, link, syncRequest{externalID: stored.ExternalID, receivedAt: s.Now()})
-		case index >= 0 && summaries[index].IsPrivate != stored.IsPrivateAtSource:
-			err = s.Rides.SetPrivateAtSource(ctx, link.UserID, link.Source, stored.ExternalID, summaries[index].IsPrivate)
+		isMissing := index < 0 && stored.ID > link.LastEarlierRideID
+		isPrivacyChanged := index >= 0 && summaries[index].IsPrivate != stored.IsPrivateAtSource
+		if !isMissing && !isPrivacyChanged {
+			continue
 		}
-		if err != nil {
+		if err := s.enqueueSync(ctx, link, syncRequest{externalID: stored.ExternalID, receivedAt: s.Now()}); err != nil {
 			return err
 		}
 	}

@@ -57,10 +57,14 @@ func (s *Service) AddWorkers() error {
 	return s.Jobs.Schedule("schedule_syncs", syncSchedule, s.ScheduleSyncs)
 }
 
-// PurgeExpired deletes abandoned consent flows, and activities that could not be imported for a whole listing window.
+// PurgeExpired deletes abandoned consent flows, and requests and activities that have failed for a whole listing window.
 func (s *Service) PurgeExpired(ctx context.Context) error {
 	now := s.Now()
-	return errors.Join(s.Database.PurgeSourceAuthorizations(ctx, now), s.Database.PurgePendingActivities(ctx, now.Add(-ListingWindow)))
+	return errors.Join(
+		s.Database.PurgeSourceAuthorizations(ctx, now),
+		s.Database.PurgeSyncRequests(ctx, now.Add(-ListingWindow)),
+		s.Database.PurgePendingActivities(ctx, now.Add(-ListingWindow)),
+	)
 }
 
 func getQueueName(source db.Source) string {

@@ -11,8 +11,8 @@ import (
 	"spokeland/internal/db"
 )
 
-// maxLookupAttemptCount allows for a webhook that arrives before the API has its activity.
-const maxLookupAttemptCount = 3
+// notFoundAttemptCount allows for a webhook that arrives before the API has its activity.
+const notFoundAttemptCount = 3
 
 type syncArgs struct {
 	UserID    db.ID     `json:"userId"`
@@ -45,6 +45,12 @@ func (s *Service) workSync(ctx context.Context, job *river.Job[syncArgs]) error 
 	})
 	if errors.Is(err, errLinkRevoked) {
 		return nil
+	}
+	// The retries go on, but one activity must not show its link as syncing for days.
+	if request.ExternalID != "" && isPersistentFailure(job.JobRow, err) {
+		return errors.Join(err, s.changeLinks(ctx, link.UserID, func(ctx context.Context) error {
+			return s.Database.DeferSyncRequest(ctx, request.ID)
+		}))
 	}
 	return err
 }
@@ -91,7 +97,7 @@ func (s *Service) syncActivity(ctx context.Context, link db.SourceLink, request 
 		if err != nil {
 			return err
 		}
-		if !isImported && attempt < maxLookupAttemptCount {
+		if !isImported && attempt < notFoundAttemptCount {
 			return ErrNotFound
 		}
 		return s.deleteActivity(ctx, link, request.ExternalID)

@@ -22,6 +22,15 @@ DELETE FROM sync_requests WHERE id = $1;
 -- name: DeleteLinkSyncRequests :exec
 DELETE FROM sync_requests WHERE link_id = $1;
 
+-- name: DeferSyncRequest :exec
+UPDATE sync_requests SET is_deferred = true WHERE id = $1;
+
+-- name: DeleteDeferredListing :exec
+DELETE FROM sync_requests WHERE link_id = $1 AND external_id = '' AND is_deferred;
+
+-- name: PurgeSyncRequests :exec
+DELETE FROM sync_requests WHERE received_at < @received_before;
+
 -- name: CreatePendingActivity :one
 -- An activity was received with the earliest outstanding request that would have found it.
 -- It replaces an earlier copy under a new ID, which ends that copy's job.

@@ -32,13 +32,24 @@ type Config struct {
 	TokenURL         apiclient.BaseURL `env:"TOKEN_URL" envDefault:"https://diauth.garmin.com/di-oauth2-service/oauth/token"`
 	APIURL           apiclient.BaseURL `env:"API_URL" envDefault:"https://apis.garmin.com/wellness-api/rest"`
 	// Garmin tells only its partners their quota, so these defaults are conservative estimates.
-	DailyQuota     int           `env:"DAILY_QUOTA" envDefault:"1000"`
-	BurstQuota     int           `env:"BURST_QUOTA" envDefault:"50"`
-	RequestTimeout time.Duration `env:"REQUEST_TIMEOUT" envDefault:"20s"`
+	DailyQuota int `env:"DAILY_QUOTA" envDefault:"1000"`
+	BurstQuota int `env:"BURST_QUOTA" envDefault:"50"`
 }
 
 type adapter struct {
 	*apiclient.Client
+}
+
+// Validate names each variable that is missing or invalid.
+func (c Config) Validate() error {
+	return errors.Join(
+		c.CheckVariables("GARMIN_"),
+		apiclient.CheckURL("GARMIN_AUTHORIZATION_URL", c.AuthorizationURL),
+		apiclient.CheckURL("GARMIN_TOKEN_URL", c.TokenURL),
+		apiclient.CheckURL("GARMIN_API_URL", c.APIURL),
+		apiclient.CheckPositive("GARMIN_DAILY_QUOTA", c.DailyQuota),
+		apiclient.CheckPositive("GARMIN_BURST_QUOTA", c.BurstQuota),
+	)
 }
 
 // BuildPlatform returns the platform for a valid Config.

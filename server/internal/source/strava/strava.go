@@ -9,7 +9,6 @@ import (
 	"net/url"
 	"strconv"
 	"strings"
-	"time"
 
 	"golang.org/x/oauth2"
 
@@ -31,14 +30,24 @@ type Config struct {
 	OAuthURL apiclient.BaseURL `env:"OAUTH_URL" envDefault:"https://www.strava.com/oauth"`
 	APIURL   apiclient.BaseURL `env:"API_URL" envDefault:"https://www.strava.com/api/v3"`
 	// DailyQuota and BurstQuota are the application's read requests for a day and for 15 minutes.
-	DailyQuota     int           `env:"DAILY_QUOTA" envDefault:"1000"`
-	BurstQuota     int           `env:"BURST_QUOTA" envDefault:"100"`
-	RequestTimeout time.Duration `env:"REQUEST_TIMEOUT" envDefault:"20s"`
+	DailyQuota int `env:"DAILY_QUOTA" envDefault:"1000"`
+	BurstQuota int `env:"BURST_QUOTA" envDefault:"100"`
 }
 
 type adapter struct {
 	*apiclient.Client
 	config Config
+}
+
+// Validate names each variable that is missing or invalid.
+func (c Config) Validate() error {
+	return errors.Join(
+		c.CheckVariables("STRAVA_"),
+		apiclient.CheckURL("STRAVA_OAUTH_URL", c.OAuthURL),
+		apiclient.CheckURL("STRAVA_API_URL", c.APIURL),
+		apiclient.CheckPositive("STRAVA_DAILY_QUOTA", c.DailyQuota),
+		apiclient.CheckPositive("STRAVA_BURST_QUOTA", c.BurstQuota),
+	)
 }
 
 // BuildPlatform returns the platform for a valid Config.

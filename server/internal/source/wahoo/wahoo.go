@@ -26,9 +26,8 @@ type Config struct {
 	// FileURL is the only origin from which FIT files are downloaded.
 	FileURL apiclient.BaseURL `env:"FILE_URL" envDefault:"https://cdn.wahooligan.com"`
 	// DailyQuota and BurstQuota are the application's requests for a day and for 5 minutes.
-	DailyQuota     int           `env:"DAILY_QUOTA" envDefault:"5000"`
-	BurstQuota     int           `env:"BURST_QUOTA" envDefault:"200"`
-	RequestTimeout time.Duration `env:"REQUEST_TIMEOUT" envDefault:"20s"`
+	DailyQuota int `env:"DAILY_QUOTA" envDefault:"5000"`
+	BurstQuota int `env:"BURST_QUOTA" envDefault:"200"`
 }
 
 type adapter struct {
@@ -39,6 +38,17 @@ type adapter struct {
 
 type apiUser struct {
 	ID json.Number `json:"id"`
+}
+
+// Validate names each variable that is missing or invalid.
+func (c Config) Validate() error {
+	return errors.Join(
+		c.CheckVariables("WAHOO_"),
+		apiclient.CheckURL("WAHOO_API_URL", c.APIURL),
+		apiclient.CheckURL("WAHOO_FILE_URL", c.FileURL),
+		apiclient.CheckPositive("WAHOO_DAILY_QUOTA", c.DailyQuota),
+		apiclient.CheckPositive("WAHOO_BURST_QUOTA", c.BurstQuota),
+	)
 }
 
 // BuildPlatform returns the platform for a valid Config.

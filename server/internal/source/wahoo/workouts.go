@@ -4,6 +4,7 @@ import (
 	"bytes"
 	"context"
 	"encoding/json"
+	"errors"
 	"fmt"
 	"net/http"
 	"net/url"
@@ -66,13 +67,20 @@ func (a adapter) ListActivities(ctx context.Context, account source.Account, cur
 
 func (a adapter) FindActivity(ctx context.Context, account source.Account, externalID string) (source.Summary, error) {
 	var found workout
-	if err := a.Get(ctx, account, "/v1/workouts/"+url.PathEscape(externalID), &found); err != nil {
+	err := a.Get(ctx, account, "/v1/workouts/"+url.PathEscape(externalID), &found)
+	switch {
+	// Wahoo withholds the workouts of other applications, so one refusal does not show that a scope is missing.
+	case errors.Is(err, source.ErrMissingPermission):
+		return source.Summary{}, errors.New("HTTP status 403 for one workout")
+	case err != nil:
 		return source.Summary{}, err
-	}
-	if found.Summary == nil {
+	case found.ID.String() != externalID:
+		return source.Summary{}, errors.New("the response is not the requested workout")
+	case found.Summary == nil:
 		return source.Summary{}, source.ErrNotFound
+	default:
+		return found.convert(), nil
 	}
-	return found.convert(), nil
 }
 
 func (a adapter) FetchTrack(ctx context.Context, _ source.Account, summary source.Summary) (activity.Activity, error) {
