@@ -47,25 +47,33 @@ func runServe(ctx context.Context) error {
 			return err
 		}
 		city.Preload()
-		listener, err := net.Listen("tcp", net.JoinHostPort(config.ListenHost, config.Port))
+		listener, err := openListener(logger, "api", net.JoinHostPort(config.ListenHost, config.Port))
 		if err != nil {
-			return fmt.Errorf("LISTEN_HOST and PORT: %w", err)
+			return err
 		}
-		logger.Info("listening", "address", listener.Addr().String())
 
 		group, ctx := errgroup.WithContext(ctx)
 		group.Go(func() error { return server.Serve(ctx, listener) })
 		if config.MetricsAddress != "" {
-			group.Go(func() error { return serveMetrics(ctx, config.MetricsAddress, server.Metrics) })
+			group.Go(func() error { return serveMetrics(ctx, logger, config.MetricsAddress, server.Metrics) })
 		}
 		return group.Wait()
 	})
 }
 
-func serveMetrics(ctx context.Context, address string, registry *prometheus.Registry) error {
+func openListener(logger *slog.Logger, name, address string) (net.Listener, error) {
 	listener, err := net.Listen("tcp", address)
 	if err != nil {
-		return fmt.Errorf("METRICS_ADDRESS: %w", err)
+		return nil, fmt.Errorf("open %s listener: %w", name, err)
+	}
+	logger.Info("listening", "listener", name, "address", listener.Addr().String())
+	return listener, nil
+}
+
+func serveMetrics(ctx context.Context, logger *slog.Logger, address string, registry *prometheus.Registry) error {
+	listener, err := openListener(logger, "metrics", address)
+	if err != nil {
+		return err
 	}
 	registry.MustRegister(collectors.NewGoCollector(), collectors.NewProcessCollector(collectors.ProcessCollectorOpts{}))
 	mux := http.NewServeMux()

@@ -59,16 +59,28 @@ func (s *Server) NewPeer(options ...Option) *Server {
 	return peer
 }
 
+// AttachServer returns a Server, without App and Clock, for an instance that another process runs at url.
+func AttachServer(t testing.TB, url, databaseURL string, mailer *fake.Mailer) *Server {
+	t.Helper()
+	return &Server{
+		URL: url, Database: dbtest.Open(t, databaseURL), DatabaseURL: databaseURL, Mailer: mailer, t: t, httpClient: newHTTPClient(),
+	}
+}
+
+func newHTTPClient() *http.Client {
+	return &http.Client{
+		Transport:     &http.Transport{ExpectContinueTimeout: waitTimeout},
+		CheckRedirect: func(*http.Request, []*http.Request) error { return http.ErrUseLastResponse },
+	}
+}
+
 func (s *Server) start(options []Option) {
 	s.t.Helper()
 	listener, err := net.Listen("tcp", "127.0.0.1:0")
 	RequireNoError(s.t, err)
 	s.URL = "http://" + listener.Addr().String()
 	s.Database = dbtest.Open(s.t, s.DatabaseURL)
-	s.httpClient = &http.Client{
-		Transport:     &http.Transport{},
-		CheckRedirect: func(*http.Request, []*http.Request) error { return http.ErrUseLastResponse },
-	}
+	s.httpClient = newHTTPClient()
 
 	appOptions := app.Options{
 		Database:  s.Database,

@@ -27,6 +27,7 @@ func (a *App) Serve(ctx context.Context, listener net.Listener) error {
 	group.Go(func() error { return ServeHTTP(ctx, listener, a.Handler) })
 	group.Go(func() error {
 		<-ctx.Done()
+		a.options.Logger.Info("draining")
 		return a.jobs.Stop(ctx)
 	})
 	for _, runLoop := range a.backgroundLoops {
