@@ -4,11 +4,10 @@ import { shiftWeekKey } from '../../client/src/features/map/core/weekKey';
 import { captureScreen } from '../support/captureScreen';
 import { setDevice } from '../support/device';
 import { waitForMap } from '../support/map';
+import { stubApiResponse } from '../support/stubApiResponse';
 import { expect, test } from '../support/test';
 
-const CELL_MAP_URL = /\/cells\?/;
 const CELL_ID = '33U-391-5820';
-const FAILURE = { status: 500, json: { code: 'internal', message: '' } };
 
 async function captureState(page: Page, expectedText: string | RegExp, name: string): Promise<void> {
   await expect(page.getByText(expectedText).filter({ visible: true }).first()).toBeVisible();
@@ -22,7 +21,7 @@ test('this week, its targets and their list', async ({ openApp, demoRider }) => 
   await page.getByRole('switch', { name: 'Highlight targets' }).click();
   await captureState(page, 'At risk', 'map/targets');
   await page.getByRole('button', { name: 'List targets and squares' }).click();
-  await captureState(page, /of the centre/, 'map/targets-list');
+  await captureState(page, /of centre/, 'map/targets-list');
 });
 
 test('a contested cell', async ({ openApp, demoRider }) => {
@@ -44,6 +43,18 @@ test('a pack’s map', async ({ openApp, demoRider }) => {
   await captureState(page, 'Your pack against other packs', 'map/scopes');
   await page.getByRole('radio', { name: 'Your pack against other packs' }).first().click();
   await captureState(page, 'within reach', 'map/pack');
+});
+
+test('one source syncing and another revoked', async ({ openApp, demoRider }) => {
+  const link = { isAvailable: true, importedCount: 0, skippedCount: 0 };
+  const page = await openApp(demoRider, '/credits', { isAirplaneMode: true });
+  await stubApiResponse(page, '/sources', [
+    { ...link, source: 'garmin', status: 'linked', isSyncing: true },
+    { ...link, source: 'strava', status: 'error', isSyncing: false },
+  ]);
+  await setDevice(page, { isAirplaneMode: false });
+  await page.goto('/');
+  await captureState(page, 'Reconnect source', 'map/sources');
 });
 
 test('a past week', async ({ openApp, demoRider }) => {
@@ -109,12 +120,12 @@ test.describe('in an empty city', () => {
   ]) {
     test(`${url} while loading and after a failure`, async ({ openApp, rider }) => {
       const page = await openApp(rider, '/credits');
-      await page.route(CELL_MAP_URL, () => undefined);
+      await stubApiResponse(page, '/cells', 'pending');
       await page.goto(url);
       await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
       await captureScreen(page, `${name}-loading`);
 
-      await page.route(CELL_MAP_URL, (route) => route.fulfill(FAILURE));
+      await stubApiResponse(page, '/cells', 'failure');
       await page.reload();
       await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
       await captureScreen(page, `${name}-error`);

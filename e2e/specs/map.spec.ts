@@ -1,4 +1,5 @@
 import { listGridZones, listPaintedCellIds, readCellColors, tapCell } from '../support/map';
+import { linkPlatform } from '../support/sources';
 import { expect, test } from '../support/test';
 
 const CELL_ID = '33U-391-5820';
@@ -19,6 +20,26 @@ test('check 1: a new account sees the empty state and the grid over the home cit
   await expect(page.getByText('No rides yet — link a source or go ride.')).toBeVisible();
   await expect.poll(() => listGridZones(page)).toEqual([33]);
   await expect(await tapCell(page, CELL_ID)).toContainText('Nobody owns this square');
+});
+
+test('check 3: a synced 12 km ride paints exactly its 5 cells, and its detail lists them', async ({
+  openApp,
+  rider,
+  server,
+}) => {
+  const expectedCellIds = [389, 390, 391, 392, 393].map((easting) => `33U-${easting}-5832`);
+  const page = await openApp(rider, '/sources');
+  await linkPlatform(page, 'Strava');
+  await server.queueRide(rider.session, 'strava', 'five_cells');
+
+  await page.goto('/');
+  await page.getByRole('dialog').getByRole('button', { name: 'Done' }).click();
+
+  await expect.poll(() => listPaintedCellIds(page, rider.color)).toEqual(expectedCellIds);
+  await page.getByRole('button', { name: 'My rides' }).click();
+  await page.getByRole('button', { name: /Five squares.*12 km/ }).click();
+  await page.getByRole('button', { name: '5 squares', exact: true }).click();
+  await expect(page.getByText(/^33U-/)).toHaveText(expectedCellIds);
 });
 
 test('check 5: a tie goes to the rider who reached the total first', async ({ openApp, createRider }) => {

@@ -1,9 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
 import { OWN_CELL_ID, PACK, PACK_CELL_ID, renderContest, RIVAL_CELL_ID, VIEWER } from '../map/contest';
-import { getCellColors, pressControl } from '../map/mapDriver';
+import { getCellColors } from '../map/mapDriver';
 import { buildCellMap, buildSourceLink } from '../support/fixtures';
 import { renderApp } from '../support/renderApp';
+import { pressControl } from '../support/userActions';
 
 const url = '/export';
 
@@ -36,22 +37,22 @@ test('the caption credits Garmin while it is linked', async () => {
 
 test('My explored counts every explored cell', async () => {
   await renderContest({ url });
-  await pressControl('radio', 'My explored');
+  await pressControl('My explored', 'radio');
   expect(screen.getByText('3 squares of Berlin')).toBeOnTheScreen();
 });
 
 test('a pack’s image has the pack’s cells', async () => {
   await renderContest({ url });
-  await pressControl('radio', PACK.name);
+  await pressControl(PACK.name, 'radio');
   expect(getCellColors(PACK_CELL_ID)).toEqual([PACK.color]);
 });
 
 test('Save and Share deliver the same 1080 px image in the chosen style', async () => {
   const { ports } = await renderContest({ url });
-  await pressControl('radio', 'Satellite');
+  await pressControl('Satellite', 'radio');
 
-  await pressControl('button', 'Save to photos');
-  await pressControl('button', 'Share');
+  await pressControl('Save to photos');
+  await pressControl('Share');
 
   expect(ports.photoLibrary.savedImageUris).toEqual(['file:///map-satellite-1080.png']);
   expect(ports.sharing.sharedImageUris).toEqual(ports.photoLibrary.savedImageUris);
@@ -60,14 +61,14 @@ test('Save and Share deliver the same 1080 px image in the chosen style', async 
 describe('without the photo permission', () => {
   test('Save shows an error', async () => {
     await renderContest({ url, device: { isPhotosDenied: true } });
-    await pressControl('button', 'Save to photos');
+    await pressControl('Save to photos');
     expect(screen.getByText("The image wasn't saved")).toBeOnTheScreen();
   });
 
   test('Share still works', async () => {
     const { ports } = await renderContest({ url, device: { isPhotosDenied: true } });
-    await pressControl('button', 'Save to photos');
-    await pressControl('button', 'Share');
+    await pressControl('Save to photos');
+    await pressControl('Share');
     expect(ports.sharing.sharedImageUris).toHaveLength(1);
   });
 });
@@ -76,7 +77,7 @@ test('a failure of the photo library is reported', async () => {
   const configurePorts = (ports) =>
     jest.spyOn(ports.photoLibrary, 'saveImage').mockRejectedValue(new Error('disk full'));
   await renderContest({ url, configurePorts });
-  await pressControl('button', 'Save to photos');
+  await pressControl('Save to photos');
   expect(screen.getByText("The image couldn't be exported. Try again.")).toBeOnTheScreen();
 });
 

@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { CURRENT_WEEK } from '../support/fixtures';
+import { pressControl } from '../support/userActions';
 import { renderContest, RIVAL, RIVAL_CELL_ID, VIEWER } from './contest';
-import { pressCell, pressControl } from './mapDriver';
+import { pressCell } from './mapDriver';
 
 const HIDDEN_RIDER = { id: null, displayName: null, color: null, isAnonymized: true };
 
@@ -96,6 +97,6 @@ test('offline, the sheet takes the owner from the cached map', async () => {
 
 test('Close removes the sheet', async () => {
   await openRanking([[VIEWER, 1]]);
-  await pressControl('button', 'Close');
+  await pressControl('Close');
   expect(screen.queryByText(RIVAL_CELL_ID)).toBeNull();
 });

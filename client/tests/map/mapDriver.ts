@@ -1,4 +1,4 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { areBoundsIntersecting, getBoundsAround } from '../../src/features/map/core/bounds';
 import { getCellCenter } from '../../src/features/map/core/cells';
@@ -28,10 +28,5 @@ export async function pressCell(cellId: string): Promise<void> {
 
 export async function panToCell(cellId: string): Promise<void> {
   act(() => getMapProps().onViewportChange(getBoundsAround(getCellCenter(cellId), 5)));
-  await advanceTime();
-}
-
-export async function pressControl(role: string, name: string | RegExp): Promise<void> {
-  await userEvent.press(screen.getByRole(role, { name }));
   await advanceTime();
 }

@@ -4,6 +4,7 @@ import { getCellCenter } from '../../src/features/map/core/cells';
 import { buildFailure, respondNever } from '../support/FakeBackend';
 import { BERLIN, buildCellMap, buildRide, buildSourceLink, CURRENT_WEEK } from '../support/fixtures';
 import { advanceTime, renderApp } from '../support/renderApp';
+import { openRoute, pressControl } from '../support/userActions';
 import {
   CONTEST_ROUTES,
   EXPLORED_CELL_ID,
@@ -15,7 +16,7 @@ import {
   RIVAL_CELL_ID,
   VIEWER,
 } from './contest';
-import { getCellColors, getMapProps, isCameraOn, panToCell, pressControl } from './mapDriver';
+import { getCellColors, getMapProps, isCameraOn, panToCell } from './mapDriver';
 
 const MAJORCA_CELL_ID = '31S-470-4380';
 
@@ -66,9 +67,9 @@ describe('this week', () => {
 
   test('the targets switch highlights a cell within reach and explains it', async () => {
     await renderContest();
-    await pressControl('switch', 'Highlight targets');
+    await pressControl('Highlight targets', 'switch');
     expect(getCellColors(RIVAL_CELL_ID)).toHaveLength(3);
-    expect(screen.getByText('Yours in one or two more passes')).toBeOnTheScreen();
+    expect(screen.getByText('Yours in one or two passes')).toBeOnTheScreen();
   });
 
   test('panning out of the home area loads the cells there', async () => {
@@ -82,7 +83,7 @@ describe('this week', () => {
 describe('My explored', () => {
   test('draws the cells of earlier weeks', async () => {
     await renderContest();
-    await pressControl('radio', 'My explored');
+    await pressControl('My explored', 'radio');
     expect(getCellColors(EXPLORED_CELL_ID)).toContain(VIEWER.color);
   });
 
@@ -96,8 +97,8 @@ describe('My explored', () => {
 describe('the scope', () => {
   test('a pack replaces the riders’ cells with its own', async () => {
     await renderContest();
-    await pressControl('button', 'Whose map: Me');
-    await pressControl('radio', /Night Owls/);
+    await pressControl('Whose map: Me');
+    await pressControl(/Night Owls/, 'radio');
     expect([getCellColors(PACK_CELL_ID), getCellColors(OWN_CELL_ID)]).toEqual([[PACK.color], []]);
   });
 
@@ -122,6 +123,14 @@ describe('after an import', () => {
     expect(isCameraOn(getCellCenter(MAJORCA_CELL_ID))).toBe(true);
   });
 
+  test('returning to the Map without a request keeps the new cells in view', async () => {
+    const { backend } = await renderContest({ url: `/?scope=${PACK.id}` });
+    await openRoute('/profile');
+    await importRide(backend, { weekKey: '2025-W17' });
+    await openRoute('/');
+    expect(isCameraOn(getCellCenter(MAJORCA_CELL_ID))).toBe(true);
+  });
+
   test('a ride of a past week switches to My explored', async () => {
     const { backend } = await renderContest();
     await importRide(backend, { weekKey: '2025-W17' });
@@ -142,7 +151,7 @@ describe('sources', () => {
     });
     const initialCount = backend.listRequests('POST /rides/import').length;
 
-    await pressControl('button', 'Sync rides');
+    await pressControl('Sync rides');
 
     expect(backend.listRequests('POST /rides/import')).toHaveLength(initialCount + 1);
   });
@@ -152,7 +161,7 @@ describe('locating', () => {
   test('moves the camera to the device', async () => {
     const result = { status: 'found', lat: 48.14, lon: 11.58 };
     await renderApp({ configurePorts: (ports) => (ports.location.result = result) });
-    await pressControl('button', 'Show my location');
+    await pressControl('Show my location');
     expect(isCameraOn({ latitude: 48.14, longitude: 11.58 })).toBe(true);
   });
 
@@ -163,8 +172,8 @@ describe('locating', () => {
 
   test('a denied permission leads to Settings', async () => {
     const { ports } = await renderApp({ device: { isLocationDenied: true } });
-    await pressControl('button', 'Show my location');
-    await pressControl('button', 'Open Settings');
+    await pressControl('Show my location');
+    await pressControl('Open Settings');
     expect(ports.systemSettings.openCount).toBe(1);
   });
 });
@@ -180,7 +189,7 @@ describe('loading', () => {
     await advanceTime(5000);
     backend.setRoute('GET /cells', CONTEST_ROUTES['GET /cells']);
 
-    await pressControl('button', 'Retry');
+    await pressControl('Retry');
 
     expect(getCellColors(OWN_CELL_ID)).toEqual([VIEWER.color]);
   });

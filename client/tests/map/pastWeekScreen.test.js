@@ -2,8 +2,9 @@ import { screen } from '@testing-library/react-native';
 
 import { buildCellMap } from '../support/fixtures';
 import { renderApp } from '../support/renderApp';
+import { pressControl } from '../support/userActions';
 import { OWN_CELL_ID, VIEWER } from './contest';
-import { getCellColors, pressControl } from './mapDriver';
+import { getCellColors } from './mapDriver';
 
 const WEEK_18 = buildCellMap({
   weekKey: '2025-W18',
@@ -29,7 +30,7 @@ test('the card gives the week’s dates', async () => {
 
 test('Previous week crosses the turn of the year', async () => {
   await renderWeek('2025-W01');
-  await pressControl('button', 'Previous week');
+  await pressControl('Previous week');
   expect(screen.getByText('Week 52, 2024')).toBeOnTheScreen();
 });
 

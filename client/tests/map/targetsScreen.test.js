@@ -2,21 +2,21 @@ import { screen } from '@testing-library/react-native';
 
 import { buildFailure } from '../support/FakeBackend';
 import { renderApp } from '../support/renderApp';
+import { pressControl } from '../support/userActions';
 import { renderContest, RIVAL_CELL_ID } from './contest';
-import { pressControl } from './mapDriver';
 
 const url = '/targets';
 
 test('a target is listed with its owner and where it lies', async () => {
   await renderContest({ url });
   expect(screen.getByRole('button', { name: /33U-390-5819 · Jonas/ })).toHaveTextContent(
-    /2 km south-west of the centre/,
+    /2 km south-west of centre/,
   );
 });
 
 test('a row opens its cell on the Map', async () => {
   await renderContest({ url });
-  await pressControl('button', /Jonas/);
+  await pressControl(/Jonas/);
   expect(screen.getByLabelText(`Square ${RIVAL_CELL_ID}`)).toBeOnTheScreen();
 });
 
@@ -32,12 +32,12 @@ test.each(['gpx', 'kml'])('the %s export goes to the share sheet', async (format
     content: '<a/>',
   });
   const { ports } = await renderContest({ url, routes: { 'GET /targets/export': createFile } });
-  await pressControl('button', `Export ${format.toUpperCase()}`);
+  await pressControl(`Export ${format.toUpperCase()}`);
   expect(ports.sharing.sharedTextFiles.map((file) => file.name)).toEqual([`targets.${format}`]);
 });
 
 test('a failed export is reported', async () => {
   await renderContest({ url, routes: { 'GET /targets/export': buildFailure(500, 'internal') } });
-  await pressControl('button', 'Export GPX');
+  await pressControl('Export GPX');
   expect(screen.getByText("The file wasn't exported")).toBeOnTheScreen();
 });

@@ -9,6 +9,7 @@ import { Notice } from '../../../components/Notice';
 import { useAnnouncement } from '../../../components/useAnnouncement';
 import type { MapViewHandle } from '../../../ports/mapView';
 import { usePorts } from '../../../ports/PortsContext';
+import { useIsNarrowWindow } from '../../map/hooks/useIsNarrowWindow';
 import { useImageExport } from '../hooks/useImageExport';
 
 interface ExportActionsProps {
@@ -19,6 +20,7 @@ interface ExportActionsProps {
 export function ExportActions({ mapRef, isReady }: ExportActionsProps) {
   const { t } = useTranslation();
   const { exportImage, pendingDestination, isPhotosDenied } = useImageExport(mapRef);
+  const hasIcons = !useIsNarrowWindow();
   const isDisabled = !isReady || pendingDestination !== undefined;
   return (
     <View className="gap-3">
@@ -27,7 +29,7 @@ export function ExportActions({ mapRef, isReady }: ExportActionsProps) {
         <Button
           variant="secondary"
           className="grow"
-          icon={Download}
+          icon={hasIcons ? Download : undefined}
           label={t('export.save')}
           isDisabled={isDisabled}
           isLoading={pendingDestination === 'photos'}
@@ -35,7 +37,7 @@ export function ExportActions({ mapRef, isReady }: ExportActionsProps) {
         />
         <Button
           className="grow-[6]"
-          icon={Share}
+          icon={hasIcons ? Share : undefined}
           label={t('export.share')}
           isDisabled={isDisabled}
           isLoading={pendingDestination === 'shareSheet'}

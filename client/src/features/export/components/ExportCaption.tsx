@@ -13,8 +13,6 @@ import { useSourceLinks } from '../../sources/api/useSourceLinks';
 import { formatPlatformCredit } from '../../sources/core/sourceNames';
 import { isTerritoryInCity } from '../core/homeTerritory';
 
-export const CAPTION_HEIGHT = 72;
-
 export interface ExportCaptionProps {
   mapStyle: MapStyle;
   scope: Scope;
@@ -70,8 +68,8 @@ function Scrim({ color }: { color: string }) {
     <Svg aria-hidden width="100%" height="100%" style={StyleSheet.absoluteFill}>
       <Defs>
         <LinearGradient id="captionScrim" x1="0" y1="0" x2="0" y2="1">
-          <Stop offset="0" stopColor={color} stopOpacity={0.95} />
-          <Stop offset="0.6" stopColor={color} stopOpacity={0.75} />
+          <Stop offset="0" stopColor={color} stopOpacity={1} />
+          <Stop offset="0.65" stopColor={color} stopOpacity={0.88} />
           <Stop offset="1" stopColor={color} stopOpacity={0} />
         </LinearGradient>
       </Defs>

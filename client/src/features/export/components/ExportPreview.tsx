@@ -1,6 +1,6 @@
-import type { Ref } from 'react';
+import { useState, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { Card } from '../../../components/Card';
 import { EmptyState } from '../../../components/EmptyState';
@@ -8,7 +8,11 @@ import { Skeleton, SkeletonGroup } from '../../../components/Skeleton';
 import type { MapViewHandle } from '../../../ports/mapView';
 import { LoadError } from '../../map/components/LoadError';
 import { TerritoryMap } from '../../map/components/TerritoryMap';
-import { CAPTION_HEIGHT, ExportCaption, type ExportCaptionProps } from './ExportCaption';
+import { ExportCaption, type ExportCaptionProps } from './ExportCaption';
+
+/** The caption is laid out at this size and then scaled, so that every phone exports the same picture. */
+const CAPTION_WIDTH = 400;
+const CAPTION_HEIGHT = 76;
 
 interface ExportPreviewProps extends Omit<ExportCaptionProps, 'cellIds'> {
   mapRef: Ref<MapViewHandle>;
@@ -29,6 +33,7 @@ export function ExportPreview({
   ...captionProps
 }: ExportPreviewProps) {
   const { t } = useTranslation();
+  const [scale, setScale] = useState(1);
   const hasCells = cellIds !== undefined && cellIds.length > 0;
 
   function renderPlaceholder() {
@@ -47,17 +52,25 @@ export function ExportPreview({
   }
 
   return (
-    <Card isFlush className="aspect-square">
+    <Card
+      isFlush
+      className="aspect-square"
+      onLayout={({ nativeEvent }) => setScale(nativeEvent.layout.width / CAPTION_WIDTH)}
+    >
       <TerritoryMap
         ref={mapRef}
         accessibilityLabel={t('export.previewLabel')}
         mapStyle={captionProps.mapStyle}
         cellIds={cellIds}
         color={captionProps.scope.color}
-        padding={{ top: CAPTION_HEIGHT }}
+        padding={{ top: Math.round(CAPTION_HEIGHT * scale) }}
         onLoad={onLoad}
       >
-        {hasCells && <ExportCaption {...captionProps} cellIds={cellIds} />}
+        {hasCells && (
+          <View style={{ width: CAPTION_WIDTH, transform: [{ scale }], transformOrigin: 'left top' }}>
+            <ExportCaption {...captionProps} cellIds={cellIds} />
+          </View>
+        )}
       </TerritoryMap>
       {!hasCells && (
         <ScrollView

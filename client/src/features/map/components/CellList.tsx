@@ -1,4 +1,3 @@
-import { clsx } from 'clsx';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionList, View } from 'react-native';
@@ -6,8 +5,8 @@ import { SectionList, View } from 'react-native';
 import type { CellMap, City, Targets } from '../../../api/schema';
 import { Avatar } from '../../../components/Avatar';
 import { Card } from '../../../components/Card';
-import { Divider } from '../../../components/Divider';
 import { EmptyState } from '../../../components/EmptyState';
+import { ListGroupItem } from '../../../components/ListGroupItem';
 import { ListRow } from '../../../components/ListRow';
 import { useRefreshControl } from '../../../components/useRefreshControl';
 import { useIsOffline } from '../../../hooks/useIsOffline';
@@ -68,15 +67,10 @@ export function CellList({ scope, homeCity, cellMap, targets, error, onRefresh }
         </View>
       )}
       renderItem={({ item, index, section }) => (
-        <View
-          className={clsx(
-            'mx-4 border-x border-border bg-surface px-4',
-            index === 0 && 'rounded-t-card border-t',
-            index === section.data.length - 1 && 'rounded-b-card border-b',
-          )}
-        >
-          {index > 0 && <Divider />}
-          <CellRow cell={item} scope={scope} />
+        <View className="px-4">
+          <ListGroupItem index={index} itemCount={section.data.length}>
+            <CellRow cell={item} scope={scope} />
+          </ListGroupItem>
         </View>
       )}
     />

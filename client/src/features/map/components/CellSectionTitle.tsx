@@ -4,9 +4,8 @@ import { View } from 'react-native';
 import { Text } from '../../../components/Text';
 import { formatNumber } from '../../../i18n/format';
 import { useTheme } from '../../../theme/useTheme';
-import { createRegionStyle } from '../core/cellLayer';
+import { applyOpacity } from '../core/cellLayer';
 import type { CellSection } from '../core/cellList';
-import { getTargetStyles } from '../core/layers';
 
 interface CellSwatchProps {
   kind: CellSection['key'];
@@ -17,18 +16,20 @@ interface CellSwatchProps {
 /** A cell of this kind, as the map draws it. */
 function CellSwatch({ kind, color }: CellSwatchProps) {
   const { colors } = useTheme();
-  const { fillColor, strokeColor, strokeWidth } = {
-    ...getTargetStyles(colors),
-    safe: createRegionStyle(color, 0.6, 2),
-    ridden: createRegionStyle(colors.muted, 0.2, 1),
+  const ownFill = applyOpacity(color, 0.6);
+  const rivalFill = applyOpacity(colors.muted, 0.2);
+  const { fill, outline, mark } = {
+    withinReach: { fill: rivalFill, outline: colors.foreground, mark: color },
+    atRisk: { fill: ownFill, outline: colors.danger, mark: colors.danger },
+    safe: { fill: ownFill, outline: color, mark: undefined },
+    ridden: { fill: rivalFill, outline: rivalFill, mark: color },
   }[kind];
-  const hasMark = kind === 'withinReach' || kind === 'ridden';
   return (
     <View
-      className="h-5 w-5 items-center justify-center rounded-sm"
-      style={{ backgroundColor: fillColor, borderColor: strokeColor, borderWidth: strokeWidth }}
+      className="h-5 w-5 items-center justify-center rounded-sm border-2"
+      style={{ backgroundColor: fill, borderColor: outline }}
     >
-      {hasMark && <View className="h-1.5 w-1.5" style={{ backgroundColor: color }} />}
+      <View className="h-1.5 w-1.5" style={{ backgroundColor: mark }} />
     </View>
   );
 }

@@ -83,7 +83,7 @@ function StandingRow({ rank, name, color, count, maxCount }: StandingRowProps) {
       aria-label={t('map.cell.entry', { name, count })}
       className="flex-row items-center gap-3"
     >
-      <Text tone="muted" className="min-w-3 font-display">
+      <Text variant="label" tone="muted" className="min-w-3">
         {rank ?? t('map.summary.unknown')}
       </Text>
       <View className="flex-1 gap-1">

@@ -2,7 +2,9 @@ import { useRouter } from 'expo-router';
 import Flag from 'lucide-react-native/icons/flag';
 import Navigation from 'lucide-react-native/icons/navigation';
 import Share from 'lucide-react-native/icons/share';
+import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { IconButton } from '../../../components/IconButton';
 import { useProfile } from '../../profile/api/useProfile';
@@ -23,8 +25,7 @@ export function MapButtons({ scope, mode, areTargetsShown = false, onChange, onL
   return (
     <>
       {canHaveCells && mode === 'week' && (
-        <IconButton
-          isFloating
+        <MapButton
           icon={Flag}
           label={t('map.actions.highlightTargets')}
           isSelected={areTargetsShown}
@@ -32,14 +33,21 @@ export function MapButtons({ scope, mode, areTargetsShown = false, onChange, onL
         />
       )}
       {canHaveCells && (
-        <IconButton
-          isFloating
+        <MapButton
           icon={Share}
           label={t('map.actions.export')}
           onPress={() => router.navigate({ pathname: '/export', params: { scope: scope.value, mode } })}
         />
       )}
-      <IconButton isFloating icon={Navigation} label={t('map.actions.locate')} onPress={onLocate} />
+      <MapButton icon={Navigation} label={t('map.actions.locate')} onPress={onLocate} />
     </>
+  );
+}
+
+function MapButton(props: ComponentProps<typeof IconButton>) {
+  return (
+    <View className="rounded-control bg-surface shadow-md">
+      <IconButton isFloating {...props} />
+    </View>
   );
 }

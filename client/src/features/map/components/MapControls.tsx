@@ -19,13 +19,18 @@ export function MapControls({ header, buttons, card, onHeaderLayout, onCardLayou
         {header}
       </View>
       {/* The strip under the buttons is kept free for the provider's logo and legal link. */}
-      <View pointerEvents="box-none" className="flex-1 items-end justify-end gap-2 pb-8">
+      <View
+        pointerEvents="box-none"
+        className="flex-1 flex-wrap-reverse content-start justify-end gap-2 pb-8"
+      >
         {buttons}
       </View>
       <View className="max-h-[45%]" style={{ paddingBottom: insets.bottom }} onLayout={onCardLayout}>
-        <ScrollView alwaysBounceVertical={false} className="mb-3 rounded-card">
-          {card}
-        </ScrollView>
+        <View className="mb-3 shrink rounded-card bg-surface shadow-md">
+          <ScrollView alwaysBounceVertical={false} className="rounded-card">
+            {card}
+          </ScrollView>
+        </View>
       </View>
     </View>
   );

@@ -26,7 +26,7 @@ export function MapHeader({ scope, scopes, mode, isLocating, onChange }: MapHead
     <View pointerEvents="box-none" className="gap-2 pt-3">
       <View className="flex-row gap-2">
         <ModeSwitch
-          className="flex-1"
+          className="flex-1 shadow-md"
           isPack={scope.isPack}
           value={mode}
           onChange={(value) => onChange({ mode: value })}

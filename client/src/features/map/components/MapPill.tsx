@@ -9,7 +9,7 @@ export function MapPill({ label, leading }: { label: string; leading: ReactNode 
     <View
       accessible
       pointerEvents="none"
-      className="max-w-full flex-row items-center gap-1.5 rounded-full border border-border bg-surface px-3 py-1.5"
+      className="max-w-full flex-row items-center gap-1.5 rounded-full border border-border bg-surface px-3 py-1.5 shadow-md"
     >
       {leading}
       <Text variant="label" maxFontSizeMultiplier={1.4} className="shrink">

@@ -40,7 +40,8 @@ function CityMap({ homeCity, weekKey }: { homeCity: City; weekKey: string }) {
   const layers = useMapLayers({ ...selection, scope, cellMap, remoteBbox });
   const territoryBounds = useTerritoryBounds(cellMap?.visitedCellIds, homeCity);
   const cameraBounds = selection.cameraBounds ?? territoryBounds;
-  const { padding, onSheetLayout, ...layoutHandlers } = useMapPadding(selection.cellId !== undefined);
+  const isSheetOpen = selection.cellId !== undefined;
+  const { padding, onSheetLayout, ...layoutHandlers } = useMapPadding(isSheetOpen);
   const { locate, isLocating, userPosition } = useLocate((position) =>
     updateSelection({ cameraBounds: frameNeighborhood(position) }),
   );
@@ -80,7 +81,11 @@ function CityMap({ homeCity, weekKey }: { homeCity: City; weekKey: string }) {
             onChange={updateSelection}
           />
         }
-        buttons={<MapButtons {...selection} scope={scope} onChange={updateSelection} onLocate={locate} />}
+        buttons={
+          !isSheetOpen && (
+            <MapButtons {...selection} scope={scope} onChange={updateSelection} onLocate={locate} />
+          )
+        }
         card={<MapCard {...selection} scope={scope} />}
       />
       <CellSheet

@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +9,7 @@ import { Icon } from '../../../components/Icon';
 import { RadioRow } from '../../../components/RadioRow';
 import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
+import { useIsNarrowWindow } from '../hooks/useIsNarrowWindow';
 import type { Scope } from '../hooks/useScopes';
 
 interface ScopeSwitchProps {
@@ -18,6 +20,7 @@ interface ScopeSwitchProps {
 
 export function ScopeSwitch({ scope, scopes, onChange }: ScopeSwitchProps) {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowWindow();
   const [isOpen, setIsOpen] = useState(false);
 
   function selectScope(value: string) {
@@ -31,12 +34,21 @@ export function ScopeSwitch({ scope, scopes, onChange }: ScopeSwitchProps) {
         role="button"
         aria-label={t('map.scope.switchLabel', { name: scope.label })}
         onPress={() => setIsOpen(true)}
-        className="min-h-touch max-w-[36%] flex-row items-center gap-1.5 rounded-control border border-border bg-surface pl-2.5 pr-2 active:opacity-70"
+        className={clsx(
+          'min-h-touch max-w-[38%] flex-row items-center rounded-control border border-border bg-surface shadow-md active:opacity-70',
+          isNarrow ? 'gap-0.5 pl-2 pr-1' : 'gap-1.5 pl-2.5 pr-2',
+        )}
       >
-        <View className="h-3 w-3 rounded" style={{ backgroundColor: scope.color }} />
-        <Text variant="strong" numberOfLines={1} maxFontSizeMultiplier={1.4} className="shrink">
-          {scope.label}
-        </Text>
+        {isNarrow ? (
+          <Avatar name={scope.name} color={scope.color} size={20} />
+        ) : (
+          <>
+            <View className="h-3 w-3 rounded" style={{ backgroundColor: scope.color }} />
+            <Text variant="strong" numberOfLines={1} maxFontSizeMultiplier={1.4} className="shrink">
+              {scope.label}
+            </Text>
+          </>
+        )}
         <Icon icon={ChevronDown} tone="foreground" size={16} />
       </Pressable>
       <Sheet isOpen={isOpen} title={t('map.scope.title')} onClose={() => setIsOpen(false)}>

@@ -4,7 +4,7 @@ import { applyOpacity, Z_INDEX } from './cellLayer';
 import { projectPosition, type UtmPoint } from './utm';
 import { closeRing, findZonesInBounds, unprojectRing } from './zones';
 
-const MAX_OPACITY = 0.2;
+const MAX_OPACITY = 0.24;
 const FADE_START_WIDTH_KM = 14;
 const FADE_END_WIDTH_KM = 48;
 const MARGIN_RATIO = 0.6;

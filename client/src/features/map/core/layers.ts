@@ -1,7 +1,7 @@
 import type { CellMap, ExplorerStats, Ride, Targets } from '../../../api/schema';
 import type { Palette } from '../../../theme/palettes';
 import { HIDDEN_RIDER_COLOR } from '../../../theme/presetColors';
-import { createRegionStyle, Z_INDEX, type CellLayer, type CellStyle } from './cellLayer';
+import { applyOpacity, createRegionStyle, Z_INDEX, type CellLayer, type CellStyle } from './cellLayer';
 import { listBlockCellIds } from './cells';
 
 /** The rider or pack whose map is shown. */
@@ -12,6 +12,10 @@ interface Contestant {
 
 function createLayer(key: string, cellIds: readonly string[], style: CellStyle, zIndex: number): CellLayer {
   return { zIndex, groups: [{ key, cellIds, style }] };
+}
+
+function createMarkStyle(color: string): CellStyle {
+  return { ...createRegionStyle(color, 1, 0), shape: 'mark' };
 }
 
 export function excludeCellIds(cellIds: readonly string[], excludedCellIds: readonly string[]): string[] {
@@ -27,28 +31,34 @@ export function createTerritoryLayer(cellIds: readonly string[], color: string):
   return createLayer('territory', cellIds, createRegionStyle(color, 0.6, 2), Z_INDEX.territory);
 }
 
-function createRivalStyle(rivalColor: string, ownColor: string): CellStyle {
+function createRivalStyle(rivalColor: string, ownColor: string, opacity: number): CellStyle {
   // Two riders can pick the same colour. The rival then gets a fainter fill and a neutral outline.
-  return rivalColor === ownColor
-    ? { ...createRegionStyle(rivalColor, 0.22, 1), strokeColor: HIDDEN_RIDER_COLOR }
-    : createRegionStyle(rivalColor, 0.4, 1);
+  const isSameColor = rivalColor === ownColor;
+  return {
+    ...createRegionStyle(rivalColor, (isSameColor ? 0.22 : 0.4) * opacity, 1),
+    strokeColor: applyOpacity(isSameColor ? HIDDEN_RIDER_COLOR : rivalColor, opacity),
+  };
 }
 
 /** Every owner's cells, and a mark on each cell that `contestant` rode without owning it. */
-export function createWeekLayers(cellMap: CellMap, { id, color }: Contestant): CellLayer[] {
+export function createWeekLayers(cellMap: CellMap, { id, color }: Contestant, rivalOpacity = 1): CellLayer[] {
   const ownedCellIds = getOwnedCellIds(cellMap, id);
   const rivalGroups = cellMap.owners
     .filter((owner) => owner.id !== id)
     .map((owner) => ({
       key: `rival/${owner.id ?? 'hidden'}`,
       cellIds: owner.cellIds,
-      style: createRivalStyle(owner.color ?? HIDDEN_RIDER_COLOR, color),
+      style: createRivalStyle(owner.color ?? HIDDEN_RIDER_COLOR, color, rivalOpacity),
     }));
-  const markStyle: CellStyle = { ...createRegionStyle(color, 1, 0), shape: 'mark' };
   return [
     { zIndex: Z_INDEX.rivals, groups: rivalGroups },
     createTerritoryLayer(ownedCellIds, color),
-    createLayer('mark', excludeCellIds(cellMap.visitedCellIds, ownedCellIds), markStyle, Z_INDEX.marks),
+    createLayer(
+      'mark',
+      excludeCellIds(cellMap.visitedCellIds, ownedCellIds),
+      createMarkStyle(color),
+      Z_INDEX.marks,
+    ),
   ];
 }
 
@@ -78,22 +88,26 @@ export function createExplorerLayers(stats: ExplorerStats, color: string, palett
   ];
 }
 
-export function getTargetStyles(palette: Palette): Record<'withinReach' | 'atRisk', CellStyle> {
-  return {
-    withinReach: createRegionStyle(palette.foreground, 0.14, 2.5),
-    atRisk: createRegionStyle(palette.warning, 0.3, 2.5),
+/** Outlines the targets. A cell at risk also gets a mark, which shows whatever the territory's colour. */
+export function createTargetLayers(
+  { withinReachCellIds, atRiskCellIds }: Targets,
+  palette: Palette,
+): CellLayer[] {
+  const riskMarkStyle = {
+    ...createMarkStyle(palette.danger),
+    strokeColor: palette.background,
+    strokeWidth: 1,
   };
-}
-
-export function createTargetLayer(targets: Targets, palette: Palette): CellLayer {
-  const styles = getTargetStyles(palette);
-  return {
-    zIndex: Z_INDEX.highlights,
-    groups: [
-      { key: 'withinReach', cellIds: targets.withinReachCellIds, style: styles.withinReach },
-      { key: 'atRisk', cellIds: targets.atRiskCellIds, style: styles.atRisk },
-    ],
-  };
+  return [
+    createLayer(
+      'withinReach',
+      withinReachCellIds,
+      createRegionStyle(palette.foreground, 0.14, 2),
+      Z_INDEX.highlights,
+    ),
+    createLayer('atRisk', atRiskCellIds, createRegionStyle(palette.danger, 0, 2), Z_INDEX.highlights),
+    createLayer('riskMark', atRiskCellIds, riskMarkStyle, Z_INDEX.marks),
+  ];
 }
 
 export function createSelectionLayer(cellId: string, palette: Palette): CellLayer {

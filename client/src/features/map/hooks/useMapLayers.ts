@@ -10,12 +10,15 @@ import {
   createExploredLayers,
   createExplorerLayers,
   createSelectionLayer,
-  createTargetLayer,
+  createTargetLayers,
   createWeekLayers,
 } from '../core/layers';
 import type { MapSelection } from '../core/mapRequest';
 import { mergeAreaOwners } from '../core/remoteArea';
 import type { Scope } from './useScopes';
+
+/** Rivals recede while targets are highlighted. */
+const DIMMED_RIVAL_OPACITY = 0.35;
 
 interface MapContent extends Pick<MapSelection, 'mode' | 'cellId' | 'areTargetsShown'> {
   scope: Scope;
@@ -41,27 +44,26 @@ export function useMapLayers({
   const { data: targets } = useTargets(scope.value);
   const { data: explorerStats } = useExplorerStats();
   const shownTargets = isWeekly && areTargetsShown ? targets : undefined;
+  const rivalOpacity = shownTargets ? DIMMED_RIVAL_OPACITY : 1;
   const shownStats = !isWeekly && !isPack && cellMap ? explorerStats : undefined;
 
   const territoryLayers = useMemo(() => {
     if (!cellMap) return [];
     return isWeekly
-      ? createWeekLayers(mergeAreaOwners(cellMap, areaOwners ?? []), { id, color })
+      ? createWeekLayers(mergeAreaOwners(cellMap, areaOwners ?? []), { id, color }, rivalOpacity)
       : createExploredLayers(cellMap, color);
-  }, [cellMap, areaOwners, isWeekly, id, color]);
+  }, [cellMap, areaOwners, isWeekly, id, color, rivalOpacity]);
   const explorerLayers = useMemo(
     () => (shownStats ? createExplorerLayers(shownStats, color, colors) : []),
     [shownStats, color, colors],
   );
-  const targetLayer = useMemo(
-    () => shownTargets && createTargetLayer(shownTargets, colors),
+  const targetLayers = useMemo(
+    () => (shownTargets ? createTargetLayers(shownTargets, colors) : []),
     [shownTargets, colors],
   );
 
   return useMemo(() => {
-    const selectionLayer = cellId === undefined ? undefined : createSelectionLayer(cellId, colors);
-    return [...territoryLayers, ...explorerLayers, targetLayer, selectionLayer].filter(
-      (layer) => layer !== undefined,
-    );
-  }, [territoryLayers, explorerLayers, targetLayer, cellId, colors]);
+    const selectionLayers = cellId ? [createSelectionLayer(cellId, colors)] : [];
+    return [...territoryLayers, ...explorerLayers, ...targetLayers, ...selectionLayers];
+  }, [territoryLayers, explorerLayers, targetLayers, cellId, colors]);
 }

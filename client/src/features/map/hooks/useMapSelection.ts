@@ -18,7 +18,7 @@ export function useMapSelection(currentWeekKey: string) {
   const [appliedParamsKey, setAppliedParamsKey] = useState(paramsKey);
   if (paramsKey !== appliedParamsKey) {
     setAppliedParamsKey(paramsKey);
-    setSelection(parseMapParams(params));
+    if (Object.keys(params).length > 0) setSelection(parseMapParams(params));
   }
 
   const { lastRideId, latestRides = [] } = useUnseenRides().data ?? {};

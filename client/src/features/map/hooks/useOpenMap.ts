@@ -4,14 +4,15 @@ import { useCallback } from 'react';
 
 import { formatMapParams, type MapRequest } from '../core/mapRequest';
 
-/** Returns a function that closes the screens above the tabs and shows `request` on the Map. */
+/** Returns a function that closes the screens above the tabs and shows the Map: as it was, or as in `request`. */
 export function useOpenMap(): (request?: MapRequest) => void {
   const router = useRouter();
   return useCallback(
-    (request = {}) => {
+    (request) => {
       if (router.canDismiss()) router.dismissAll();
       // `requestId` makes the Map apply a request that equals the previous one.
-      router.navigate({ pathname: '/', params: { ...formatMapParams(request), requestId: randomUUID() } });
+      const params = request && { ...formatMapParams(request), requestId: randomUUID() };
+      router.navigate({ pathname: '/', params });
     },
     [router],
   );
