@@ -92,7 +92,7 @@ test.describe('a new rider', () => {
       await rider.uploadRide(['33U-380-5819', lastCellId]);
       await server.setClock(addDays(await server.getClock(), 7));
     }
-    const page = await openApp(rider);
+    const page = await openApp(rider, '/profile');
     await expect(page.getByRole('dialog')).toBeVisible();
     await captureScreen(page, 'profile/recap');
   });

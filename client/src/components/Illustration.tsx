@@ -22,6 +22,7 @@ export function Illustration({ name, width = 162 }: { name: IllustrationName; wi
     '+': mixColors(colors.surface, colors.primary, 0.4),
     o: colors.muted,
     a: presetColors.amber,
+    '-': mixColors(colors.surface, presetColors.amber, 0.2),
     s: presetColors.sky,
     l: presetColors.lavender,
   };

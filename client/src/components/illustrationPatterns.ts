@@ -1,4 +1,7 @@
-/** One character a square: `#` primary, `+` faint primary, `o` muted, `a` amber, `s` sky, `l` lavender, `.` empty. */
+/**
+ * One character a square: `#` primary, `+` faint primary, `a` amber, `-` faint amber, `o` muted, `s` sky,
+ * `l` lavender, `.` empty.
+ */
 // prettier-ignore
 export const illustrationPatterns = {
   route: [
@@ -83,13 +86,13 @@ export const illustrationPatterns = {
     '..s.s.s..',
   ],
   error: [
-    '....a....',
-    '...aaa...',
-    '...a.a...',
-    '..aa.aa..',
-    '..aaaaa..',
-    '.aaa.aaa.',
-    '.aaaaaaa.',
+    '...---...',
+    '..--a--..',
+    '.---a---.',
+    '.---a---.',
+    '.-------.',
+    '..--a--..',
+    '...---...',
   ],
 };
 

@@ -1,7 +1,8 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import { NETWORK_FAILURE } from '../support/FakeBackend';
-import { pressControl } from '../support/interactions';
+import { TEST_SESSION } from '../support/fixtures';
+import { fillField, pressControl } from '../support/interactions';
 import { advanceTime, renderApp } from '../support/renderApp';
 
 async function openDeletionDialog(response) {
@@ -10,11 +11,28 @@ async function openDeletionDialog(response) {
   return app;
 }
 
-test('signing out returns to Welcome', async () => {
-  await renderApp({ url: '/profile' });
+async function signOut() {
   await pressControl('Sign out');
   fireEvent.press(within(screen.getByLabelText('Sign out?')).getByRole('button', { name: 'Sign out' }));
   await advanceTime();
+}
+
+test('signing in after signing out opens the Map', async () => {
+  await renderApp({
+    url: '/profile',
+    routes: { 'POST /auth/code': undefined, 'POST /auth/verify': TEST_SESSION },
+  });
+  await signOut();
+  await fillField('E-mail address', 'mara@example.com');
+  await pressControl('Send me a code');
+  await fillField('6-digit code', '482913');
+
+  expect(screen.getByRole('tab', { name: 'Map' })).toBeSelected();
+});
+
+test('signing out returns to Welcome', async () => {
+  await renderApp({ url: '/profile' });
+  await signOut();
 
   expect(screen.getByRole('button', { name: 'Send me a code' })).toBeOnTheScreen();
 });

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildFailure } from '../support/FakeBackend';
-import { BERLIN, buildProfile } from '../support/fixtures';
+import { buildFailure, respondNever } from '../support/FakeBackend';
+import { BERLIN, buildProfile, buildSourceLink } from '../support/fixtures';
 import { fillField, pressControl } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
 
@@ -84,6 +84,17 @@ test('a visibility chosen offline shows as waiting to sync', async () => {
   expect(screen.getByRole('button', { name: 'Who sees my squares' })).toHaveTextContent(
     /Only me.*Waiting to sync/,
   );
+});
+
+test('the Sources row names the linked sources and flags a broken link', async () => {
+  const links = [
+    buildSourceLink({ source: 'garmin', status: 'linked' }),
+    buildSourceLink({ source: 'wahoo' }),
+    buildSourceLink({ source: 'strava', status: 'error' }),
+  ];
+  await renderProfile({ routes: { 'GET /sources': links, 'POST /rides/import': respondNever } });
+
+  expect(screen.getByRole('button', { name: 'Sources' })).toHaveTextContent(/Garmin, Strava\s*Reconnect/);
 });
 
 describe('notifications', () => {

@@ -105,19 +105,19 @@ export const profile = {
     title: 'How it works',
     route: {
       title: 'Ride to paint',
-      text: 'The map is a grid of 1 km squares. Each time a ride enters one, you score a pass there.',
+      text: 'The map is a grid of 1\u00a0km squares. Each time a ride enters one, you score a pass there.',
     },
     flag: {
-      title: 'Most passes owns it',
+      title: 'Most passes wins',
       text: 'The rider with the most passes this week owns the square. In a tie, whoever reached that total first keeps it.',
     },
     ring: {
       title: 'Close a ring',
-      text: 'Finish within 200 m of your start, or cross your own route. A loop of 1 to 100 km² scores a pass in every square inside.',
+      text: 'Finish within 200\u00a0m of your start, or cross your own route. A loop of 1 to 100\u00a0km² scores a pass in every square inside.',
     },
     pack: {
       title: 'Ride as a pack',
-      text: 'Add a ride to a pack and it counts twice: once for you, once on the pack’s shared map.',
+      text: "Add a ride to a pack and it counts twice: once for you, once on the pack's shared map.",
     },
     podium: {
       title: 'Monday starts afresh',
@@ -135,8 +135,8 @@ export const profile = {
     design: 'Type and icons',
     geoNames: { title: 'GeoNames', text: 'City names, positions and time zones, adapted for search' },
     geoNamesLicense: { title: 'CC BY 4.0', text: 'The licence of the GeoNames data' },
-    inter: { title: 'Inter', text: 'By Rasmus Andersson, SIL Open Font License 1.1' },
-    barlow: { title: 'Barlow Condensed', text: 'By Jeremy Tribby, SIL Open Font License 1.1' },
-    lucide: { title: 'Lucide', text: 'By the Lucide contributors, ISC License' },
+    inter: { title: 'Inter', text: 'Rasmus Andersson · SIL Open Font License' },
+    barlow: { title: 'Barlow Condensed', text: 'Jeremy Tribby · SIL Open Font License' },
+    lucide: { title: 'Lucide', text: 'Lucide contributors · ISC License' },
   },
 } as const;

@@ -6,13 +6,12 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, type TextInput, View } from 'react-native';
 
 import type { City } from '../../../api/schema';
-import { useErrorMessage } from '../../../api/useErrorMessage';
-import { ErrorState } from '../../../components/ErrorState';
 import { Icon } from '../../../components/Icon';
 import { ListGroup } from '../../../components/ListGroup';
 import { ListRow } from '../../../components/ListRow';
 import { Notice } from '../../../components/Notice';
-import { Skeleton, SkeletonGroup } from '../../../components/Skeleton';
+import { QueryFallback } from '../../../components/QueryFallback';
+import { Skeleton } from '../../../components/Skeleton';
 import { TextField } from '../../../components/TextField';
 import { MAX_CITY_QUERY_LENGTH, useCitySearch } from '../api/useCitySearch';
 import { formatCityRegion } from '../core/city';
@@ -67,23 +66,13 @@ export function CitySearch({ value, onChange, ...fieldProps }: CitySearchProps) 
 
 function CityResults({ query, onSelect }: { query: string; onSelect: (city: City) => void }) {
   const { t } = useTranslation();
-  const getErrorMessage = useErrorMessage();
-  const { data, error, refetch } = useCitySearch(query);
+  const { data, ...search } = useCitySearch(query);
 
-  if (error)
-    return (
-      <ErrorState
-        isInline
-        title={t('profile.city.searchFailed')}
-        message={getErrorMessage(error)}
-        onRetry={refetch}
-      />
-    );
   if (!data) {
     return (
-      <SkeletonGroup>
+      <QueryFallback isInline query={search} errorTitle={t('profile.city.searchFailed')}>
         <Skeleton className="h-[60px]" />
-      </SkeletonGroup>
+      </QueryFallback>
     );
   }
   if (data.cities.length === 0)

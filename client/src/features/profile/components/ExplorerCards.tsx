@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useErrorMessage } from '../../../api/useErrorMessage';
 import { Card } from '../../../components/Card';
-import { ErrorState } from '../../../components/ErrorState';
-import { Skeleton, SkeletonGroup } from '../../../components/Skeleton';
+import { QueryFallback } from '../../../components/QueryFallback';
+import { Skeleton } from '../../../components/Skeleton';
 import { Text } from '../../../components/Text';
 import { formatNumber } from '../../../i18n/format';
 import { useExplorerStats } from '../api/useExplorerStats';
@@ -16,8 +15,7 @@ const CLUSTER_GLYPH = [0.25, 1, 0.25, 1, 1, 1, 0.25, 1, 0.25];
 
 export function ExplorerCards({ color }: { color: string }) {
   const { t } = useTranslation();
-  const getErrorMessage = useErrorMessage();
-  const { data: stats, error, refetch } = useExplorerStats();
+  const { data: stats, ...query } = useExplorerStats();
 
   if (stats) {
     return (
@@ -37,20 +35,13 @@ export function ExplorerCards({ color }: { color: string }) {
       </View>
     );
   }
-  if (error)
-    return (
-      <ErrorState
-        isInline
-        title={t('profile.explorer.loadFailed')}
-        message={getErrorMessage(error)}
-        onRetry={refetch}
-      />
-    );
   return (
-    <SkeletonGroup className="flex-row gap-3">
-      <Skeleton className="h-[90px] flex-1" />
-      <Skeleton className="h-[90px] flex-1" />
-    </SkeletonGroup>
+    <QueryFallback isInline query={query} errorTitle={t('profile.explorer.loadFailed')}>
+      <View className="flex-row gap-3">
+        <Skeleton className="h-[90px] flex-1" />
+        <Skeleton className="h-[90px] flex-1" />
+      </View>
+    </QueryFallback>
   );
 }
 

@@ -13,6 +13,7 @@ import { Bullet } from '../../../components/Bullet';
 import { IconTile } from '../../../components/IconTile';
 import { RadioRow } from '../../../components/RadioRow';
 import { SectionHeader } from '../../../components/SectionHeader';
+import { ProfileSyncPill } from './ProfileSyncPill';
 
 const icons = { public: Globe, packs: Users, private: Lock };
 
@@ -40,6 +41,7 @@ export function VisibilityOptions({ value, onChange }: VisibilityOptionsProps) {
                 title={t(`profile.visibility.${visibility}.title`)}
                 subtitle={t(`profile.visibility.${visibility}.description`)}
                 leading={<IconTile icon={icons[visibility]} tone={isSelected ? 'accent' : 'foreground'} />}
+                badge={isSelected && <ProfileSyncPill fields={['visibility']} />}
                 isSelected={isSelected}
                 onPress={() => onChange(visibility)}
               />
