@@ -2,12 +2,15 @@ package source
 
 import (
 	"context"
-	"errors"
+	"time"
 
 	"spokeland/internal/activity"
 	"spokeland/internal/db"
 	"spokeland/internal/ride"
 )
+
+// maxHealthRequestInterval separates one sync from the next. The app sends each sync as a series of requests.
+const maxHealthRequestInterval = time.Minute
 
 // HealthActivity is a workout that the app read on the device. See activity.DecodePolyline for its track.
 type HealthActivity struct {
@@ -24,10 +27,12 @@ func (s *Service) ImportHealthActivities(ctx context.Context, userID db.ID, acti
 		return nil, err
 	}
 	err = s.changeLink(ctx, link, func(ctx context.Context) error {
-		return errors.Join(
-			s.Database.ResetSyncCounts(ctx, link.ID),
-			s.Database.AddSyncCounts(ctx, db.AddSyncCountsParams{ID: link.ID, LastSyncAt: &receivedAt}),
-		)
+		if link.LastSyncAt != nil && receivedAt.Sub(*link.LastSyncAt) > maxHealthRequestInterval {
+			if err := s.Database.ResetSyncCounts(ctx, link.ID); err != nil {
+				return err
+			}
+		}
+		return s.Database.AddSyncCounts(ctx, db.AddSyncCountsParams{ID: link.ID, LastSyncAt: &receivedAt})
 	})
 	if err != nil {
 		return nil, err

@@ -83,6 +83,18 @@ func TestHealthSyncWithoutWorkoutsRecordsItsTime(t *testing.T) {
 	apitest.AssertEqual(t, true, report.Link.LastSyncAt != nil)
 }
 
+func TestHealthCountsSpanTheRequestsOfOneSync(t *testing.T) {
+	server, rider := newServerWithFakeSources(t)
+	rider.SubmitGrant(db.SourceHealth, api.AuthorizationGrant{}).RequireSuccess()
+	importWorkouts(rider, buildWorkout("earlier", 3*day))
+	server.Clock.Advance(time.Hour)
+
+	importWorkouts(rider, buildWorkout("first", 2*day))
+	importWorkouts(rider, buildWorkout("second", day))
+
+	apitest.AssertEqual(t, 2, rider.GetSourceLink(db.SourceHealth).ImportedCount)
+}
+
 func TestPlatformSyncTakesNoActivities(t *testing.T) {
 	request := api.SyncRequest{Source: "strava", Activities: &[]api.HealthActivity{buildWorkout("workout", time.Hour)}}
 
