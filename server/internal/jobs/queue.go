@@ -57,6 +57,8 @@ func NewQueue(database *db.Database, logger *slog.Logger) (*Queue, error) {
 		JobTimeout:           Timeout,
 		RescueStuckJobsAfter: rescueDelay,
 		SoftStopTimeout:      drainTimeout,
+		// An insert within the cooldown of the previous one wakes no worker, and waits for the next poll.
+		FetchCooldown: river.FetchCooldownMin,
 	})
 	if err != nil {
 		return nil, fmt.Errorf("create job queue: %w", err)

@@ -27,7 +27,7 @@ export function PinnedRows({ rows, kind, period }: PinnedRowsProps) {
 
   return (
     <View className="max-h-[35%] border-t border-border">
-      <ScrollView tabIndex={0} alwaysBounceVertical={false} contentContainerClassName="gap-2 px-4 py-2.5">
+      <ScrollView alwaysBounceVertical={false} contentContainerClassName="gap-2 px-4 py-2.5">
         {rows.map((row) => (
           <View key={row.id} className="rounded-card border border-accent bg-accent-soft px-4">
             <RankedRow
