@@ -6,18 +6,20 @@ import "errors"
 var ErrTooComplex = errors.New("track has too many self-intersections")
 
 // workBudget bounds the search for rings, which a constructed track could make quadratic. One unit is about
-// the cost of examining one edge. A recorded ride needs under 100 units an edge.
+// the cost of examining one edge. A day of velodrome laps, or of stationary jitter, needs a tenth of its budget.
 type workBudget struct {
 	remaining int
 }
 
-func newWorkBudget(edgeCount int) *workBudget {
+func newWorkBudget(edgeCount int, distanceM float64) *workBudget {
 	const (
 		baseUnits    = 5_000_000
 		unitsPerEdge = 5_000
-		maxUnits     = 500_000_000
+		// A long, narrow ring has many cells in its bounds, however few its edges.
+		unitsPerMetre = 50
+		maxUnits      = 500_000_000
 	)
-	return &workBudget{remaining: min(baseUnits+unitsPerEdge*edgeCount, maxUnits)}
+	return &workBudget{remaining: min(baseUnits+unitsPerEdge*edgeCount+unitsPerMetre*int(distanceM), maxUnits)}
 }
 
 // spend deducts units and reports whether the work may go ahead.

@@ -26,7 +26,7 @@ func buildSquare(minM, maxM float64) []edge {
 func assertFaceAreas(t *testing.T, edges []edge, expected ...float64) {
 	t.Helper()
 	var actual []float64
-	for _, f := range findLargeFaces(edges, newWorkBudget(len(edges))) {
+	for _, f := range findLargeFaces(edges, newWorkBudget(len(edges), 0)) {
 		actual = append(actual, f.areaKm2)
 	}
 	slices.Sort(actual)

@@ -52,7 +52,7 @@ func ScoreTrack(track Track) (Score, error) {
 
 	closingDistanceM := MeasureDistance(track.End(), track.Start())
 	edges := projected.listEdges(closingDistanceM <= maxClosingEdgeM)
-	budget := newWorkBudget(len(edges))
+	budget := newWorkBudget(len(edges), track.DistanceM)
 	for _, f := range findLargeFaces(edges, budget) {
 		if f.areaKm2 > maxRingAreaKm2 {
 			score.OversizedAreaKm2 = max(score.OversizedAreaKm2, f.areaKm2)

@@ -8,6 +8,8 @@ import (
 	"testing"
 	"time"
 
+	"github.com/paulmach/orb"
+
 	"spokeland/internal/activity/activitytest"
 	"spokeland/internal/grid"
 	"spokeland/internal/scoring"
@@ -92,12 +94,19 @@ func TestOvernightJitterKeepsTheRing(t *testing.T) {
 	assertOneRing(t, 4, scorePoints(t, points))
 }
 
+func TestLongNarrowLoopWithFewPointsIsARing(t *testing.T) {
+	route := activitytest.BuildTrack(startTime, speedKmh, orb.Point{13, 52}, orb.Point{15.4, 53.5}, orb.Point{15.41, 53.5}, orb.Point{13, 52})
+	if actual := scorePoints(t, activitytest.ResampleTrack(route, 60)).RingAreasKm2; len(actual) != 1 {
+		t.Errorf("expected one ring, actual areas %v", actual)
+	}
+}
+
 func TestTrackWhoseEveryEdgeIsNearEveryOtherIsRefused(t *testing.T) {
 	// A zigzag of diagonal steps, 1 cm apart, inside a loop.
 	points := activitytest.BuildLoop(startTime, speedKmh, origin, 2, 2)
 	end := points[len(points)-1]
 	for i := range 6000 {
-		offsetDeg := 0.001 + 0.005*float64(i%2)
+		offsetDeg := 0.001 + 0.0005*float64(i%2)
 		points = append(points, scoring.Point{
 			Lat: end.Lat + offsetDeg, Lon: end.Lon + offsetDeg + 1e-7*float64(i), UnixS: end.UnixS + 100*float64(i+1),
 		})
