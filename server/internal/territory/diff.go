@@ -1,9 +1,11 @@
 package territory
 
 import (
+	"maps"
 	"slices"
 
 	"spokeland/internal/db"
+	"spokeland/internal/week"
 )
 
 // owner is a user or a pack.
@@ -12,11 +14,19 @@ type owner struct {
 	id    db.ID
 }
 
+type rideIDsByWeek map[week.Key][]db.ID
+
+func (r rideIDsByWeek) addRide(ride db.Ride) {
+	r[ride.WeekKey] = append(r[ride.WeekKey], ride.ID)
+}
+
+func (r rideIDsByWeek) listIDs() []db.ID {
+	return slices.Concat(slices.Collect(maps.Values(r))...)
+}
+
 // rideDiff holds the rides that begin and cease to count for one owner.
 type rideDiff struct {
-	addedRideIDs    []db.ID
-	removedRideIDs  []db.ID
-	removedWeekKeys []string
+	added, removed rideIDsByWeek
 }
 
 // diffRides returns the diff of each owner for whom a ride begins or ceases to count.
@@ -25,13 +35,15 @@ func diffRides(changes []RideChange, isCounted func(*db.Ride) bool) map[owner]ri
 	for _, change := range changes {
 		ownersBefore, ownersAfter := listOwners(change.Before, isCounted), listOwners(&change.After, isCounted)
 		for _, rideOwner := range slices.Concat(ownersBefore, ownersAfter) {
-			diff := diffs[rideOwner]
+			diff, ok := diffs[rideOwner]
+			if !ok {
+				diff = rideDiff{added: rideIDsByWeek{}, removed: rideIDsByWeek{}}
+			}
 			switch {
 			case !slices.Contains(ownersBefore, rideOwner):
-				diff.addedRideIDs = append(diff.addedRideIDs, change.After.ID)
+				diff.added.addRide(change.After)
 			case !slices.Contains(ownersAfter, rideOwner):
-				diff.removedRideIDs = append(diff.removedRideIDs, change.After.ID)
-				diff.removedWeekKeys = append(diff.removedWeekKeys, string(change.After.WeekKey))
+				diff.removed.addRide(change.After)
 			default:
 				continue
 			}

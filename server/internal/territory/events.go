@@ -2,6 +2,7 @@ package territory
 
 import (
 	"cmp"
+	"maps"
 	"slices"
 
 	"spokeland/internal/db"
@@ -10,30 +11,26 @@ import (
 )
 
 // describeChange lists the cells whose totals changed, and the owners whose rides or owned cells did.
-func describeChange(touchedCells map[db.Scope]*weekCells, transfers map[db.Scope][]Transfer, diffs ...map[owner]rideDiff) realtime.TerritoryChange {
+func describeChange(touchedCellIDs map[contest][]grid.CellID, transfers map[db.Scope][]Transfer, diffs ...map[owner]rideDiff) realtime.TerritoryChange {
 	ownerIDs := map[db.Scope][]db.ID{}
 	for _, diffByOwner := range diffs {
 		for owner := range diffByOwner {
 			ownerIDs[owner.scope] = append(ownerIDs[owner.scope], owner.id)
 		}
 	}
-	var cellIDs []grid.CellID
-	for scope, cells := range touchedCells {
-		cellIDs = append(cellIDs, cells.cellIDs...)
+	for scope := range transfers {
 		for _, transfer := range transfers[scope] {
 			ownerIDs[scope] = append(ownerIDs[scope], transfer.FormerOwnerID, transfer.NewOwnerID)
 		}
 		ownerIDs[scope] = slices.DeleteFunc(ownerIDs[scope], func(id db.ID) bool { return id == 0 })
 	}
 	return realtime.TerritoryChange{
-		CellIDs: sortDistinct(cellIDs),
+		CellIDs: sortDistinct(slices.Concat(slices.Collect(maps.Values(touchedCellIDs))...)),
 		UserIDs: sortDistinct(ownerIDs[db.ScopeIndividual]),
 		PackIDs: sortDistinct(ownerIDs[db.ScopePack]),
 	}
 }
 
-// sortDistinct sorts values in place and returns them without duplicates.
 func sortDistinct[T cmp.Ordered](values []T) []T {
-	slices.Sort(values)
-	return slices.Compact(values)
+	return slices.Compact(slices.Sorted(slices.Values(values)))
 }

@@ -55,15 +55,15 @@ func (s *Service) Rescore(ctx context.Context, changes []RideChange) (Effect, er
 	if err != nil {
 		return Effect{}, fmt.Errorf("update explored cells: %w", err)
 	}
-	touchedCells, err := s.updateTotals(ctx, ownership)
+	touchedCellIDs, err := s.updateTotals(ctx, ownership)
 	if err != nil {
 		return Effect{}, fmt.Errorf("update cell totals: %w", err)
 	}
-	transfers, err := s.updateOwners(ctx, touchedCells)
+	transfers, err := s.updateOwners(ctx, touchedCellIDs)
 	if err != nil {
 		return Effect{}, fmt.Errorf("update cell owners: %w", err)
 	}
 
-	s.Events.PublishTerritoryChange(ctx, describeChange(touchedCells, transfers, exploration, ownership))
+	s.Events.PublishTerritoryChange(ctx, describeChange(touchedCellIDs, transfers, exploration, ownership))
 	return Effect{NewCellCount: newCellCount, Transfers: transfers[db.ScopeIndividual]}, nil
 }

@@ -13,21 +13,17 @@ import (
 // current week anyway, and a transaction that rescores twice cannot take a single lock out of order.
 const ownershipLockName = "cell ownership"
 
-// weekCells lists pairs of week and cell as parallel arrays.
-type weekCells struct {
-	weekKeys []string
-	cellIDs  []grid.CellID
-}
-
-func (c *weekCells) addCell(weekKey week.Key, cellID grid.CellID) {
-	c.weekKeys, c.cellIDs = append(c.weekKeys, string(weekKey)), append(c.cellIDs, cellID)
+// contest is the competition between users, or between packs, in one week.
+type contest struct {
+	scope   db.Scope
+	weekKey week.Key
 }
 
 // updateExploredCells also updates the statistics. It returns the number of cells that are new to a user.
 func (s *Service) updateExploredCells(ctx context.Context, diffs map[owner]rideDiff) (int, error) {
 	newCellCount := 0
 	for owner, diff := range diffs {
-		for _, rideID := range diff.addedRideIDs {
+		for _, rideID := range diff.added.listIDs() {
 			cellCount, err := s.Database.AddExploredCells(ctx, db.AddExploredCellsParams{Scope: owner.scope, OwnerID: owner.id, RideID: rideID})
 			if err != nil {
 				return 0, err
@@ -36,10 +32,10 @@ func (s *Service) updateExploredCells(ctx context.Context, diffs map[owner]rideD
 				newCellCount += cellCount
 			}
 		}
-		if len(diff.removedRideIDs) == 0 {
+		if len(diff.removed) == 0 {
 			continue
 		}
-		removed := db.SubtractExploredCellsParams{Scope: owner.scope, OwnerID: owner.id, RideIds: diff.removedRideIDs}
+		removed := db.SubtractExploredCellsParams{Scope: owner.scope, OwnerID: owner.id, RideIds: diff.removed.listIDs()}
 		if err := s.Database.SubtractExploredCells(ctx, removed); err != nil {
 			return 0, err
 		}
@@ -47,71 +43,50 @@ func (s *Service) updateExploredCells(ctx context.Context, diffs map[owner]rideD
 	return newCellCount, nil
 }
 
-// updateTotals returns the cells in which a total may have changed.
-func (s *Service) updateTotals(ctx context.Context, diffs map[owner]rideDiff) (map[db.Scope]*weekCells, error) {
-	touchedCells := map[db.Scope]*weekCells{}
+// updateTotals returns the cells in which a total changed.
+func (s *Service) updateTotals(ctx context.Context, diffs map[owner]rideDiff) (map[contest][]grid.CellID, error) {
+	touchedCellIDs := map[contest][]grid.CellID{}
 	for owner, diff := range diffs {
-		if touchedCells[owner.scope] == nil {
-			touchedCells[owner.scope] = &weekCells{}
+		for weekKey, rideIDs := range diff.added {
+			cellIDs, err := s.Database.AddCellTotals(ctx, db.AddCellTotalsParams{
+				Scope: owner.scope, OwnerID: owner.id, WeekKey: weekKey, RideIds: rideIDs,
+			})
+			if err != nil {
+				return nil, err
+			}
+			key := contest{owner.scope, weekKey}
+			touchedCellIDs[key] = append(touchedCellIDs[key], cellIDs...)
 		}
-		if err := s.addToTotals(ctx, owner, diff, touchedCells[owner.scope]); err != nil {
-			return nil, err
-		}
-		if err := s.removeFromTotals(ctx, owner, diff, touchedCells[owner.scope]); err != nil {
-			return nil, err
-		}
-	}
-	return touchedCells, nil
-}
-
-func (s *Service) addToTotals(ctx context.Context, owner owner, diff rideDiff, touched *weekCells) error {
-	for _, rideID := range diff.addedRideIDs {
-		totals, err := s.Database.AddCellTotals(ctx, db.AddCellTotalsParams{Scope: owner.scope, OwnerID: owner.id, RideID: rideID})
-		if err != nil {
-			return err
-		}
-		for _, total := range totals {
-			touched.addCell(total.WeekKey, total.CellID)
+		for weekKey, rideIDs := range diff.removed {
+			cellIDs, err := s.Database.SubtractCellTotals(ctx, db.SubtractCellTotalsParams{
+				Scope: owner.scope, OwnerID: owner.id, WeekKey: weekKey, RideIds: rideIDs,
+			})
+			if err != nil {
+				return nil, err
+			}
+			key := contest{owner.scope, weekKey}
+			touchedCellIDs[key] = append(touchedCellIDs[key], cellIDs...)
 		}
 	}
-	return nil
-}
-
-// removeFromTotals recomputes the totals from the owner's other rides of the week, because the time at which a total
-// was reached cannot be subtracted.
-func (s *Service) removeFromTotals(ctx context.Context, owner owner, diff rideDiff, touched *weekCells) error {
-	if len(diff.removedRideIDs) == 0 {
-		return nil
-	}
-	selection := db.DeleteCellTotalsParams{
-		Scope: owner.scope, OwnerID: owner.id, WeekKeys: sortDistinct(diff.removedWeekKeys), RideIds: diff.removedRideIDs,
-	}
-	totals, err := s.Database.DeleteCellTotals(ctx, selection)
-	if err != nil {
-		return err
-	}
-	for _, total := range totals {
-		touched.addCell(total.WeekKey, total.CellID)
-	}
-	return s.Database.RecomputeCellTotals(ctx, db.RecomputeCellTotalsParams(selection))
+	return touchedCellIDs, nil
 }
 
 // updateOwners also updates the standings.
-func (s *Service) updateOwners(ctx context.Context, touchedCells map[db.Scope]*weekCells) (map[db.Scope][]Transfer, error) {
+func (s *Service) updateOwners(ctx context.Context, touchedCellIDs map[contest][]grid.CellID) (map[db.Scope][]Transfer, error) {
 	transfers := map[db.Scope][]Transfer{}
-	if len(touchedCells) == 0 {
+	if len(touchedCellIDs) == 0 {
 		return transfers, nil
 	}
 	if err := s.Database.AcquireAdvisoryLock(ctx, ownershipLockName); err != nil {
 		return nil, err
 	}
-	for scope, cells := range touchedCells {
-		rows, err := s.Database.UpdateWeeklyOwners(ctx, db.UpdateWeeklyOwnersParams{Scope: scope, WeekKeys: cells.weekKeys, CellIds: cells.cellIDs})
+	for key, cellIDs := range touchedCellIDs {
+		rows, err := s.Database.UpdateWeeklyOwners(ctx, db.UpdateWeeklyOwnersParams{Scope: key.scope, WeekKey: key.weekKey, CellIds: sortDistinct(cellIDs)})
 		if err != nil {
 			return nil, err
 		}
 		for _, row := range rows {
-			transfers[scope] = append(transfers[scope], Transfer(row))
+			transfers[key.scope] = append(transfers[key.scope], Transfer(row))
 		}
 	}
 	return transfers, nil
