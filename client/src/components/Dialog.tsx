@@ -40,8 +40,9 @@ function OpenDialog({ onClose, title, message, leading, children, footer }: Omit
         style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}
       >
         <View
+          tabIndex={-1}
           onAccessibilityEscape={onClose}
-          className="my-4 w-full max-w-[400px] shrink overflow-hidden rounded-sheet border border-border bg-surface"
+          className="my-4 w-full max-w-[400px] shrink overflow-hidden rounded-sheet border border-border bg-surface outline-none"
         >
           <ScrollView alwaysBounceVertical={false} contentContainerClassName="gap-3 p-5">
             {leading}

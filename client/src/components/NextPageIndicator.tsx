@@ -18,7 +18,7 @@ export function NextPageIndicator({ query }: NextPageIndicatorProps) {
       <QueryFallback
         isInline
         query={{ ...query, refetch: query.loadMore }}
-        errorTitle={t('leaderboards.nextPageFailed')}
+        errorTitle={t('common.nextPageFailed')}
       >
         <Skeleton className="h-14" />
       </QueryFallback>

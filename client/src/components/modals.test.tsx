@@ -24,7 +24,7 @@ function TwoDialogs({ isFirstOpen }) {
   );
 }
 
-const advanceTimers = (durationMs) => act(() => jest.advanceTimersByTime(durationMs));
+const advanceTimers = (durationMs) => act(() => jest.advanceTimersByTimeAsync(durationMs));
 
 beforeEach(() => jest.useFakeTimers());
 
@@ -34,23 +34,23 @@ test('a second dialog waits while the first is open', () => {
   expect(screen.getByRole('heading')).toHaveTextContent('First');
 });
 
-test('a waiting dialog opens only after the first has been dismissed', () => {
+test('a waiting dialog opens only after the first has been dismissed', async () => {
   render(<TwoDialogs isFirstOpen />, { wrapper: Wrapper });
 
   screen.rerender(<TwoDialogs isFirstOpen={false} />);
   expect(screen.queryByRole('heading')).toBeNull();
 
-  advanceTimers(400);
+  await advanceTimers(400);
   expect(screen.getByRole('heading')).toHaveTextContent('Second');
 });
 
-test('the spinner overlay appears after 400 ms', () => {
+test('the spinner overlay appears after 400 ms', async () => {
   render(<SpinnerOverlay isBusy label="Saving" />, { wrapper: Wrapper });
 
-  advanceTimers(399);
+  await advanceTimers(399);
   expect(screen.queryByText('Saving')).toBeNull();
 
-  advanceTimers(1);
+  await advanceTimers(1);
   expect(screen.getByText('Saving')).toBeOnTheScreen();
 });
 

@@ -19,7 +19,10 @@ test.each(privateUrls)('%s leads to Welcome when signed out', async (url) => {
 });
 
 test('an incomplete profile leads to onboarding', async () => {
-  await renderApp({ url: '/profile', routes: { 'GET /me': buildProfile({ isOnboarded: false }) } });
+  await renderApp({
+    url: '/profile',
+    routes: { 'GET /me': buildProfile({ isOnboarded: false, displayName: undefined }) },
+  });
 
   expect(screen.getByRole('heading', { name: 'Make it yours' })).toBeOnTheScreen();
 });

@@ -6,6 +6,7 @@ export const common = {
   continue: 'Continue',
   done: 'Done',
   loading: 'Loading',
+  nextPageFailed: "Couldn't load more",
   notNow: 'Not now',
   openSettings: 'Open Settings',
   retry: 'Retry',

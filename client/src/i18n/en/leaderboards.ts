@@ -11,7 +11,6 @@ export const leaderboards = {
   overtake_other: '{{count, number}} squares to overtake {{name}}',
   leading: 'Top of the board',
   unranked: { week: 'Own a square to get on the board', all: 'One ride gets you on the board' },
-  nextPageFailed: "Couldn't load more",
   loadFailed: "Couldn't load the leaderboard",
   empty: {
     individual: {
