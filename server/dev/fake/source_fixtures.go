@@ -32,8 +32,8 @@ const (
 )
 
 const (
-	fixtureZone     grid.Zone = 33
-	fixtureSpeedKmh           = 24
+	fixtureZone     = grid.Zone(33)
+	fixtureSpeedKmh = 24
 	// startInterval keeps repeated rides from being duplicates of each other.
 	startInterval = 3 * time.Minute
 	maxFixtureAge = 3 * time.Hour
