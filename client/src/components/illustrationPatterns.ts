@@ -76,15 +76,6 @@ export const illustrationPatterns = {
     '..aaaaa..',
     '.........',
   ],
-  offline: [
-    '.........',
-    '...ooo...',
-    '..ooooo..',
-    '.ooooooo.',
-    '.ooooooo.',
-    '.........',
-    '..s.s.s..',
-  ],
   error: [
     '...---...',
     '..--a--..',

@@ -2,8 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { buildFailure, NETWORK_FAILURE } from '../support/FakeBackend';
 import { BERLIN, buildProfile } from '../support/fixtures';
-import { fillField, pressControl } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
+import { fillField, pressControl } from '../support/userActions';
 
 function renderOnboarding(routes = {}) {
   return renderApp({

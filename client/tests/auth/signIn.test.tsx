@@ -2,8 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { buildFailure, NETWORK_FAILURE } from '../support/FakeBackend';
 import { TEST_SESSION } from '../support/fixtures';
-import { fillField, pressControl } from '../support/interactions';
 import { advanceTime, renderApp } from '../support/renderApp';
+import { fillField, pressControl } from '../support/userActions';
 
 async function submitEmail(email, routes = {}) {
   const app = await renderApp({

@@ -4,8 +4,8 @@ import { screen } from '@testing-library/react-native';
 
 import { buildFailure } from '../support/FakeBackend';
 import { buildProfile } from '../support/fixtures';
-import { pressControl } from '../support/interactions';
 import { advanceTime, renderApp } from '../support/renderApp';
+import { pressControl } from '../support/userActions';
 
 /** Read from the file system, so that a new route without a guard fails here. */
 const privateUrls = readdirSync('app', { recursive: true })

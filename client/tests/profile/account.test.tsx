@@ -1,9 +1,9 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { NETWORK_FAILURE } from '../support/FakeBackend';
 import { TEST_SESSION } from '../support/fixtures';
-import { fillField, pressControl } from '../support/interactions';
-import { advanceTime, renderApp } from '../support/renderApp';
+import { renderApp } from '../support/renderApp';
+import { pressControl, signIn, signOut } from '../support/userActions';
 
 async function openDeletionDialog(response) {
   const app = await renderApp({ url: '/profile', routes: { 'DELETE /me': response } });
@@ -11,21 +11,10 @@ async function openDeletionDialog(response) {
   return app;
 }
 
-async function signOut() {
-  await pressControl('Sign out');
-  fireEvent.press(within(screen.getByLabelText('Sign out?')).getByRole('button', { name: 'Sign out' }));
-  await advanceTime();
-}
-
 test('signing in after signing out opens the Map', async () => {
-  await renderApp({
-    url: '/profile',
-    routes: { 'POST /auth/code': undefined, 'POST /auth/verify': TEST_SESSION },
-  });
+  const { backend } = await renderApp({ url: '/profile' });
   await signOut();
-  await fillField('E-mail address', 'mara@example.com');
-  await pressControl('Send me a code');
-  await fillField('6-digit code', '482913');
+  await signIn(backend, TEST_SESSION);
 
   expect(screen.getByRole('tab', { name: 'Map' })).toBeSelected();
 });

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildProfile } from '../support/fixtures';
-import { pressControl } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
+import { pressControl } from '../support/userActions';
 import { buildWeeks } from './buildWeeks';
 
 function renderAfterReset() {

@@ -2,8 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { buildFailure, respondNever } from '../support/FakeBackend';
 import { BERLIN, buildProfile, buildSourceLink } from '../support/fixtures';
-import { fillField, pressControl } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
+import { fillField, pressControl } from '../support/userActions';
 
 const BERGEN = { ...BERLIN, id: '3161732', name: 'Bergen', region: 'Vestland', countryName: 'Norway' };
 

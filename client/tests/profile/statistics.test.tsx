@@ -2,8 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { buildFailure } from '../support/FakeBackend';
 import { buildProfile, CURRENT_WEEK } from '../support/fixtures';
-import { pressControl } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
+import { pressControl } from '../support/userActions';
 import { buildWeeks } from './buildWeeks';
 
 const PROFILE = buildProfile({

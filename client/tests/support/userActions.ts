@@ -5,10 +5,19 @@ import type { Session } from '../../src/api/schema';
 import type { FakeBackend } from './FakeBackend';
 import { advanceTime } from './renderApp';
 
+/** Longer than the debounce of a field that queries the server. */
+const TYPING_PAUSE_MS = 300;
+
 /** Presses the last match, which is the one in an open dialog, and waits for the result. */
 export async function pressControl(name: string | RegExp, role = 'button'): Promise<void> {
   fireEvent.press(screen.getAllByRole(role, { name }).at(-1));
   await advanceTime();
+}
+
+/** Replaces a field's text and waits for the result. */
+export async function fillField(label: string, text: string): Promise<void> {
+  fireEvent.changeText(screen.getByLabelText(label), text);
+  await advanceTime(TYPING_PAUSE_MS);
 }
 
 export async function openRoute(url: string): Promise<void> {
