@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 
 import { Button } from '../../../components/Button';
+import { ListGroupItem } from '../../../components/ListGroupItem';
 import { Notice } from '../../../components/Notice';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
@@ -13,7 +14,6 @@ import { usePickFiles } from '../hooks/usePickFiles';
 import { useUploads } from '../hooks/useUploads';
 import { ArchiveList } from './ArchiveList';
 import { ExportGuides } from './ExportGuides';
-import { GroupedRow } from './GroupedRow';
 import { UploadIntroCard, UploadProgressCard, UploadResultCard } from './UploadCards';
 import { UploadRow } from './UploadRow';
 
@@ -56,9 +56,9 @@ export function ImportScreen() {
           ) : null
         }
         renderItem={({ item, index }) => (
-          <GroupedRow index={index} rowCount={rows.length}>
+          <ListGroupItem index={index} itemCount={rows.length}>
             <UploadRow upload={item} />
-          </GroupedRow>
+          </ListGroupItem>
         )}
         ListFooterComponent={
           <View className={rows.length > 0 ? 'gap-3 pt-3' : 'gap-3'}>

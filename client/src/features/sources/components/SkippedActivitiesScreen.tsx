@@ -2,20 +2,19 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 
-import { useErrorMessage } from '../../../api/useErrorMessage';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
-import { ErrorState } from '../../../components/ErrorState';
+import { ListGroupItem } from '../../../components/ListGroupItem';
+import { NextPageIndicator } from '../../../components/NextPageIndicator';
+import { QueryFallback } from '../../../components/QueryFallback';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { Text } from '../../../components/Text';
 import { useRefreshControl } from '../../../components/useRefreshControl';
-import { useIsOffline } from '../../../hooks/useIsOffline';
 import { useNow } from '../../../hooks/useNow';
 import { OfflineBar } from '../../offline/components/OfflineBar';
 import { useSkippedActivities } from '../api/useSkippedActivities';
-import { GroupedRow } from './GroupedRow';
-import { RowSpinner } from './RowSpinner';
+import { RefetchError } from './RefetchError';
 import { RowsSkeleton } from './RowsSkeleton';
 import { SkippedActivityRow } from './SkippedActivityRow';
 
@@ -34,16 +33,16 @@ export function SkippedActivitiesScreen() {
       <FlatList
         data={activities}
         extraData={now}
-        contentContainerClassName="grow px-4 pt-2"
+        contentContainerClassName="grow px-4 pb-4 pt-2"
         refreshControl={refreshControl}
         onEndReached={query.loadMore}
         ListHeaderComponent={activities.length > 0 ? <ListHeader query={query} /> : null}
         ListEmptyComponent={<ListPlaceholder query={query} />}
-        ListFooterComponent={<View className="py-2">{query.isFetchingNextPage && <RowSpinner />}</View>}
+        ListFooterComponent={<NextPageIndicator query={query} />}
         renderItem={({ item, index }) => (
-          <GroupedRow index={index} rowCount={activities.length}>
+          <ListGroupItem index={index} itemCount={activities.length}>
             <SkippedActivityRow activity={item} now={now} />
-          </GroupedRow>
+          </ListGroupItem>
         )}
       />
     </Screen>
@@ -56,19 +55,23 @@ interface QueryProps {
 
 function ListHeader({ query }: QueryProps) {
   const { t } = useTranslation();
-  const isOffline = useIsOffline();
   return (
     <View className="gap-3 pb-3">
       <Text tone="muted">{t('sources.skipped.description')}</Text>
-      {query.isError && !isOffline && <LoadError query={query} />}
+      <RefetchError query={query} title={t('sources.skipped.loadError')} />
     </View>
   );
 }
 
 function ListPlaceholder({ query }: QueryProps) {
   const { t } = useTranslation();
-  if (query.isPending) return <RowsSkeleton />;
-  if (!query.data) return <LoadError query={query} />;
+  if (!query.data) {
+    return (
+      <QueryFallback query={query} errorTitle={t('sources.skipped.loadError')}>
+        <RowsSkeleton />
+      </QueryFallback>
+    );
+  }
   return (
     <EmptyState
       illustration="check"
@@ -81,18 +84,5 @@ function ListPlaceholder({ query }: QueryProps) {
         onPress={() => router.navigate('/rides')}
       />
     </EmptyState>
-  );
-}
-
-function LoadError({ query }: QueryProps) {
-  const { t } = useTranslation();
-  const getErrorMessage = useErrorMessage();
-  return (
-    <ErrorState
-      isInline={query.items.length > 0}
-      title={t('sources.skipped.loadError')}
-      message={getErrorMessage(query.error)}
-      onRetry={() => void query.refetch()}
-    />
   );
 }
