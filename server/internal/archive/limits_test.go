@@ -1,6 +1,7 @@
 package archive_test
 
 import (
+	"archive/zip"
 	"bytes"
 	"context"
 	"errors"
@@ -88,4 +89,16 @@ func TestPurgeDeletesOldImportsAndTheUploadsOfKilledProcesses(t *testing.T) {
 
 	apitest.AssertEqual(t, 0, f.CountRows("SELECT count(*) FROM archive_imports WHERE file_name = 'expired'"))
 	apitest.AssertEqual(t, 2, f.CountRows("SELECT count(*) FROM archive_imports WHERE file_name = 'retained'"))
+}
+
+func TestArchiveThatDecompressesPastTheLimitIsRefusedAtOnce(t *testing.T) {
+	t.Parallel()
+	var content bytes.Buffer
+	writer := zip.NewWriter(&content)
+	_, err := writer.CreateRaw(&zip.FileHeader{Name: "ride.gpx", Method: zip.Deflate, UncompressedSize64: 65 << 30})
+	apitest.RequireNoError(t, errors.Join(err, writer.Close()))
+
+	_, err = createFixture(t).storeContent(t.Context(), &content)
+
+	apitest.AssertEqual(t, true, errors.Is(err, activity.ErrLimitExceeded))
 }

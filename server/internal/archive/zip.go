@@ -15,7 +15,9 @@ import (
 const (
 	// maxDirectoryBytes allows about 150,000 entries in one zip. Its directory is the only part that is held in memory.
 	maxDirectoryBytes = 16 << 20
+	// These two limit the sizes that entries state; archive/zip fails a read past such a size.
 	maxNestedZipBytes = 2 << 30
+	maxContentBytes   = 64 << 30
 )
 
 // directoryLimiter fails once maxDirectoryBytes were read, unless isDirectoryRead is set.
@@ -47,6 +49,9 @@ func openZip(content *io.SectionReader) (directory, error) {
 		return directory{}, markDamage(err)
 	}
 	limiter.isDirectoryRead = true
+	if err := checkContentSize(reader.File); err != nil {
+		return directory{}, err
+	}
 	index, err := readStravaIndex(reader.File)
 	// The rides can do without a damaged index.
 	if err != nil && !errors.Is(markDamage(err), activity.ErrInvalidFormat) {
@@ -55,9 +60,19 @@ func openZip(content *io.SectionReader) (directory, error) {
 	return directory{entries: reader.File, index: index}, nil
 }
 
+func checkContentSize(entries []*zip.File) error {
+	remainingBytes := uint64(maxContentBytes)
+	for _, entry := range entries {
+		if entry.UncompressedSize64 > remainingBytes {
+			return fmt.Errorf("%w: more than %d decompressed bytes", activity.ErrLimitExceeded, maxContentBytes)
+		}
+		remainingBytes -= entry.UncompressedSize64
+	}
+	return nil
+}
+
 // extractZip opens a zip that is an entry of another. A deflated entry cannot be read at random, so it is copied to disk.
 func extractZip(entry *zip.File) (directory, io.Closer, error) {
-	// archive/zip fails a read past an entry's stated size.
 	if entry.UncompressedSize64 > maxNestedZipBytes {
 		return directory{}, nil, fmt.Errorf("%w: a nested zip of more than %d bytes", activity.ErrLimitExceeded, maxNestedZipBytes)
 	}

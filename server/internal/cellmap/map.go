@@ -76,6 +76,9 @@ func (s *Service) buildWeekMap(ctx context.Context, view View, area Area, visite
 	if err != nil {
 		return Map{}, fmt.Errorf("list cell owners of week %s: %w", view.week.Key, err)
 	}
+	for _, owner := range owners {
+		slices.Sort(owner.CellIDs)
+	}
 	return Map{Week: view.week, VisitedCellIDs: visitedCellIDs, Owners: owners}, nil
 }
 
@@ -110,9 +113,6 @@ func (s *Service) listOwningUsers(ctx context.Context, view View, area Area, vis
 	hiddenCellIDs = slices.DeleteFunc(hiddenCellIDs, func(cellID grid.CellID) bool { return !containsCell(visitedCellIDs, cellID) })
 	if len(hiddenCellIDs) > 0 {
 		owners = append(owners, Owner{CellIDs: hiddenCellIDs})
-	}
-	for _, owner := range owners {
-		slices.Sort(owner.CellIDs)
 	}
 	return owners, nil
 }

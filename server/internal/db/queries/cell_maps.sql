@@ -8,7 +8,7 @@ SELECT cell_id FROM explored_cells WHERE scope = 'individual' AND owner_id = @us
 
 -- name: ListContestedCellIDs :many
 -- The cells in which an owner has a total in a week.
-SELECT cell_id FROM cell_totals WHERE scope = @scope AND owner_id = @owner_id AND week_key = @week_key ORDER BY cell_id;
+SELECT cell_id FROM cell_totals WHERE scope = @scope AND owner_id = @owner_id AND week_key = @week_key;
 
 -- name: ListWeekCellIDs :many
 -- The cells of an owner's rides in one week, including those of late rides, which have no totals.
@@ -35,10 +35,14 @@ JOIN users ON users.id = owned.owner_id
 ORDER BY users.id;
 
 -- name: ListOwningPacks :many
-SELECT packs.id, packs.name, packs.color, array_agg(owner.cell_id ORDER BY owner.cell_id)::int4[] AS cell_ids
-FROM weekly_owners AS owner JOIN packs ON packs.id = owner.owner_id
-WHERE owner.week_key = @week_key AND owner.scope = 'pack' AND owner.cell_id = ANY(@cell_ids::int4[])
-GROUP BY packs.id ORDER BY packs.id;
+SELECT packs.id, packs.name, packs.color, owned.cell_ids
+FROM (
+  SELECT owner.owner_id, array_agg(owner.cell_id)::int4[] AS cell_ids FROM weekly_owners AS owner
+  WHERE owner.week_key = @week_key AND owner.scope = 'pack' AND owner.cell_id = ANY(@cell_ids::int4[])
+  GROUP BY owner.owner_id
+) AS owned
+JOIN packs ON packs.id = owned.owner_id
+ORDER BY packs.id;
 
 -- name: RankUsersInCell :many
 SELECT users.id, users.display_name, users.color, total.traversal_count,

@@ -14,13 +14,15 @@ INSERT INTO cell_totals (week_key, scope, owner_id, cell_id, traversal_count, re
 SELECT ride.week_key, ride.scope, ride.owner_id, visit.cell_id, sum(visit.traversal_count), max(visit.last_traversal_at)
 FROM owner_rides AS ride JOIN cell_visits AS visit USING (ride_id)
 WHERE ride.is_ownership_eligible
-GROUP BY ride.week_key, ride.scope, ride.owner_id, visit.cell_id;
+GROUP BY ride.owner_id, ride.scope, ride.week_key, visit.cell_id
+ORDER BY ride.owner_id, ride.scope, ride.week_key, visit.cell_id;
 
 -- name: RebuildWeeklyOwners :exec
+-- This order also keeps the rows of one map together on disk.
 INSERT INTO weekly_owners (week_key, scope, cell_id, owner_id)
-SELECT DISTINCT ON (cell_id, week_key, scope) week_key, scope, cell_id, owner_id
+SELECT DISTINCT ON (week_key, scope, cell_id) week_key, scope, cell_id, owner_id
 FROM cell_totals
-ORDER BY cell_id, week_key, scope, traversal_count DESC, reached_at, owner_id;
+ORDER BY week_key, scope, cell_id, traversal_count DESC, reached_at, owner_id;
 
 -- name: RebuildWeeklyStandings :exec
 INSERT INTO weekly_standings (week_key, scope, owner_id, owned_cell_count)
@@ -31,7 +33,8 @@ INSERT INTO explored_cells (scope, owner_id, cell_id, ride_count, crossing_ride_
 SELECT ride.scope, ride.owner_id, visit.cell_id, count(*), count(*) FILTER (WHERE NOT visit.via_ring)
 FROM owner_rides AS ride JOIN cell_visits AS visit USING (ride_id)
 WHERE NOT ride.is_hidden
-GROUP BY ride.scope, ride.owner_id, visit.cell_id;
+GROUP BY ride.owner_id, ride.scope, visit.cell_id
+ORDER BY ride.owner_id, ride.scope, visit.cell_id;
 
 -- name: RebuildOwnerStats :exec
 INSERT INTO owner_stats (scope, owner_id, explored_cell_count, ride_count, distance_m, ring_count)
