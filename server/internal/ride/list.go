@@ -31,7 +31,10 @@ type listPosition struct {
 	ID   db.ID
 }
 
-var firstPosition = listPosition{Time: time.Date(9999, time.January, 1, 0, 0, 0, 0, time.UTC)}
+var (
+	maxTime       = time.Date(9999, time.January, 1, 0, 0, 0, 0, time.UTC)
+	firstPosition = listPosition{Time: maxTime}
+)
 
 // Another user's ride is indistinguishable from one that does not exist.
 var errNotFound = apperror.New(apperror.NotFound, "the viewer has no ride with this ID")

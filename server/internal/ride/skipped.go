@@ -32,7 +32,8 @@ func (s *Service) recordSkipped(ctx context.Context, origin Origin, candidate Ca
 		Title:      cmp.Or(candidate.Title, candidate.fileName),
 		SkippedAt:  s.Now(),
 	}
-	if !candidate.StartedAt.IsZero() {
+	// The start of a rejected activity is unchecked: it may be absent, or too far off for JSON.
+	if candidate.StartedAt.Unix() > 0 && candidate.StartedAt.Before(maxTime) {
 		skipped.StartedAt = &candidate.StartedAt
 	}
 	s.Events.PublishToUser(ctx, origin.UserID, realtime.TopicImports)

@@ -54,3 +54,12 @@ func TestSkippedActivityIsPurgedAfterThirtyDays(t *testing.T) {
 
 	apitest.AssertEqual(t, 1, server.CountRows("SELECT count(*) FROM skipped_activities"))
 }
+
+func TestSkippedActivityOmitsAStartOutsideTheRangeOfJSON(t *testing.T) {
+	t.Parallel()
+	server, anna := createServerAndUser(t)
+
+	importFromSource(t, server, anna.ID, db.SourceHealth, activity.Activity{ExternalID: "1", StartedAt: monday.AddDate(8000, 0, 0)})
+
+	apitest.AssertEqual(t, nil, anna.ListSkippedActivities()[0].StartedAt)
+}
