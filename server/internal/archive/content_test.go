@@ -2,6 +2,7 @@ package archive_test
 
 import (
 	"bytes"
+	"math"
 	"testing"
 
 	"github.com/muktihari/fit/profile/mesgdef"
@@ -11,6 +12,7 @@ import (
 	"spokeland/internal/activity"
 	"spokeland/internal/activity/activitytest"
 	"spokeland/internal/apitest"
+	"spokeland/internal/scoring"
 )
 
 const stravaIndex = "\uFEFFActivity ID,Activity Date,Activity Name,Activity Type,Activity Description,Filename\r\n" +
@@ -124,4 +126,13 @@ func TestSecondUploadOfAnArchiveHasOnlyDuplicates(t *testing.T) {
 	f.importArchive(buildRideFiles(3)...)
 
 	apitest.AssertEqual(t, buildCompletedReport(3, resultCounts{"duplicate": 3}), f.importArchive(buildRideFiles(3)...))
+}
+
+func TestFITCourseWithoutTimesGetsItsResult(t *testing.T) {
+	t.Parallel()
+	course := activity.Activity{Kind: activity.KindCourse, Points: []scoring.Point{{Lat: 52.5, Lon: 13.4, UnixS: math.NaN()}}}
+
+	actual := createFixture(t).importArchive(apitest.File{Name: "course.fit", Content: activitytest.EncodeFIT(course)})
+
+	apitest.AssertEqual(t, buildCompletedReport(1, resultCounts{"course_file": 1}), actual)
 }

@@ -54,6 +54,11 @@ func (s *Service) evaluateFile(ctx context.Context, file activityFile) ([]ride.C
 // isDeviceData reports whether a FIT file has neither a session nor a position. Garmin exports thousands of those:
 // sleep, heart rate, settings. They are not activities, so they get no result.
 func isDeviceData(candidate ride.Candidate) bool {
-	isDecoded := candidate.Result != activity.ResultInvalidFormat && candidate.Result != activity.ResultLimitExceeded
-	return isDecoded && candidate.StartedAt.IsZero()
+	switch candidate.Result {
+	// A file of settings may name a sport.
+	case activity.ResultMissingTrack, activity.ResultNotCycling, activity.ResultIndoor:
+		return candidate.StartedAt.IsZero()
+	default:
+		return false
+	}
 }
