@@ -1,0 +1,53 @@
+import { captureScreen } from '../support/captureScreen';
+import { setDevice } from '../support/device';
+import { createPack, setDefaultPack } from '../support/packs';
+import { buildLoopRoute } from '../support/routes';
+import { stubApiResponse } from '../support/stubApiResponse';
+import { expect, test } from '../support/test';
+
+test('leaderboards of the demo city', async ({ openApp, demoRider }) => {
+  const page = await openApp(demoRider, '/leaderboards');
+  await expect(page.getByText('You', { exact: true })).toBeVisible();
+  await captureScreen(page, 'leaderboards/individual');
+
+  await page.getByRole('radio', { name: 'Pack' }).click();
+  await page.getByRole('radio', { name: 'All-time' }).click();
+  await expect(page.getByText('Havel Rollers')).toBeVisible();
+  await captureScreen(page, 'leaderboards/packs');
+
+  await setDevice(page, { isAirplaneMode: true });
+  await captureScreen(page, 'leaderboards/offline');
+});
+
+test.describe('a new city', () => {
+  test.use({ isSeeded: false });
+
+  test('leaderboard without rows, then with one', async ({ openApp, createRider }) => {
+    const rider = await createRider({
+      displayName: 'Wilhelmina Wolkenbrecher',
+      cityName: 'Brandenburg an der Havel',
+    });
+    const page = await openApp(rider, '/leaderboards');
+    await expect(page.getByText('No riders here yet this week.')).toBeVisible();
+    await captureScreen(page, 'leaderboards/empty');
+
+    await setDefaultPack(rider, await createPack(rider, [], 'Radsportgemeinschaft Wilmersdorf'));
+    await createPack(rider);
+    await rider.uploadRide(buildLoopRoute(3));
+    await page.getByRole('radio', { name: 'Pack' }).click();
+    await expect(page.getByText('Top of the board')).toBeVisible();
+    await captureScreen(page, 'leaderboards/long-names');
+  });
+
+  test('leaderboard loading and failing', async ({ openApp, rider }) => {
+    const page = await openApp(rider, '/leaderboards');
+    await stubApiResponse(page, '/leaderboards', 'pending');
+    await page.getByRole('radio', { name: 'Pack' }).click();
+    await captureScreen(page, 'leaderboards/loading');
+
+    await stubApiResponse(page, '/leaderboards', 'failure');
+    await page.getByRole('radio', { name: 'All-time' }).click();
+    await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+    await captureScreen(page, 'leaderboards/error');
+  });
+});

@@ -1,0 +1,92 @@
+import { captureQueryStates } from '../support/captureQueryStates';
+import { captureScreen } from '../support/captureScreen';
+import { setDevice } from '../support/device';
+import { createPack } from '../support/packs';
+import { expect, test } from '../support/test';
+
+const LONGEST_PACK_NAME = 'Radsportgemeinschaft Wilmersdorf';
+
+test("the demo rider's pack", async ({ openApp, demoRider }) => {
+  const page = await openApp(demoRider, '/packs');
+  await expect(page.getByText('Canal Crew')).toBeVisible();
+  await captureScreen(page, 'packs/list');
+
+  await page.getByRole('button', { name: 'Canal Crew' }).click();
+  await expect(page.getByText('Spreeradler')).toBeVisible();
+  await captureScreen(page, 'packs/detail');
+
+  await page.getByRole('button', { name: 'Pack options' }).click();
+  await captureScreen(page, 'packs/menu');
+
+  await page.getByRole('button', { name: 'Leave pack' }).click();
+  await captureScreen(page, 'packs/leave');
+
+  await page.getByRole('button', { name: 'Cancel' }).click();
+  await page.getByRole('button', { name: 'Pack options' }).click();
+  await page.getByRole('button', { name: 'Delete pack' }).click();
+  await captureScreen(page, 'packs/delete');
+});
+
+test.describe('a new rider', () => {
+  test.use({ isSeeded: false });
+
+  test('creating a pack, online and offline', async ({ openApp, rider }) => {
+    const page = await openApp(rider, '/packs');
+    await expect(page.getByText('Better in a pack')).toBeVisible();
+    await captureScreen(page, 'packs/list-empty');
+
+    await page.getByRole('button', { name: 'Create a pack' }).click();
+    await page.getByRole('button', { name: 'Create pack' }).click();
+    await captureScreen(page, 'packs/create-invalid');
+
+    await setDevice(page, { isAirplaneMode: true });
+    await page.getByLabel('Pack name').fill(LONGEST_PACK_NAME);
+    await page.getByRole('button', { name: 'Create pack' }).click();
+    await expect(page.getByText('Waiting to sync')).toBeVisible();
+    await captureScreen(page, 'packs/list-pending');
+  });
+
+  test('joining a pack', async ({ openApp, rider, createRider }) => {
+    const pack = await createPack(rider, [], LONGEST_PACK_NAME);
+    const page = await openApp(await createRider({ visibility: 'packs' }), '/join-pack');
+    await page.getByLabel('Invite code').fill('AAAA AAAA');
+    await page.getByRole('button', { name: 'Continue' }).click();
+    await expect(page.getByText('No pack has that code')).toBeVisible();
+    await captureScreen(page, 'packs/join-invalid');
+
+    await page.goto(`/join/${pack.inviteCode}`);
+    await expect(page.getByRole('button', { name: 'Join pack' })).toBeVisible();
+    await captureScreen(page, 'packs/join-confirmation');
+
+    await page.goto('/join/AAAAAAAA');
+    await expect(page.getByText("That invite didn't work")).toBeVisible();
+    await captureScreen(page, 'packs/invite-invalid');
+  });
+
+  test('managing a pack with the longest names', async ({ openApp, rider, createRider }) => {
+    const member = await createRider({ displayName: 'Wilhelmina Wolkenbrecher', color: '#f97316' });
+    const pack = await createPack(rider, [member], LONGEST_PACK_NAME);
+    const page = await openApp(rider, `/pack/${pack.id}`);
+    await expect(page.getByText(member.displayName)).toBeVisible();
+    await captureScreen(page, 'packs/detail-long-names');
+
+    await setDevice(page, { isAirplaneMode: true });
+    await page.getByRole('button', { name: `Remove ${member.displayName}` }).click();
+    await captureScreen(page, 'packs/remove-member');
+
+    await page.getByRole('button', { name: 'Remove member' }).click();
+    await captureScreen(page, 'packs/regenerate');
+
+    await page.getByRole('button', { name: 'Get a new invite code' }).click();
+    await page.getByRole('heading', { name: pack.name }).scrollIntoViewIfNeeded();
+    await captureScreen(page, 'packs/detail-offline');
+  });
+
+  test('packs loading, failing and missing', async ({ openApp, rider }) => {
+    await captureQueryStates(await openApp(rider, '/credits'), 'packs/list', '/packs', '/packs');
+
+    const page = await openApp(rider, '/pack/1');
+    await expect(page.getByText('This pack is gone')).toBeVisible();
+    await captureScreen(page, 'packs/detail-missing');
+  });
+});

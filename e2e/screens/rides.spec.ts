@@ -1,0 +1,87 @@
+import { subDays } from 'date-fns';
+
+import { captureQueryStates } from '../support/captureQueryStates';
+import { captureScreen } from '../support/captureScreen';
+import { setDevice } from '../support/device';
+import { createPack } from '../support/packs';
+import { buildLoopRoute } from '../support/routes';
+import { expect, test } from '../support/test';
+
+test("the demo rider's rides", async ({ openApp, demoRider }) => {
+  const page = await openApp(demoRider, '/rides');
+  await expect(page.getByRole('heading', { name: 'This week' })).toBeVisible();
+  await captureScreen(page, 'rides/list');
+
+  await page.getByRole('button', { name: 'Ring +' }).first().click();
+  await expect(page.getByText('enclosed')).toBeVisible();
+  await captureScreen(page, 'rides/detail');
+
+  await page.getByRole('button', { name: 'Ride options' }).click();
+  await captureScreen(page, 'rides/menu');
+
+  await page.getByRole('button', { name: 'Delete ride' }).click();
+  await captureScreen(page, 'rides/delete');
+
+  await page.getByRole('button', { name: 'Cancel' }).click();
+  await page.getByRole('button', { name: /^\d+ squares$/ }).click();
+  await captureScreen(page, 'rides/cells');
+});
+
+test.describe('a new rider', () => {
+  test.use({ isSeeded: false });
+
+  test('the first ride, from its result to the list', async ({ openApp, rider }) => {
+    await createPack(rider);
+    await createPack(rider, [], 'Radsportgemeinschaft Wilmersdorf');
+    await rider.uploadRide(buildLoopRoute(4), { isUnseen: true });
+    const page = await openApp(rider);
+    await expect(page.getByText('25 squares taken')).toBeVisible();
+    await captureScreen(page, 'rides/result');
+
+    await page.getByRole('button', { name: 'See ride' }).click();
+    await page.getByRole('button', { name: 'Add to a pack' }).click();
+    await captureScreen(page, 'rides/pack-picker');
+
+    await page.getByRole('radio', { name: 'Canal Crew' }).click();
+    await captureScreen(page, 'rides/disclosure');
+
+    await setDevice(page, { isAirplaneMode: true });
+    await page.getByRole('button', { name: 'Add to pack map' }).click();
+    await captureScreen(page, 'rides/detail-offline');
+  });
+
+  test('loops that claimed nothing', async ({ openApp, rider, server }) => {
+    const title = 'All the way around the city with everyone from the Tuesday night group';
+    const startedAt = subDays(await server.getClock(), 20);
+    const page = await openApp(
+      rider,
+      `/rides/${await rider.uploadRide(buildLoopRoute(11), { title, startedAt })}`,
+    );
+    await expect(page.getByText('Loop too big to claim')).toBeVisible();
+    await captureScreen(page, 'rides/detail-late-oversized');
+
+    await rider.uploadRide(buildLoopRoute(3, 0.4), { isUnseen: true });
+    await page.goto('/rides');
+    await expect(page.getByText('Almost a ring')).toBeVisible();
+    await captureScreen(page, 'rides/result-open-loop');
+  });
+
+  test('no rides', async ({ openApp, rider }) => {
+    const page = await openApp(rider, '/rides/1');
+    await expect(page.getByText('This ride is gone')).toBeVisible();
+    await captureScreen(page, 'rides/detail-missing');
+
+    await page.getByRole('button', { name: 'Back to Rides' }).click();
+    await expect(page.getByRole('heading', { name: 'No rides yet' })).toBeVisible();
+    await captureScreen(page, 'rides/list-empty');
+
+    await page.getByRole('button', { name: 'Add rides' }).click();
+    await captureScreen(page, 'rides/add-menu');
+  });
+
+  test('rides loading and failing', async ({ openApp, rider }) => {
+    const page = await openApp(rider, '/credits');
+    await captureQueryStates(page, 'rides/list', '/rides', '/rides');
+    await captureQueryStates(page, 'rides/detail', '/rides/1', '/rides/1');
+  });
+});

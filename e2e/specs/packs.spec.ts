@@ -1,0 +1,96 @@
+import type { Page } from '@playwright/test';
+
+import { createPack } from '../support/packs';
+import { createEmail, enterCode, pickCity, requestCode } from '../support/signIn';
+import { expect, test } from '../support/test';
+
+async function confirmPackAction(page: Page, actionName: string, dialogTitle: string) {
+  await page.getByRole('button', { name: 'Pack options' }).click();
+  await page.getByRole('button', { name: actionName }).click();
+  await page.getByLabel(dialogTitle).getByRole('button', { name: actionName }).click();
+}
+
+test('a created pack opens, and Back leads to the list', async ({ openApp, rider }) => {
+  const page = await openApp(rider, '/packs');
+  await page.getByRole('button', { name: 'Create a pack' }).click();
+  await page.getByLabel('Pack name').fill('Canal Crew');
+
+  await page.getByRole('button', { name: 'Create pack' }).click();
+
+  await expect(page.getByRole('heading', { name: 'Canal Crew' })).toBeVisible();
+  await page.getByRole('button', { name: 'Back' }).click();
+  await expect(page.getByRole('button', { name: 'Canal Crew 1 member Owner' })).toBeVisible();
+});
+
+test("a rider who types the code appears on the owner's open member list", async ({
+  openApp,
+  rider,
+  createRider,
+}) => {
+  const owner = await createRider();
+  const pack = await createPack(owner);
+  const ownerPage = await openApp(owner, `/pack/${pack.id}`);
+  const page = await openApp(rider, '/packs');
+  await page.getByRole('button', { name: 'Join with a code' }).click();
+  await page.getByLabel('Invite code').fill(pack.inviteCode.toLowerCase());
+  await page.getByRole('button', { name: 'Continue' }).click();
+
+  await page.getByRole('button', { name: 'Join pack' }).click();
+
+  await expect(page.getByRole('heading', { name: pack.name, exact: true })).toBeVisible();
+  await expect(ownerPage.getByText(rider.displayName)).toBeVisible();
+});
+
+test('an invite link survives sign-in and onboarding', async ({ openApp, rider, server }) => {
+  const pack = await createPack(rider);
+  const page = await openApp(null, `/join/${pack.inviteCode}`);
+
+  await enterCode(page, await requestCode(page, server, createEmail()));
+  await page.getByLabel('Display name').fill('Newcomer');
+  await pickCity(page, 'Berlin', /Berlin/);
+  await page.getByRole('button', { name: 'Continue' }).click();
+  await page.getByRole('radio', { name: 'My packs' }).click();
+  await page.getByRole('button', { name: 'Continue' }).click();
+  await page.getByRole('button', { name: 'Skip for now' }).click();
+  await page.getByRole('button', { name: 'Join pack' }).click();
+
+  await expect(page.getByRole('heading', { name: pack.name, exact: true })).toBeVisible();
+});
+
+test("a removed member's open pack screen says that the pack is gone", async ({
+  openApp,
+  rider,
+  createRider,
+}) => {
+  const member = await createRider();
+  const pack = await createPack(rider, [member]);
+  const memberPage = await openApp(member, `/pack/${pack.id}`);
+  await expect(memberPage.getByRole('heading', { name: pack.name })).toBeVisible();
+  const page = await openApp(rider, `/pack/${pack.id}`);
+
+  await page.getByRole('button', { name: `Remove ${member.displayName}` }).click();
+  await page.getByRole('button', { name: 'Remove member' }).click();
+
+  await expect(memberPage.getByText('This pack is gone')).toBeVisible();
+});
+
+test('the pack passes to the member when its owner leaves', async ({ openApp, rider, createRider }) => {
+  const member = await createRider();
+  const pack = await createPack(rider, [member]);
+  const page = await openApp(rider, `/pack/${pack.id}`);
+
+  await confirmPackAction(page, 'Leave pack', 'Leave Canal Crew?');
+
+  await expect(page.getByText('Better in a pack')).toBeVisible();
+  await expect.poll(() => member.api.get('/packs')).toMatchObject([{ ownerId: member.id }]);
+});
+
+test('deleting a pack removes it for its members', async ({ openApp, rider, createRider }) => {
+  const member = await createRider();
+  const pack = await createPack(rider, [member]);
+  const page = await openApp(rider, `/pack/${pack.id}`);
+
+  await confirmPackAction(page, 'Delete pack', 'Delete Canal Crew?');
+
+  await expect.poll(() => member.api.get('/packs')).toEqual([]);
+});
