@@ -113,6 +113,18 @@ test.describe('in London, where two zones meet', () => {
   });
 });
 
+test('a past ride imported while the Map is covered is in view on return', async ({ openApp, rider }) => {
+  const cellIds = ['31S-470-4380', '31S-471-4380'];
+  const page = await openApp(rider);
+  await page.getByRole('button', { name: 'Link a source' }).click();
+  await rider.uploadRide(cellIds, { startedAt: new Date('2025-04-20T10:00:00Z'), isUnseen: true });
+  await page.getByRole('dialog').getByRole('button', { name: 'Done' }).click();
+
+  await page.getByRole('button', { name: 'Back' }).click();
+
+  await expect.poll(() => listPaintedCellIds(page, rider.color)).toEqual(cellIds);
+});
+
 test('a cell in the list opens on the Map', async ({ openApp, rider }) => {
   await rider.uploadRide([CELL_ID, EAST_CELL_ID]);
   const page = await openApp(rider);

@@ -117,11 +117,11 @@ test('camera bounds that arrive before the map is ready are applied once it is',
   ]);
 });
 
-test('readiness counts as loaded on iOS only, where no later event follows', () => {
+test('a ready map counts as loaded, without waiting for tiles', () => {
   const onLoad = jest.fn();
   render(createMap({ onLoad }));
   act(() => getNativeMap().props.onMapReady());
-  expect(onLoad).toHaveBeenCalledTimes(Platform.select({ ios: 1, android: 0 }));
+  expect(onLoad).toHaveBeenCalledTimes(1);
 });
 
 describe('on the antimeridian', () => {

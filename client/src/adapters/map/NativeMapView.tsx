@@ -1,5 +1,5 @@
 import { useEffect, useImperativeHandle, useRef, useState } from 'react';
-import { Image, Platform, StyleSheet, View } from 'react-native';
+import { Image, StyleSheet, View } from 'react-native';
 import MapView, { Marker } from 'react-native-maps';
 import { useReducedMotion } from 'react-native-reanimated';
 
@@ -29,8 +29,8 @@ export function NativeMapView({ ref, cameraBounds, isInteractive, marker, onLoad
 
   function handleMapReady() {
     setIsReady(true);
-    // Apple Maps never calls `onMapLoaded`.
-    if (Platform.OS === 'ios') onLoad?.();
+    // `onMapLoaded` will not do: Apple Maps never calls it, nor does Google Maps while offline.
+    onLoad?.();
   }
 
   return (
@@ -56,7 +56,6 @@ export function NativeMapView({ ref, cameraBounds, isInteractive, marker, onLoad
         showsMyLocationButton={false}
         showsUserLocation={props.userPosition !== undefined}
         onMapReady={handleMapReady}
-        onMapLoaded={onLoad}
         onPress={(event) => props.onPress?.(event.nativeEvent.coordinate)}
         onRegionChangeComplete={(region) => props.onViewportChange(convertToBounds(region))}
       >

@@ -18,6 +18,7 @@ import { useMapPadding } from '../hooks/useMapPadding';
 import { useMapSelection } from '../hooks/useMapSelection';
 import { useScopes } from '../hooks/useScopes';
 import { useTerritoryBounds } from '../hooks/useTerritoryBounds';
+import { useValueOnFocus } from '../hooks/useValueOnFocus';
 import { CellMapView } from './CellMapView';
 import { CellSheet } from './CellSheet';
 import { MapButtons } from './MapButtons';
@@ -39,7 +40,8 @@ function CityMap({ homeCity, weekKey }: { homeCity: City; weekKey: string }) {
   const remoteBbox = viewport && getRemoteBbox(viewport, getCityCenter(homeCity));
   const layers = useMapLayers({ ...selection, scope, cellMap, remoteBbox });
   const territoryBounds = useTerritoryBounds(cellMap?.visitedCellIds, homeCity);
-  const cameraBounds = selection.cameraBounds ?? territoryBounds;
+  // A covered screen's map is detached, and would lose a camera movement.
+  const cameraBounds = useValueOnFocus(selection.cameraBounds ?? territoryBounds);
   const isSheetOpen = selection.cellId !== undefined;
   const { padding, onSheetLayout, ...layoutHandlers } = useMapPadding(isSheetOpen);
   const { locate, isLocating, userPosition } = useLocate((position) =>
