@@ -38,6 +38,9 @@ func readFault(body []byte) fault {
 }
 
 func (f fault) Error() string {
+	if f == (fault{}) {
+		return "the body is not in Strava's error format"
+	}
 	return fmt.Sprintf("Strava reported resource %q, field %q, code %q", f.Resource, f.Field, f.Code)
 }
 
