@@ -22,17 +22,19 @@ func compareScores(a, b Score) int {
 	return cmp.Or(cmp.Compare(b.CellCount, a.CellCount), cmp.Compare(a.OwnerID, b.OwnerID))
 }
 
+// scoreRow is the result of any of the four queries. Two arrays are faster to transfer than one row for each score.
 type scoreRow interface {
 	db.ListWeeklyUserScoresRow | db.ListAllTimeUserScoresRow | db.ListWeeklyPackScoresRow | db.ListAllTimePackScoresRow
 }
 
-func buildRanking[T scoreRow](rows []T, queryError error) (Ranking, error) {
+func buildRanking[T scoreRow](row T, queryError error) (Ranking, error) {
 	if queryError != nil {
 		return nil, fmt.Errorf("load leaderboard scores: %w", queryError)
 	}
-	ranking := make(Ranking, len(rows))
-	for index, row := range rows {
-		ranking[index] = Score(row)
+	columns := db.ListWeeklyUserScoresRow(row)
+	ranking := make(Ranking, len(columns.OwnerIds))
+	for index, ownerID := range columns.OwnerIds {
+		ranking[index] = Score{OwnerID: ownerID, CellCount: columns.CellCounts[index]}
 	}
 	slices.SortFunc(ranking, compareScores)
 	return ranking, nil

@@ -40,7 +40,7 @@ func addIdempotencyKey(client apitest.Client) apitest.Client {
 func listConflictingRequests(f fixture, client apitest.Client, defaultPack, otherPack api.Pack) []request {
 	client.JoinPack(defaultPack)
 	client.JoinPack(otherPack)
-	setDefaultPack(client, defaultPack.ID).RequireSuccess()
+	client.SetDefaultPack(defaultPack.ID)
 	ridePath := "/rides/" + f.uploadRide(client, 3).String()
 	nextRide := apitest.BuildRide(apitest.StartTime.Add(-time.Hour), apitest.ListRowCells(apitest.BerlinCell, 4)...)
 
@@ -53,7 +53,9 @@ func listConflictingRequests(f fixture, client apitest.Client, defaultPack, othe
 		},
 		func() apitest.Response { return addIdempotencyKey(client).RemoveMember(otherPack.ID, client.ID) },
 		func() apitest.Response { return addIdempotencyKey(client).SendInvite(otherPack.InviteCode) },
-		func() apitest.Response { return setDefaultPack(addIdempotencyKey(client), otherPack.ID) },
+		func() apitest.Response {
+			return addIdempotencyKey(client).Patch("/me", map[string]any{"defaultPackId": otherPack.ID})
+		},
 		func() apitest.Response {
 			return addIdempotencyKey(client).Patch("/me", api.ProfileUpdate{DisplayName: new(rand.Text()[:20])})
 		},

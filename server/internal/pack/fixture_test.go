@@ -38,7 +38,3 @@ func (f fixture) uploadRide(client apitest.Client, cellCount int) db.ID {
 	f.Clock.Advance(time.Hour)
 	return client.UploadRide(f.Clock.Now().Add(-time.Hour), apitest.BerlinCell, apitest.BerlinCell.Offset(cellCount-1, 0))
 }
-
-func setDefaultPack(client apitest.Client, packID db.ID) apitest.Response {
-	return client.Patch("/me", map[string]db.ID{"defaultPackId": packID})
-}

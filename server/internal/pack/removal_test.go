@@ -39,7 +39,7 @@ func TestDepartureUnassignsOnlyTheCurrentWeek(t *testing.T) {
 func TestDepartureClearsTheDefaultPack(t *testing.T) {
 	t.Parallel()
 	runForEachDeparture(t, func(t *testing.T, f fixture, endMembership func()) {
-		setDefaultPack(f.member, f.pack.ID).RequireSuccess()
+		f.member.SetDefaultPack(f.pack.ID)
 
 		endMembership()
 
@@ -97,7 +97,7 @@ func TestPackIsDeletedWhenItsLastMemberLeaves(t *testing.T) {
 func TestDeletingPackLeavesItsMembersTheirRides(t *testing.T) {
 	t.Parallel()
 	f := createFixture(t)
-	setDefaultPack(f.member, f.pack.ID).RequireSuccess()
+	f.member.SetDefaultPack(f.pack.ID)
 	rideID := f.uploadPackRide(f.member, 3)
 
 	f.owner.Delete(f.path).RequireSuccess()

@@ -1,20 +1,20 @@
--- name: ListWeeklyUserScores :many
-SELECT owner_id, owned_cell_count AS cell_count
+-- name: ListWeeklyUserScores :one
+SELECT array_agg(owner_id)::bigint[] AS owner_ids, array_agg(owned_cell_count)::int[] AS cell_counts
 FROM weekly_standings JOIN users ON users.id = owner_id
 WHERE scope = 'individual' AND home_city_id = @city_id::bigint AND week_key = @week_key;
 
--- name: ListAllTimeUserScores :many
-SELECT owner_id, explored_cell_count AS cell_count
+-- name: ListAllTimeUserScores :one
+SELECT array_agg(owner_id)::bigint[] AS owner_ids, array_agg(explored_cell_count)::int[] AS cell_counts
 FROM owner_stats JOIN users ON users.id = owner_id
 WHERE scope = 'individual' AND home_city_id = @city_id::bigint;
 
--- name: ListWeeklyPackScores :many
-SELECT owner_id, owned_cell_count AS cell_count
+-- name: ListWeeklyPackScores :one
+SELECT array_agg(owner_id)::bigint[] AS owner_ids, array_agg(owned_cell_count)::int[] AS cell_counts
 FROM weekly_standings
 WHERE scope = 'pack' AND owner_id IN (SELECT pack_id FROM pack_cities WHERE city_id = @city_id::bigint) AND week_key = @week_key;
 
--- name: ListAllTimePackScores :many
-SELECT owner_id, explored_cell_count AS cell_count
+-- name: ListAllTimePackScores :one
+SELECT array_agg(owner_id)::bigint[] AS owner_ids, array_agg(explored_cell_count)::int[] AS cell_counts
 FROM owner_stats
 WHERE scope = 'pack' AND owner_id IN (SELECT pack_id FROM pack_cities WHERE city_id = @city_id::bigint);
 
