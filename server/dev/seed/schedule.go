@@ -16,9 +16,9 @@ import (
 )
 
 const (
-	dailyRideProbability = 0.5
+	dailyRideProbability = 0.6
 	// minWeeklyRideCount keeps the map lively even just after Monday's reset.
-	minWeeklyRideCount = 2
+	minWeeklyRideCount = 3
 	earliestStart      = 7 * time.Hour
 	startWindowMinutes = 12 * 60
 	speedKmh           = 22
@@ -67,7 +67,7 @@ func planWeek(userIndex int, routes []route, rideWeek week.Week, now time.Time) 
 	for index := 0; len(activities) < minWeeklyRideCount; index++ {
 		elapsed := min(now.Sub(rideWeek.StartsAt), rideWeek.EndsAt.Sub(rideWeek.StartsAt))
 		start := rideWeek.StartsAt.Add(elapsed * time.Duration(index+1) / (minWeeklyRideCount + 1))
-		activities = append(activities, buildActivity(routes[index], fmt.Sprintf("%s-%d", rideWeek.Key, index), start))
+		activities = append(activities, buildActivity(routes[len(routes)-1-index], fmt.Sprintf("%s-%d", rideWeek.Key, index), start))
 	}
 	return activities
 }

@@ -37,7 +37,7 @@ export function InviteCard({ pack }: { pack: Pack }) {
         <Text variant="caption" tone="muted">
           {t('packs.invite.code')}
         </Text>
-        <Text selectable variant="headline" className="tracking-[2px]">
+        <Text selectable variant="headline" className="tracking-[1px]">
           {code.slice(0, 4)} {code.slice(4)}
         </Text>
         <WaitingToSyncPill matches={isRegeneration} />

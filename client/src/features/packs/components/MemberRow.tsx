@@ -33,6 +33,7 @@ export function MemberRow({ pack, member, onRemove }: MemberRowProps) {
       {canRemove && (
         <IconButton
           icon={UserMinus}
+          tone="muted"
           label={t('packs.members.remove', { name: member.displayName })}
           onPress={onRemove}
         />

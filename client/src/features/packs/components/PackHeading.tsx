@@ -24,7 +24,7 @@ export function PackHeading({ pack }: { pack: Pack }) {
       <View className="flex-1 items-start gap-0.5">
         <Text
           role="heading"
-          variant={pack.name.length > MAX_TITLE_LENGTH ? 'heading' : 'title'}
+          variant={pack.name.length > MAX_TITLE_LENGTH ? 'subheading' : 'title'}
           className="max-w-full"
         >
           {pack.name}

@@ -1,5 +1,6 @@
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
+import { OfflineBar } from '../../offline/components/OfflineBar';
 import { useRoutePack } from '../hooks/useRoutePack';
 import { DefaultPackSwitch } from './DefaultPackSwitch';
 import { InviteCard } from './InviteCard';
@@ -24,6 +25,7 @@ export function PackScreen() {
         <InviteCard pack={pack} />
         <DefaultPackSwitch pack={pack} />
       </MemberList>
+      <OfflineBar />
     </Screen>
   );
 }

@@ -1,3 +1,5 @@
+import { View } from 'react-native';
+
 import type { Ride } from '../../../api/schema';
 import { Text } from '../../../components/Text';
 import { useNow } from '../../../hooks/useNow';
@@ -8,8 +10,13 @@ import { formatRideOrigin } from '../../sources/core/sourceNames';
 export function RideOrigin({ ride }: { ride: Ride }) {
   const now = useNow();
   return (
-    <Text variant="caption" tone="muted">
-      {formatDateTime(ride.startedAt, now)} · {formatRideOrigin(ride)}
-    </Text>
+    <View className="flex-row flex-wrap gap-x-1">
+      <Text variant="caption" tone="muted">
+        {formatDateTime(ride.startedAt, now)} ·
+      </Text>
+      <Text variant="caption" tone="muted" numberOfLines={1} className="max-w-full">
+        {formatRideOrigin(ride)}
+      </Text>
+    </View>
   );
 }
