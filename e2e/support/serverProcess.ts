@@ -28,6 +28,8 @@ async function findFreePort(): Promise<number> {
 function createDatabaseUrl(): string {
   const url = new URL(process.env.DATABASE_URL || 'postgres:///');
   url.pathname = `/spokeland_e2e_${randomBytes(6).toString('hex')}`;
+  // These parameters override the path, and the database that the URL names is dropped afterwards.
+  for (const name of ['dbname', 'database']) url.searchParams.delete(name);
   return url.href;
 }
 

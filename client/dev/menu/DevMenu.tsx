@@ -11,6 +11,7 @@ import { useSession } from '../../src/store/SessionContext';
 import { devApi } from '../devPorts';
 import { ClockSection } from './ClockSection';
 import { DeviceSection } from './DeviceSection';
+import { HealthSection } from './HealthSection';
 import type { SectionProps } from './sectionProps';
 import { SourceSection } from './SourceSection';
 import { useDemoSignIn } from './useDemoSignIn';
@@ -31,6 +32,7 @@ export function DevMenu({ onClose }: { onClose: () => void }) {
     >
       {!session && <LastCode />}
       {session && <SourceSection session={session} runAction={runAction} />}
+      {session && <HealthSection runAction={runAction} />}
       <DeviceSection />
       <ClockSection runAction={runAction} />
       <DemoRiderSection runAction={runAction} />

@@ -40,7 +40,11 @@ describe.each([
     expect(getCellColors(cellId)).toEqual([owner.color]);
   });
 
-  test.each([['statistics', '/profile', '139']])('shows the cached %s', async (_, url, expectedText) => {
+  test.each([
+    ['rides', '/rides', 'Morning ride'],
+    ['packs', '/packs', 'Night Owls'],
+    ['statistics', '/profile', '139'],
+  ])('shows the cached %s', async (_, url, expectedText) => {
     await restartOffline(url);
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen();

@@ -1,0 +1,57 @@
+import type { Page } from '@playwright/test';
+
+import { expect, test } from '../support/test';
+
+const WITH_DEV_MENU = { hasDevMenu: true };
+
+async function pressMenuRow(page: Page, name: string) {
+  await page.getByRole('button', { name: 'Dev menu' }).click();
+  await page.getByRole('button', { name }).click();
+}
+
+test('the dev menu shows the last mailed code', async ({ openApp, server }) => {
+  await server.createApiClient().post('/auth/code', { body: { email: 'new@example.com' } });
+  const lastCode = await server.findLastCode('new@example.com');
+  const page = await openApp(null, '/', WITH_DEV_MENU);
+
+  await page.getByRole('button', { name: 'Dev menu' }).click();
+
+  await expect(page.getByText(String(lastCode?.code))).toBeVisible();
+});
+
+test('the dev menu queues a ride on a linked source and syncs it', async ({ openApp, rider }) => {
+  const path = { source: 'garmin' } as const;
+  const { url } = await rider.api.post('/sources/{source}/authorization', { path });
+  const state = new URL(url).searchParams.get('state') ?? '';
+  await rider.api.put('/sources/{source}/link', { path, body: { code: 'code', state } });
+  const page = await openApp(rider, '/profile', WITH_DEV_MENU);
+
+  await pressMenuRow(page, 'Queue a ride over 5 squares');
+
+  await expect.poll(async () => (await rider.api.get('/me')).stats.distinctCells).toBe(5);
+});
+
+test('the dev menu moves the clock into the next week', async ({ openApp, rider }) => {
+  const page = await openApp(rider, '/', WITH_DEV_MENU);
+
+  await pressMenuRow(page, "Move past Monday's reset");
+
+  await expect(page.getByText('Resets Monday in 6d 23h')).toBeVisible();
+});
+
+test.describe('with the demo city', () => {
+  test.use({ isSeeded: true });
+
+  test('one tap signs in as a demo rider, and the menu switches to another', async ({ openApp, server }) => {
+    const [firstUser, secondUser] = await server.listDemoUsers();
+    const page = await openApp(null, '/', WITH_DEV_MENU);
+    await page.getByRole('button', { name: `Demo: ride as ${firstUser.displayName}` }).click();
+    await expect(page.getByText('Resets Monday in')).toBeVisible();
+
+    const profileResponse = page.waitForResponse('**/auth/verify').then(() => page.waitForResponse('**/me'));
+    await pressMenuRow(page, secondUser.displayName);
+
+    expect(await (await profileResponse).json()).toMatchObject({ email: secondUser.email });
+    await expect(page.getByText('Resets Monday in')).toBeVisible();
+  });
+});
