@@ -69,6 +69,7 @@ test('consent redirect after a cold start', async ({ openApp, rider }) => {
 });
 
 test('list states', async ({ openApp, rider, server }) => {
+  // Airplane mode keeps the list out of the cache until the stub is in place.
   const page = await openApp(rider, '/sources/skipped', { isAirplaneMode: true });
   await stubApiResponse(page, '/sources', 'pending');
   await setDevice(page, { isAirplaneMode: false });

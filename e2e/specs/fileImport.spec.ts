@@ -25,7 +25,7 @@ test('an imported file leads to its ride', async ({ openApp, rider }) => {
   await expect(page).toHaveURL(`/rides/${ride.id}`);
 });
 
-test('a retry after a lost response reports the ride as imported', async ({ openApp, rider }) => {
+test('a retry after a lost response imports the ride once', async ({ openApp, rider }) => {
   const page = await openApp(rider, '/sources/import');
   await page.route(
     '**/rides/upload',
@@ -39,7 +39,8 @@ test('a retry after a lost response reports the ride as imported', async ({ open
 
   await page.getByRole('button', { name: 'Retry 1 upload' }).click();
 
-  await expect(page.getByRole('heading', { name: '1 ride imported' })).toBeVisible();
+  await expect(page.getByText(/^Already imported/)).toBeVisible();
+  expect((await rider.api.get('/rides')).items).toHaveLength(1);
 });
 
 test('an archive shows its result by reason, also after a restart', async ({ openApp, rider }) => {

@@ -11,10 +11,11 @@ const LINKED = { status: 'linked' } as const;
 describe('rows', () => {
   test.each([
     [{ ...LINKED, lastSyncAt: '2025-05-09T17:56:00Z' }, 'Synced 4 min ago'],
+    [{ ...LINKED, lastSyncAt: '2025-05-09T17:56:00Z', importedCount: 12 }, 'Synced 4 min ago · 12 new'],
     [{ status: 'error', lastSyncAt: '2025-05-06T12:00:00Z' }, 'Last synced 3 days ago'],
     [{ ...LINKED, isSyncing: true }, 'Looking for rides…'],
     [{ ...LINKED, isSyncing: true, importedCount: 3 }, 'Importing… 3 rides so far'],
-    [{ ...LINKED, isSyncing: true, retryAt: '2025-05-09T18:15:30Z' }, 'Delayed. Next try in 15m'],
+    [{ ...LINKED, isSyncing: true, retryAt: '2025-05-09T18:15:30Z' }, 'Trying again in 15m'],
     [{ isAvailable: false }, 'Not available yet'],
   ] as const)('a link %j reads "%s"', async (link, expected) => {
     await renderSources({ garmin: link });

@@ -1,9 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-
 import { type LinkableSource, linkableSourceValues, type SourceLink } from '../../src/api/schema';
 import type { Routes } from '../support/FakeBackend';
 import { buildSourceLink } from '../support/fixtures';
 import { advanceTime, renderApp, type RenderAppOptions } from '../support/renderApp';
+import { pressControl } from '../support/userActions';
 
 export const AUTHORIZATION_ROUTE = 'POST /sources/{source}/authorization';
 export const LINK_ROUTE = 'PUT /sources/{source}/link';
@@ -31,6 +30,6 @@ export function renderSources(overrides: LinkOverrides = {}, options: RenderAppO
 }
 
 export async function pressButton(name: string | RegExp): Promise<void> {
-  fireEvent.press(screen.getByRole('button', { name }));
+  await pressControl(name);
   await advanceTime(TRANSITION_MS);
 }

@@ -68,7 +68,6 @@ export class UploadQueue {
       const report = await this.api.post('/rides/upload', {
         body,
         signal,
-        idempotencyKey: upload.id,
         onUploadProgress: ({ progress = 0 }) => updateWhileUploading({ status: 'uploading', progress }),
       });
       updateWhileUploading({ status: 'completed', report });

@@ -16,9 +16,11 @@ export function HealthRow({ link, isLinking, onPress }: SourceRowProps) {
   const healthStatus = useHealthStatus();
   const status = useHealthSyncStatus();
   const openSettings = () => void healthStore.openSettings().catch(showErrorToast);
-  const notice = useHealthNotice(healthStatus, openSettings);
+  // Unlinking on another phone leaves this phone's state behind.
+  const syncState = link.status === 'unlinked' ? null : healthStatus.syncState;
+  const notice = useHealthNotice({ ...healthStatus, syncState }, openSettings);
 
-  const remainingCount = healthStatus.syncState?.queue.filter((workout) => !workout.blockedBy).length ?? 0;
+  const remainingCount = syncState?.queue.filter((workout) => !workout.blockedBy).length ?? 0;
   const isInstallRequired = healthStatus.access === 'update_required' && link.status === 'unlinked';
   return (
     <View>

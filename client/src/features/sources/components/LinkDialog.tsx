@@ -48,8 +48,8 @@ export function LinkDialog({ source, isReconnect, onConfirm, onUnlink, onClose }
       {profile?.defaultPackId ? <Bullet icon={Users} text={t('sources.link.defaultPack')} /> : null}
       <Bullet icon={Lock} text={t('sources.link.privateRoutes')} />
       <Button
-        variant="secondary"
-        isCompact
+        variant="link"
+        className="-my-3 ml-4 self-start"
         label={isReconnect ? t('sources.unlink.action') : t('sources.link.changeAudience')}
         onPress={isReconnect ? onUnlink : openVisibility}
       />

@@ -14,15 +14,16 @@ import { getSourceName } from '../core/sourceNames';
 /** Leads to Connect Sources when rides cannot arrive without the rider's help. Otherwise renders nothing. */
 export function ReconnectBanner() {
   const { t } = useTranslation();
-  const brokenLinks =
-    useSourceLinks().data?.filter((link) => link.isAvailable && link.status === 'error') ?? [];
+  const links = useSourceLinks().data ?? [];
+  const brokenLinks = links.filter((link) => link.isAvailable && link.status === 'error');
+  const isHealthLinked = links.some((link) => link.source === 'health' && link.status === 'linked');
   const consentCount = countBlockedWorkouts(useHealthStatus().syncState, ['consent_required']);
 
   if (brokenLinks.length > 0) {
     const names = brokenLinks.map((link) => getSourceName(link.source)).join(', ');
     return <Banner title={t('sources.banner.reconnect')} message={t('sources.banner.stopped', { names })} />;
   }
-  if (consentCount > 0) {
+  if (isHealthLinked && consentCount > 0) {
     return (
       <Banner
         title={t('sources.health.allowRoutes')}

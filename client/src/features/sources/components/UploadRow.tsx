@@ -8,7 +8,7 @@ import { useErrorMessage } from '../../../api/useErrorMessage';
 import { IconTile } from '../../../components/IconTile';
 import { ListRow } from '../../../components/ListRow';
 import type { Upload } from '../core/upload';
-import { describeSizeLimit } from '../core/uploadText';
+import { describeSizeLimit, describeSkippedFile } from '../core/uploadText';
 import { resultIcons } from './resultIcons';
 import { RowSpinner } from './RowSpinner';
 import { sourceIcons } from './sourceIcons';
@@ -69,10 +69,7 @@ function CompletedRow({ title, outcomes }: { title: string; outcomes: ImportOutc
   return (
     <ListRow
       title={title}
-      subtitle={t('sources.files.row.skipped', {
-        label: t(`sources.results.${result}.label`),
-        detail: t(`sources.results.${result}.detail`),
-      })}
+      subtitle={describeSkippedFile(title, result)}
       leading={<IconTile icon={resultIcons[result]} tone="warning" />}
     />
   );

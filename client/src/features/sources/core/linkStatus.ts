@@ -26,7 +26,7 @@ export function describeLinkProgress(link: SourceLink, { isLinking, healthSync }
 }
 
 export function describeIdleLink(link: SourceLink, { healthSync }: LinkActivity, now: Date): string {
-  const { source, isAvailable, status, retryAt, lastSyncAt } = link;
+  const { source, isAvailable, status, retryAt, lastSyncAt, importedCount } = link;
   if (!isAvailable)
     return i18n.t(source === 'health' ? 'sources.status.unsupported' : 'sources.status.unavailable');
   if (status === 'unlinked') return i18n.t('sources.status.unlinked');
@@ -36,5 +36,7 @@ export function describeIdleLink(link: SourceLink, { healthSync }: LinkActivity,
   }
   if (!lastSyncAt) return i18n.t('sources.status.neverSynced');
   const timeAgo = formatTimeAgo(lastSyncAt, now);
-  return i18n.t(status === 'error' ? 'sources.status.lastSynced' : 'sources.status.synced', { timeAgo });
+  if (status === 'error') return i18n.t('sources.status.lastSynced', { timeAgo });
+  if (importedCount > 0) return i18n.t('sources.status.syncedWithRides', { timeAgo, count: importedCount });
+  return i18n.t('sources.status.synced', { timeAgo });
 }

@@ -1,11 +1,11 @@
-import { Platform } from 'react-native';
-
 import type { Ride, RideSource, SourceLink } from '../../../api/schema';
 import { i18n } from '../../../i18n';
 
 export function getSourceName(source: RideSource): string {
   if (source !== 'health') return i18n.t(`sources.names.${source}`);
-  return i18n.t(Platform.OS === 'android' ? 'sources.names.healthConnect' : 'sources.names.appleHealth');
+  return i18n.t(
+    process.env.EXPO_OS === 'android' ? 'sources.names.healthConnect' : 'sources.names.appleHealth',
+  );
 }
 
 /**

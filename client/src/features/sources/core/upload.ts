@@ -12,7 +12,6 @@ export type UploadState =
   | { status: 'failed'; error: unknown }
   | { status: 'completed'; report: UploadReport };
 
-/** `id` is also the idempotency key, so a retry after a lost response gets the first result. */
 export type Upload = { id: string; file: PickedFile } & UploadState;
 
 /** Any other name may be an archive: the server goes by a file's content. */

@@ -1,3 +1,4 @@
+import type { ImportResult } from '../../../api/schema';
 import { i18n } from '../../../i18n';
 import { isRideFileName, MAX_ARCHIVE_GB, MAX_RIDE_FILE_MB, type UploadSummary } from './upload';
 
@@ -10,4 +11,14 @@ export function describeSizeLimit(fileName: string): string {
   return isRideFileName(fileName)
     ? i18n.t('sources.files.row.fileTooLarge', { fileMb: MAX_RIDE_FILE_MB })
     : i18n.t('sources.files.row.archiveTooLarge', { archiveGb: MAX_ARCHIVE_GB });
+}
+
+export function describeSkippedFile(fileName: string, result: ImportResult): string {
+  if (/\.zip$/i.test(fileName) && (result === 'invalid_format' || result === 'limit_exceeded')) {
+    return i18n.t(`sources.archive.refusals.${result}`);
+  }
+  return i18n.t('sources.files.row.skipped', {
+    label: i18n.t(`sources.results.${result}.label`),
+    detail: i18n.t(`sources.results.${result}.detail`),
+  });
 }
