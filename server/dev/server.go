@@ -26,14 +26,14 @@ func newDevServer(database *db.Database, publicURL string) (server *devServer, e
 		fakeSources: fake.NewSources(),
 	}
 	server.App, err = app.New(app.Options{
-		Database:      database,
-		Mailer:        server.mailer,
-		Now:           server.clock.Now,
-		Logger:        slog.New(slog.NewTextHandler(os.Stderr, &slog.HandlerOptions{Level: slog.LevelWarn})),
-		SecretKey:     "development secret key",
-		PublicURL:     publicURL,
-		SocialOptions: app.SocialOptions{WrapPushSender: server.pushSender.Wrap},
-		SourceOptions: app.SourceOptions{Platforms: server.fakeSources.ListPlatforms()},
+		Database:       database,
+		Mailer:         server.mailer,
+		Now:            server.clock.Now,
+		Logger:         slog.New(slog.NewTextHandler(os.Stderr, &slog.HandlerOptions{Level: slog.LevelWarn})),
+		SecretKey:      "development secret key",
+		PublicURL:      publicURL,
+		WrapPushSender: server.pushSender.Wrap,
+		Platforms:      server.fakeSources.ListPlatforms(),
 	})
 	if err != nil {
 		return nil, err

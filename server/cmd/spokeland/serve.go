@@ -41,7 +41,7 @@ func runServe(ctx context.Context) error {
 			SecretKey:           config.SecretKey,
 			PublicURL:           strings.TrimSuffix(config.PublicURL.String(), "/"),
 			ClientAddressHeader: config.ClientAddressHeader,
-			SourceOptions:       app.SourceOptions{Platforms: config.platforms},
+			Platforms:           config.platforms,
 		})
 		if err != nil {
 			return err

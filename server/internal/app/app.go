@@ -18,8 +18,10 @@ import (
 	"spokeland/internal/idempotency"
 	"spokeland/internal/jobs"
 	"spokeland/internal/mail"
+	"spokeland/internal/notification"
 	"spokeland/internal/profile"
 	"spokeland/internal/ratelimit"
+	"spokeland/internal/source"
 )
 
 const purgeSchedule = "17 * * * *"
@@ -36,8 +38,10 @@ type Options struct {
 	PublicURL string
 	// ClientAddressHeader is described at httpapi.Options.
 	ClientAddressHeader string
-	SocialOptions
-	SourceOptions
+	// Platforms are the sources that users can link, besides the health store.
+	Platforms []source.Platform
+	// WrapPushSender, if set, receives the default sender and returns the one to use.
+	WrapPushSender func(notification.PushSender) notification.PushSender
 }
 
 // App is one server instance.

@@ -12,12 +12,6 @@ import (
 	"spokeland/internal/user"
 )
 
-// SocialOptions selects the push sender.
-type SocialOptions struct {
-	// WrapPushSender, if set, receives the default sender and returns the one to use.
-	WrapPushSender func(notification.PushSender) notification.PushSender
-}
-
 func (a *App) addEventServices() error {
 	database, now := a.options.Database, a.options.Now
 	a.Events = &realtime.Publisher{Database: database, Logger: a.options.Logger}

@@ -9,12 +9,6 @@ import (
 	"spokeland/internal/source/wahoo"
 )
 
-// SourceOptions holds the source adapters.
-type SourceOptions struct {
-	// Platforms are the sources that users can link, besides the health store.
-	Platforms []source.Platform
-}
-
 // SourceConfig holds the environment variables of the real platforms.
 type SourceConfig struct {
 	Garmin garmin.Config `envPrefix:"GARMIN_"`

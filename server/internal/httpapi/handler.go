@@ -10,24 +10,40 @@ import (
 
 	"github.com/prometheus/client_golang/prometheus"
 
+	"spokeland/internal/account"
 	"spokeland/internal/apperror"
+	"spokeland/internal/archive"
 	"spokeland/internal/auth"
+	"spokeland/internal/cellmap"
 	"spokeland/internal/db"
 	"spokeland/internal/httpapi/api"
 	"spokeland/internal/idempotency"
+	"spokeland/internal/leaderboard"
+	"spokeland/internal/notification"
+	"spokeland/internal/pack"
 	"spokeland/internal/profile"
 	"spokeland/internal/ratelimit"
+	"spokeland/internal/realtime"
+	"spokeland/internal/ride"
+	"spokeland/internal/source"
 )
 
 // Services are the services that handlers call.
 type Services struct {
-	Auth        *auth.Service
-	Profiles    *profile.Service
-	RateLimiter *ratelimit.Limiter
-	Idempotency *idempotency.Store
-	GameServices
-	SocialServices
-	SourceServices
+	Auth          *auth.Service
+	Profiles      *profile.Service
+	RateLimiter   *ratelimit.Limiter
+	Idempotency   *idempotency.Store
+	Accounts      *account.Service
+	Rides         *ride.Service
+	Archives      *archive.Service
+	Sources       *source.Service
+	CellMaps      *cellmap.Service
+	Leaderboards  *leaderboard.Service
+	Packs         *pack.Service
+	Notifications *notification.Service
+	Events        *realtime.Publisher
+	Hub           *realtime.Hub
 }
 
 // Options holds what the HTTP layer needs besides the services.
@@ -40,10 +56,10 @@ type Options struct {
 	ClientAddressHeader string
 }
 
+// handler implements api.StrictServerInterface.
 type handler struct {
 	Services
 	Options
-	api.StrictServerInterface
 }
 
 // NewHandler returns the handler of every route.

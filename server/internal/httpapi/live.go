@@ -5,23 +5,8 @@ import (
 
 	"github.com/gorilla/websocket"
 
-	"spokeland/internal/account"
 	"spokeland/internal/apperror"
-	"spokeland/internal/leaderboard"
-	"spokeland/internal/notification"
-	"spokeland/internal/pack"
-	"spokeland/internal/realtime"
 )
-
-// SocialServices are the services behind packs, leaderboards, live events, notifications and account deletion.
-type SocialServices struct {
-	Events        *realtime.Publisher
-	Hub           *realtime.Hub
-	Notifications *notification.Service
-	Leaderboards  *leaderboard.Service
-	Packs         *pack.Service
-	Accounts      *account.Service
-}
 
 var socketUpgrader = websocket.Upgrader{
 	HandshakeTimeout: defaultTimeout,

@@ -3,19 +3,10 @@ package httpapi
 import (
 	"context"
 
-	"spokeland/internal/archive"
-	"spokeland/internal/cellmap"
 	"spokeland/internal/db"
 	"spokeland/internal/httpapi/api"
 	"spokeland/internal/ride"
 )
-
-// GameServices are the services behind rides and cells.
-type GameServices struct {
-	Rides    *ride.Service
-	Archives *archive.Service
-	CellMaps *cellmap.Service
-}
 
 func (h *handler) ListRides(ctx context.Context, request api.ListRidesRequestObject) (api.ListRidesResponseObject, error) {
 	page, err := h.Rides.List(ctx, getViewer(ctx).ID, buildPageRequest(request.Params.Cursor, request.Params.Limit))

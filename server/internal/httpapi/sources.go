@@ -14,11 +14,6 @@ import (
 
 const appCallbackURL = "spokeland://source-callback"
 
-// SourceServices are the services behind source links and webhooks.
-type SourceServices struct {
-	Sources *source.Service
-}
-
 func (h *handler) ListSourceLinks(ctx context.Context, _ api.ListSourceLinksRequestObject) (api.ListSourceLinksResponseObject, error) {
 	states, err := h.Sources.ListLinkStates(ctx, getViewer(ctx).ID)
 	return api.ListSourceLinks200JSONResponse(mapSlice(states, convertLinkState)), err
