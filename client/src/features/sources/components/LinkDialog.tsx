@@ -44,9 +44,9 @@ export function LinkDialog({ source, isReconnect, onConfirm, onUnlink, onClose }
       onConfirm={onConfirm}
       onClose={onClose}
     >
+      <Bullet icon={Lock} text={t('sources.link.privateRoutes')} />
       {profile && <Bullet icon={Eye} text={t(`sources.link.audience.${profile.visibility}`)} />}
       {profile?.defaultPackId ? <Bullet icon={Users} text={t('sources.link.defaultPack')} /> : null}
-      <Bullet icon={Lock} text={t('sources.link.privateRoutes')} />
       <Button
         variant="link"
         className="-my-3 ml-4 self-start"
