@@ -14,13 +14,13 @@ CREATE TABLE users (
   default_pack_id bigint,
   is_cell_taken_notification_enabled boolean NOT NULL DEFAULT true,
   is_sunday_reminder_enabled boolean NOT NULL DEFAULT false,
-  -- The current week at the last change of home city. Earlier weeks stay ended in the new time zone.
+  -- The week in which the user last moved to a city where it had not begun. Earlier weeks stay ended there.
   earliest_open_week_key text COLLATE "C" NOT NULL DEFAULT '',
   last_recap_week_key text COLLATE "C" NOT NULL DEFAULT '',
   last_seen_ride_id bigint NOT NULL DEFAULT 0,
   created_at timestamptz NOT NULL
 );
-CREATE INDEX users_by_home_city ON users (home_city_id, id);
+CREATE UNIQUE INDEX users_by_home_city ON users (home_city_id, id);
 
 CREATE TABLE sessions (
   token_id text PRIMARY KEY,

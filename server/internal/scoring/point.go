@@ -13,8 +13,8 @@ type Point struct {
 	UnixS    float64
 }
 
-// maxUnixS is in the year 8307, so that every accepted time fits RFC 3339.
-const maxUnixS = 2e11
+// maxUnixS is the start of 9999-12-31, so that every accepted time fits RFC 3339 in any time zone.
+const maxUnixS = 253_402_214_400
 
 // HasPosition reports whether the point lies on the grid. Devices without a fix record (0, 0).
 func (p Point) HasPosition() bool {
