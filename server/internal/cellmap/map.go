@@ -95,7 +95,7 @@ func (s *Service) listOwningPacks(ctx context.Context, view View, visitedCellIDs
 // of a town's only private user.
 func (s *Service) listOwningUsers(ctx context.Context, view View, area Area, visitedCellIDs []grid.CellID) ([]Owner, error) {
 	firstIDs, lastIDs := area.listRangesWith(visitedCellIDs)
-	rows, err := s.Database.ListOwningUsers(ctx, db.ListOwningUsersParams{
+	rows, err := s.Database.ListUserOwnedCells(ctx, db.ListUserOwnedCellsParams{
 		ViewerID: view.viewer.ID, WeekKey: view.week.Key, FirstCellIds: firstIDs, LastCellIds: lastIDs,
 	})
 	if err != nil {
@@ -104,10 +104,13 @@ func (s *Service) listOwningUsers(ctx context.Context, view View, area Area, vis
 	owners := make([]Owner, 0, len(rows))
 	var hiddenCellIDs []grid.CellID
 	for _, row := range rows {
-		if row.IsVisible {
-			owners = append(owners, Owner{Identity{row.ID, row.DisplayName, row.Color}, row.CellIds})
-		} else {
-			hiddenCellIDs = append(hiddenCellIDs, row.CellIds...)
+		switch last := len(owners) - 1; {
+		case !row.IsVisible:
+			hiddenCellIDs = append(hiddenCellIDs, row.CellID)
+		case last >= 0 && owners[last].ID == row.ID:
+			owners[last].CellIDs = append(owners[last].CellIDs, row.CellID)
+		default:
+			owners = append(owners, Owner{Identity{row.ID, row.DisplayName, row.Color}, []grid.CellID{row.CellID}})
 		}
 	}
 	hiddenCellIDs = slices.DeleteFunc(hiddenCellIDs, func(cellID grid.CellID) bool { return !containsCell(visitedCellIDs, cellID) })

@@ -1,8 +1,11 @@
 package db
 
 import (
+	"errors"
 	"fmt"
 	"strconv"
+
+	"github.com/jackc/pgx/v5/pgtype"
 )
 
 // ID identifies a row. JSON carries it as a decimal string, because JavaScript numbers have only 53 bits.
@@ -19,6 +22,15 @@ func ParseID(text string) (ID, error) {
 
 func (id ID) String() string {
 	return strconv.FormatInt(int64(id), 10)
+}
+
+// ScanInt64 implements pgtype.Int64Scanner. Without it, pgx converts each ID by reflection.
+func (id *ID) ScanInt64(value pgtype.Int8) error {
+	if !value.Valid {
+		return errors.New("scan ID: the value is NULL")
+	}
+	*id = ID(value.Int64)
+	return nil
 }
 
 // MarshalText implements encoding.TextMarshaler.

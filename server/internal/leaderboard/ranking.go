@@ -4,7 +4,6 @@ import (
 	"cmp"
 	"fmt"
 	"slices"
-	"sort"
 
 	"spokeland/internal/db"
 )
@@ -15,9 +14,10 @@ type Score struct {
 	CellCount int
 }
 
-// Ranking holds a city's positive scores: the highest first, and equal ones by ID.
+// Ranking holds a city's positive scores in any order. One page takes a few passes over them, which cost less than sorting.
 type Ranking []Score
 
+// compareScores puts the highest score first, and equal ones in order of ID.
 func compareScores(a, b Score) int {
 	return cmp.Or(cmp.Compare(b.CellCount, a.CellCount), cmp.Compare(a.OwnerID, b.OwnerID))
 }
@@ -36,7 +36,6 @@ func buildRanking[T scoreRow](row T, queryError error) (Ranking, error) {
 	for index, ownerID := range columns.OwnerIds {
 		ranking[index] = Score{OwnerID: ownerID, CellCount: columns.CellCounts[index]}
 	}
-	slices.SortFunc(ranking, compareScores)
 	return ranking, nil
 }
 
@@ -53,26 +52,40 @@ func (r Ranking) FindRank(score Score) int {
 	if score.CellCount == 0 {
 		return 0
 	}
-	return r.countHigher(score) + 1
+	rank := 1
+	for _, other := range r {
+		if other.CellCount > score.CellCount {
+			rank++
+		}
+	}
+	return rank
 }
 
 // listRivals returns the nearest higher score for each of scores that has one.
 func (r Ranking) listRivals(scores ...Score) []Score {
 	var rivals []Score
 	for _, score := range scores {
-		if higherCount := r.countHigher(score); higherCount > 0 {
-			rivals = append(rivals, r[higherCount-1])
+		var rival *Score
+		for index, other := range r {
+			if other.CellCount > score.CellCount && (rival == nil || compareScores(other, *rival) > 0) {
+				rival = &r[index]
+			}
+		}
+		if rival != nil {
+			rivals = append(rivals, *rival)
 		}
 	}
 	return rivals
 }
 
-// listAfter returns up to limit scores that follow position, which need not be in the ranking any more.
+// listAfter returns, in order, up to limit scores that follow position, which need not be in the ranking any more.
 func (r Ranking) listAfter(position Score, limit int) []Score {
-	start := sort.Search(len(r), func(index int) bool { return compareScores(r[index], position) > 0 })
-	return r[start:min(start+limit, len(r))]
-}
-
-func (r Ranking) countHigher(score Score) int {
-	return sort.Search(len(r), func(index int) bool { return r[index].CellCount <= score.CellCount })
+	var page []Score
+	for _, score := range r {
+		if compareScores(score, position) > 0 && (len(page) < limit || compareScores(score, page[limit-1]) < 0) {
+			index, _ := slices.BinarySearchFunc(page, score, compareScores)
+			page = slices.Insert(page[:min(len(page), limit-1)], index, score)
+		}
+	}
+	return page
 }

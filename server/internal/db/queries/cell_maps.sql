@@ -16,23 +16,18 @@ SELECT DISTINCT visit.cell_id FROM owner_rides AS ride JOIN cell_visits AS visit
 WHERE ride.scope = @scope AND ride.owner_id = @owner_id AND ride.week_key = @week_key
   AND (ride.is_ownership_eligible OR NOT ride.is_hidden);
 
--- name: ListOwningUsers :many
--- The users who own cells in the given disjoint ranges of cell IDs.
-SELECT users.id, users.display_name, users.color, owned.cell_ids,
-       can_see_user(@viewer_id::bigint, users.id, users.visibility) AS is_visible
-FROM (
-  SELECT owner.owner_id, array_agg(owner.cell_id)::int4[] AS cell_ids
-  FROM (SELECT unnest(@first_cell_ids::int4[]) AS first_cell_id, unnest(@last_cell_ids::int4[]) AS last_cell_id) AS cell_range,
-  LATERAL (
-    SELECT weekly_owners.owner_id, weekly_owners.cell_id FROM weekly_owners
-    WHERE week_key = @week_key AND scope = 'individual' AND cell_id BETWEEN cell_range.first_cell_id AND cell_range.last_cell_id
-    -- This keeps one index scan a range even while the statistics do not know the new week.
-    OFFSET 0
-  ) AS owner
-  GROUP BY owner.owner_id
+-- name: ListUserOwnedCells :many
+-- The owned cells in the given disjoint ranges of cell IDs. Most owners have one, so arrays would only cost time.
+SELECT owned.cell_id, owner.id, owner.display_name, owner.color, owner.is_visible
+FROM (SELECT unnest(@first_cell_ids::int4[]) AS first_cell_id, unnest(@last_cell_ids::int4[]) AS last_cell_id) AS cell_range
+CROSS JOIN LATERAL (
+  SELECT weekly_owners.owner_id, weekly_owners.cell_id FROM weekly_owners
+  WHERE week_key = @week_key AND scope = 'individual' AND cell_id BETWEEN cell_range.first_cell_id AND cell_range.last_cell_id
+  -- This keeps one index scan a range even while the statistics do not know the new week.
+  OFFSET 0
 ) AS owned
-JOIN users ON users.id = owned.owner_id
-ORDER BY users.id;
+JOIN viewed_users AS owner ON owner.id = owned.owner_id AND owner.viewer_id = @viewer_id
+ORDER BY owner.id;
 
 -- name: ListOwningPacks :many
 SELECT packs.id, packs.name, packs.color, owned.cell_ids
@@ -45,9 +40,8 @@ JOIN packs ON packs.id = owned.owner_id
 ORDER BY packs.id;
 
 -- name: RankUsersInCell :many
-SELECT users.id, users.display_name, users.color, total.traversal_count,
-       can_see_user(@viewer_id::bigint, users.id, users.visibility) AS is_visible
-FROM cell_totals AS total JOIN users ON users.id = total.owner_id
+SELECT users.id, users.display_name, users.color, total.traversal_count, users.is_visible
+FROM cell_totals AS total JOIN viewed_users AS users ON users.id = total.owner_id AND users.viewer_id = @viewer_id
 WHERE total.week_key = @week_key AND total.scope = 'individual' AND total.cell_id = @cell_id
 ORDER BY total.traversal_count DESC, total.reached_at, total.owner_id LIMIT @row_count::int;
 

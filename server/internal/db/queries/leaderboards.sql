@@ -11,12 +11,12 @@ WHERE scope = 'individual' AND home_city_id = @city_id::bigint;
 -- name: ListWeeklyPackScores :one
 SELECT array_agg(owner_id)::bigint[] AS owner_ids, array_agg(owned_cell_count)::int[] AS cell_counts
 FROM weekly_standings
-WHERE scope = 'pack' AND owner_id IN (SELECT pack_id FROM pack_cities WHERE city_id = @city_id::bigint) AND week_key = @week_key;
+WHERE scope = 'pack' AND owner_id IN (SELECT pack_id FROM pack_members WHERE home_city_id = @city_id::bigint) AND week_key = @week_key;
 
 -- name: ListAllTimePackScores :one
 SELECT array_agg(owner_id)::bigint[] AS owner_ids, array_agg(explored_cell_count)::int[] AS cell_counts
 FROM owner_stats
-WHERE scope = 'pack' AND owner_id IN (SELECT pack_id FROM pack_cities WHERE city_id = @city_id::bigint);
+WHERE scope = 'pack' AND owner_id IN (SELECT pack_id FROM pack_members WHERE home_city_id = @city_id::bigint);
 
 -- name: ListLeaderboardNames :many
 SELECT id, display_name AS name, color FROM users WHERE @scope::scope = 'individual' AND id = ANY(@owner_ids::bigint[])

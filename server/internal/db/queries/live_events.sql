@@ -3,10 +3,9 @@ SELECT pg_notify(@channel::text, unnest(@payloads::text[]));
 
 -- name: ListHomeCityIDs :many
 -- Returns the home cities of the given users and of the members of the given packs.
-SELECT DISTINCT home_city_id::bigint
-FROM users
-WHERE home_city_id IS NOT NULL
-  AND id = ANY(@user_ids::bigint[] || ARRAY(SELECT user_id FROM pack_members WHERE pack_id = ANY(@pack_ids::bigint[])));
+SELECT home_city_id FROM pack_members WHERE pack_id = ANY(@pack_ids::bigint[])
+UNION
+SELECT home_city_id FROM users WHERE id = ANY(@user_ids::bigint[]) AND home_city_id IS NOT NULL;
 
 -- name: ListLatestWeekCellIDs :many
 SELECT cell_id

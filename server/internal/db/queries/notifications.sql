@@ -14,11 +14,11 @@ JOIN users ON users.id = loss.user_id AND users.is_cell_taken_notification_enabl
 
 -- name: LockUnsentCellLosses :many
 -- Locks the users before any loss, in the order of an account deletion's cascade.
-SELECT sqlc.embed(loss), taker.display_name AS taker_name,
-       can_see_user(recipient.id, taker.id, taker.visibility) AS is_taker_visible
+SELECT sqlc.embed(loss), taker.display_name AS taker_name, viewed.is_visible AS is_taker_visible
 FROM unsent_cell_losses AS loss
 JOIN users AS recipient ON recipient.id = loss.user_id
 JOIN users AS taker ON taker.id = loss.taker_id
+JOIN viewed_users AS viewed ON viewed.id = taker.id AND viewed.viewer_id = recipient.id
 WHERE loss.taker_id = $1
 ORDER BY loss.id
 FOR KEY SHARE OF recipient, taker;
@@ -30,9 +30,8 @@ DELETE FROM unsent_cell_losses WHERE id = $1;
 INSERT INTO notifications (user_id, taker_id, cell_id, cell_count, created_at) VALUES ($1, $2, $3, $4, $5);
 
 -- name: ListNewestNotifications :many
-SELECT sqlc.embed(notifications), taker.display_name AS taker_name,
-       can_see_user(notifications.user_id, taker.id, taker.visibility) AS is_taker_visible
-FROM notifications JOIN users AS taker ON taker.id = notifications.taker_id
+SELECT sqlc.embed(notifications), taker.display_name AS taker_name, taker.is_visible AS is_taker_visible
+FROM notifications JOIN viewed_users AS taker ON taker.id = notifications.taker_id AND taker.viewer_id = notifications.user_id
 WHERE notifications.user_id = @user_id
 ORDER BY notifications.id DESC
 LIMIT @row_limit::int;

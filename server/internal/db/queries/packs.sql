@@ -41,7 +41,8 @@ UPDATE packs SET owner_id = $2 WHERE id = $1;
 DELETE FROM packs WHERE id = $1;
 
 -- name: CreatePackMember :exec
-INSERT INTO pack_members (pack_id, user_id, joined_at) VALUES ($1, $2, $3);
+INSERT INTO pack_members (pack_id, user_id, joined_at, home_city_id)
+VALUES (@pack_id, @user_id, @joined_at, (SELECT home_city_id FROM users WHERE id = @user_id));
 
 -- name: AcceptPackDisclosure :exec
 UPDATE pack_members SET disclosure_accepted_at = @now::timestamptz
