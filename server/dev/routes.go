@@ -10,6 +10,9 @@ import (
 	"spokeland/dev/seed"
 )
 
+// maxClockOffset keeps the clock's offset within the range of time.Duration.
+const maxClockOffset = 200 * 365 * 24 * time.Hour
+
 type clockState struct {
 	Now time.Time `json:"now"`
 }
@@ -51,8 +54,8 @@ func (s *devServer) getClock(w http.ResponseWriter, _ *http.Request) {
 
 func (s *devServer) setClock(w http.ResponseWriter, r *http.Request) {
 	var state clockState
-	if err := json.NewDecoder(r.Body).Decode(&state); err != nil || state.Now.IsZero() {
-		http.Error(w, `expected a body such as {"now": "2025-05-12T00:00:00+02:00"}`, http.StatusBadRequest)
+	if err := json.NewDecoder(r.Body).Decode(&state); err != nil || time.Until(state.Now).Abs() > maxClockOffset {
+		http.Error(w, `expected a body such as {"now": "2025-05-12T00:00:00+02:00"}, within 200 years of today`, http.StatusBadRequest)
 		return
 	}
 	s.clock.Set(state.Now)

@@ -109,6 +109,13 @@ func (s *Server) start(options []Option) {
 	s.t.Cleanup(s.Stop)
 }
 
+// ExecuteSQL runs a statement that must succeed.
+func (s *Server) ExecuteSQL(statement string, arguments ...any) {
+	s.t.Helper()
+	_, err := s.Database.Pool.Exec(s.t.Context(), statement, arguments...)
+	RequireNoError(s.t, err)
+}
+
 // CountRows returns the result of a query of the form SELECT count(*).
 func (s *Server) CountRows(query string, arguments ...any) int {
 	s.t.Helper()

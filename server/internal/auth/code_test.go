@@ -44,7 +44,7 @@ func TestMalformedAddressIsRefused(t *testing.T) {
 	t.Parallel()
 	client := apitest.NewServer(t).NewAnonymousClient()
 
-	for _, address := range []string{"", "rider", "rider@example", "a b@example.com", email + "\r\nBcc: x@example.com"} {
+	for _, address := range []string{"", "rider", "rider@example", "a b@example.com", "zo\xeb@example.com", email + "\r\nBcc: x@example.com"} {
 		requestCode(client, address).RequireError(apperror.InvalidEmail)
 	}
 }

@@ -4,6 +4,7 @@ import (
 	"net/mail"
 	"strings"
 	"unicode"
+	"unicode/utf8"
 
 	"golang.org/x/text/unicode/norm"
 
@@ -15,7 +16,7 @@ func normalizeEmail(text string) (string, error) {
 	email := strings.ToLower(strings.TrimFunc(text, isInvisible))
 	parsed, err := mail.ParseAddress(email)
 	_, domain, _ := strings.Cut(email, "@")
-	if err != nil || parsed.Address != email || !strings.Contains(domain, ".") {
+	if err != nil || parsed.Address != email || !strings.Contains(domain, ".") || strings.ContainsRune(email, utf8.RuneError) {
 		return "", apperror.New(apperror.InvalidEmail, "email must have the form name@example.com").WithField("email")
 	}
 	return email, nil

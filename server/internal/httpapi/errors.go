@@ -11,9 +11,11 @@ import (
 
 	"github.com/getkin/kin-openapi/openapi3"
 	"github.com/getkin/kin-openapi/openapi3filter"
+	"github.com/jackc/pgerrcode"
 	"github.com/jackc/pgx/v5/pgconn"
 
 	"spokeland/internal/apperror"
+	"spokeland/internal/db"
 	"spokeland/internal/httpapi/api"
 )
 
@@ -77,6 +79,9 @@ func classifyError(err error) *apperror.Error {
 	if failure, ok := errors.AsType[*apperror.Error](err); ok {
 		return failure
 	}
+	if db.HasErrorCode(err, pgerrcode.CharacterNotInRepertoire) {
+		return apperror.New(apperror.InvalidRequest, "text in the request holds a NUL character or invalid UTF-8")
+	}
 	if _, ok := errors.AsType[*pgconn.ConnectError](err); ok || errors.Is(err, context.DeadlineExceeded) {
 		return errUnavailable
 	}
@@ -93,6 +98,9 @@ func writeRequestError(w http.ResponseWriter, r *http.Request, err error) {
 	}
 	if requestError, ok := errors.AsType[*openapi3filter.RequestError](err); ok && requestError.Parameter != nil {
 		failure.Field = requestError.Parameter.Name
+	}
+	if formatError, ok := errors.AsType[*api.InvalidParamFormatError](err); ok {
+		failure.Field = formatError.ParamName
 	}
 	writeError(w, r, errors.Join(failure, err))
 }

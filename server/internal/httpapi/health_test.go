@@ -1,6 +1,7 @@
 package httpapi_test
 
 import (
+	"net/http"
 	"testing"
 
 	"spokeland/internal/apitest"
@@ -17,4 +18,10 @@ func TestInstanceWithoutDatabaseIsAliveButNotReady(t *testing.T) {
 
 	client.Get("/livez").RequireSuccess()
 	client.Get("/healthz").RequireError(apperror.Unavailable)
+}
+
+func TestHeadRequestReportsReadiness(t *testing.T) {
+	t.Parallel()
+
+	apitest.NewServer(t).NewAnonymousClient().Send(http.MethodHead, "/healthz", nil).RequireSuccess()
 }

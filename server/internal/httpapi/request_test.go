@@ -45,9 +45,35 @@ func TestRequestRateOfOneUserIsLimited(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t, apitest.WithStoppedClock)
 	client := server.SignIn("rider@example.com")
-	for range 1200 {
-		client.Get("/me").RequireSuccess()
-	}
+	client.GetProfile()
+	server.ExecuteSQL(`UPDATE rate_limit_counters SET event_count = 1199 WHERE name = 'requests'`)
 
+	client.Get("/me").RequireSuccess()
 	client.Get("/me").RequireError(apperror.RateLimited)
+}
+
+func TestBearerSchemeIsCaseInsensitive(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	token := server.SignIn("rider@example.com").Token
+
+	for _, prefix := range []string{"bearer ", "BEARER  "} {
+		server.NewAnonymousClient().WithHeader("Authorization", prefix+token).Get("/me").RequireSuccess()
+	}
+}
+
+func TestMalformedQueryIsRefused(t *testing.T) {
+	t.Parallel()
+	client := apitest.NewServer(t).CreateUser("Nightowl")
+
+	for _, query := range []string{"week=all;scope=me", "week=%zz"} {
+		client.Get("/cells?" + query).RequireError(apperror.InvalidRequest)
+	}
+}
+
+func TestMalformedPathParameterIsNamed(t *testing.T) {
+	t.Parallel()
+	client := apitest.NewServer(t).CreateUser("Nightowl")
+
+	apitest.AssertEqual(t, new("rideId"), client.Get("/rides/latest").RequireError(apperror.InvalidRequest).Field)
 }

@@ -8,11 +8,7 @@ import (
 	"strings"
 	"time"
 
-	"github.com/getkin/kin-openapi/openapi3filter"
 	"github.com/klauspost/compress/gzhttp"
-	validator "github.com/oapi-codegen/nethttp-middleware"
-
-	"spokeland/internal/httpapi/api"
 )
 
 const (
@@ -71,17 +67,10 @@ type router struct {
 }
 
 func newRouter(h *handler) (*router, error) {
-	specification, err := api.GetSpec()
+	validateSchema, err := newSchemaValidator()
 	if err != nil {
 		return nil, err
 	}
-	// The validator also fills in the default of each absent parameter, so handlers may dereference those.
-	validateSchema := validator.OapiRequestValidatorWithOptions(specification, &validator.Options{
-		Options: openapi3filter.Options{AuthenticationFunc: openapi3filter.NoopAuthenticationFunc},
-		ErrorHandlerWithOpts: func(_ context.Context, err error, w http.ResponseWriter, r *http.Request, _ validator.ErrorHandlerOpts) {
-			writeRequestError(w, r, err)
-		},
-	})
 	return &router{ServeMux: http.NewServeMux(), handler: h, validateSchema: validateSchema}, nil
 }
 

@@ -26,10 +26,19 @@ func getViewer(ctx context.Context) user.User {
 	return getSession(ctx).User
 }
 
+// ReadBearerToken returns the token of the Authorization header, or "" if the header has another scheme.
+func ReadBearerToken(r *http.Request) string {
+	scheme, token, _ := strings.Cut(r.Header.Get("Authorization"), " ")
+	if !strings.EqualFold(scheme, "Bearer") {
+		return ""
+	}
+	return strings.TrimSpace(token)
+}
+
 func (h *handler) requireSession(next http.Handler) http.Handler {
 	return http.HandlerFunc(func(w http.ResponseWriter, r *http.Request) {
 		ctx := r.Context()
-		session, err := h.Auth.Authenticate(ctx, strings.TrimPrefix(r.Header.Get("Authorization"), "Bearer "))
+		session, err := h.Auth.Authenticate(ctx, ReadBearerToken(r))
 		if err == nil {
 			err = h.RateLimiter.Consume(ctx, requestsPerUser, session.User.ID.String())
 		}

@@ -15,7 +15,7 @@ import (
 const minLength = 3
 
 // Normalize trims text, collapses its white space and composes its accents. It fails with apperror.InvalidName
-// on field unless the result has 3 to maxLength characters, is visible and holds no control character.
+// on field unless the result has 3 to maxLength characters, is visible, valid UTF-8 and holds no control character.
 func Normalize(field, text string, maxLength int) (string, error) {
 	normalized := norm.NFC.String(collapseSpaces(removeRunes(text, unicode.Bidi_Control)))
 	if length := utf8.RuneCountInString(normalized); length < minLength || length > maxLength {
@@ -24,6 +24,9 @@ func Normalize(field, text string, maxLength int) (string, error) {
 	}
 	if strings.ContainsFunc(normalized, unicode.IsControl) || BuildKey(normalized) == "" {
 		return "", apperror.New(apperror.InvalidName, "%s must consist of visible characters", field).WithField(field)
+	}
+	if strings.ContainsRune(normalized, utf8.RuneError) {
+		return "", apperror.New(apperror.InvalidName, "%s must be valid UTF-8", field).WithField(field)
 	}
 	return normalized, nil
 }

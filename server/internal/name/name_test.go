@@ -23,7 +23,7 @@ func TestNormalizeCleansTypedNames(t *testing.T) {
 }
 
 func TestNormalizeRefusesInvalidNames(t *testing.T) {
-	for _, text := range []string{"", " ab ", strings.Repeat("a", 25), "ab\x00c", "\u200b\u200b\u200b", "\u3164\u3164\u3164"} {
+	for _, text := range []string{"", " ab ", strings.Repeat("a", 25), "ab\x00c", "Zo\xeb", "Zo\ufffd", "\u200b\u200b\u200b", "\u3164\u3164\u3164"} {
 		if _, err := name.Normalize("name", text, 24); !apperror.HasCode(err, apperror.InvalidName) {
 			t.Errorf("Normalize(%q): expected %s, actual %v", text, apperror.InvalidName, err)
 		}

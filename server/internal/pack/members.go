@@ -31,6 +31,9 @@ func (s *Service) ListMembers(ctx context.Context, viewer user.User, packID db.I
 	if err != nil {
 		return MemberPage{}, err
 	}
+	if position.TraversalCount < 0 {
+		return MemberPage{}, paging.ErrInvalidCursor
+	}
 	if _, err := membership.Find(ctx, s.Database, viewer.ID, packID); err != nil {
 		return MemberPage{}, err
 	}

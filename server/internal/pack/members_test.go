@@ -1,6 +1,7 @@
 package pack_test
 
 import (
+	"encoding/base64"
 	"fmt"
 	"testing"
 
@@ -67,4 +68,12 @@ func TestNonMemberCannotUseThePack(t *testing.T) {
 	cleo.Get(f.path + "/members").RequireError(apperror.PackNotFound)
 	cleo.Put(f.path+"/disclosure", nil).RequireError(apperror.PackNotFound)
 	cleo.RemoveMember(f.pack.ID, cleo.ID).RequireError(apperror.PackNotFound)
+}
+
+func TestCursorWithANegativeTraversalCountIsRefused(t *testing.T) {
+	t.Parallel()
+	f := createFixture(t)
+	cursor := base64.RawURLEncoding.EncodeToString([]byte(`{"TraversalCount":-2147483648,"UserID":"1"}`))
+
+	f.owner.Get(f.path + "/members?cursor=" + cursor).RequireError(apperror.InvalidRequest)
 }

@@ -8,6 +8,9 @@ import (
 	"spokeland/internal/apperror"
 )
 
+// ErrInvalidCursor reports a cursor that the list did not issue.
+var ErrInvalidCursor = apperror.New(apperror.InvalidRequest, "cursor is not a nextCursor of this list").WithField("cursor")
+
 // Request asks for the Limit items after Cursor. An empty Cursor selects the first page.
 type Request struct {
 	Cursor string
@@ -28,7 +31,11 @@ func DecodeCursor[Position any](request Request, firstPosition Position) (Positi
 	var position Position
 	encoded, err := base64.RawURLEncoding.DecodeString(request.Cursor)
 	if err != nil || json.Unmarshal(encoded, &position) != nil {
-		return position, apperror.New(apperror.InvalidRequest, "cursor is not a nextCursor of this list").WithField("cursor")
+		return position, ErrInvalidCursor
+	}
+	// The cursor of another list decodes without an error, but does not encode to the same text.
+	if cursor, err := encodeCursor(position); err != nil || cursor != request.Cursor {
+		return position, ErrInvalidCursor
 	}
 	return position, nil
 }
@@ -38,6 +45,11 @@ func BuildPage[Item, Position any](request Request, items []Item, getPosition fu
 	if len(items) <= request.Limit {
 		return Page[Item]{Items: items}, nil
 	}
-	encoded, err := json.Marshal(getPosition(items[request.Limit-1]))
-	return Page[Item]{Items: items[:request.Limit], NextCursor: base64.RawURLEncoding.EncodeToString(encoded)}, err
+	nextCursor, err := encodeCursor(getPosition(items[request.Limit-1]))
+	return Page[Item]{Items: items[:request.Limit], NextCursor: nextCursor}, err
+}
+
+func encodeCursor(position any) (string, error) {
+	encoded, err := json.Marshal(position)
+	return base64.RawURLEncoding.EncodeToString(encoded), err
 }

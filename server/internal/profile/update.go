@@ -86,10 +86,12 @@ func (s *Service) applyHomeCity(account *user.User, changes Changes) error {
 	if !ok {
 		return apperror.New(apperror.InvalidRequest, "no city has ID %d", *changes.HomeCityID).WithField("homeCityId")
 	}
-	if account.HomeCity != nil {
-		account.EarliestOpenWeekKey = account.GetCurrentWeek(s.Now()).Key
-	}
+	previous, now := *account, s.Now()
 	account.HomeCity, account.HomeCityID = homeCity, changes.HomeCityID
+	// Only a move into the previous week sets the bound, which would also make that week's queued rides late.
+	if currentKey := previous.GetCurrentWeek(now).Key; previous.HomeCity != nil && account.GetCurrentWeek(now).Key < currentKey {
+		account.EarliestOpenWeekKey = currentKey
+	}
 	return nil
 }
 

@@ -66,3 +66,16 @@ func TestMovingWestDoesNotReopenAnEndedWeek(t *testing.T) {
 
 	apitest.AssertEqual(t, true, anna.GetRide(rideID).Ride.IsLate)
 }
+
+func TestChangingTheHomeCityKeepsAQueuedRideInTime(t *testing.T) {
+	t.Parallel()
+	server, anna := createServerAndUser(t)
+	server.Clock.Set(apitest.WeekEnd.Add(2 * time.Hour))
+	anna.UpdateProfile(api.ProfileUpdate{HomeCityID: new(apitest.LondonID)})
+
+	origin := ride.Origin{UserID: anna.ID, Source: db.SourceStrava, ReceivedAt: apitest.StartTime}
+	outcome, err := server.Rides.Import(t.Context(), origin, buildSourceRide("1", monday))
+
+	apitest.RequireNoError(t, err)
+	apitest.AssertEqual(t, false, anna.GetRide(outcome.RideID).Ride.IsLate)
+}

@@ -133,3 +133,9 @@ func TestGarminWithdrawnActivityPermissionSetsError(t *testing.T) {
 
 	apitest.AssertEqual(t, api.SourceLinkStatusError, f.sendGarminNotice("userPermissionsChange").Status)
 }
+
+func TestGarminUserIDWithANULCharacterIsRefused(t *testing.T) {
+	f := newFixture(t, garminProtocol)
+
+	f.postWebhook(object{"deregistrations": []object{{"userId": "\x00"}}}).RequireError(apperror.InvalidRequest)
+}

@@ -19,7 +19,7 @@ import (
 type modelUser struct {
 	apitest.Client
 	location *time.Location
-	// firstOpenWeekKey is the week in which the user last changed cities.
+	// firstOpenWeekKey is the week in which the user last moved to a city where it had not begun.
 	firstOpenWeekKey string
 	defaultPackID    db.ID
 }

@@ -14,6 +14,12 @@ const (
 // Key is an ISO week such as "2025-W19". Keys sort chronologically.
 type Key string
 
+// A week outside this range can start or end in a year that RFC 3339 cannot represent.
+const (
+	minKey Key = "0001-W01"
+	maxKey Key = "9998-W52"
+)
+
 // Week is a Key in one time zone. EndsAt is exclusive: it is the next week's StartsAt.
 type Week struct {
 	Key      Key
@@ -28,11 +34,12 @@ func Find(instant time.Time, location *time.Location) Week {
 
 // ParseKey returns text as a Key if it names an existing ISO week.
 func ParseKey(text string) (Key, error) {
+	key := Key(text)
 	monday, err := parseMonday(text)
-	if err != nil || formatKey(monday) != Key(text) {
+	if err != nil || formatKey(monday) != key || key < minKey || key > maxKey {
 		return "", fmt.Errorf("parse week key %q: expected an ISO week such as 2025-W19", text)
 	}
-	return Key(text), nil
+	return key, nil
 }
 
 // UnmarshalText validates a Key that arrives in JSON.

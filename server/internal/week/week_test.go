@@ -61,7 +61,7 @@ func TestAddCrossesAYearWith53Weeks(t *testing.T) {
 }
 
 func TestParseKeyRefusesNonexistentWeeks(t *testing.T) {
-	for _, text := range []string{"", "all", "2025-W00", "2025-W53", "2025-W1", "2025-19", "2025-W19x"} {
+	for _, text := range []string{"", "all", "2025-W00", "2025-W53", "2025-W1", "2025-19", "2025-W19x", "-001-W01", "9999-W52"} {
 		if key, err := week.ParseKey(text); err == nil {
 			t.Errorf("ParseKey(%q): expected an error, actual %s", text, key)
 		}
