@@ -34,7 +34,7 @@ func (s *devServer) addDevRoutes(product http.Handler) http.Handler {
 	mux.HandleFunc("GET /dev/notifications", func(w http.ResponseWriter, _ *http.Request) {
 		writeJSON(w, s.pushSender.ListNotifications())
 	})
-	sourceRoutes{s, s.fakeSources}.addRoutes(mux)
+	s.addSourceRoutes(mux)
 	return cors.AllowAll().Handler(mux)
 }
 

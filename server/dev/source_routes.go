@@ -5,13 +5,13 @@ import (
 	"html/template"
 	"net/http"
 	"slices"
-	"strings"
 	"time"
 
 	"spokeland/dev/fake"
 	"spokeland/internal/activity"
 	"spokeland/internal/db"
 	"spokeland/internal/grid"
+	"spokeland/internal/httpapi"
 	"spokeland/internal/source"
 	"spokeland/internal/user"
 )
@@ -42,13 +42,8 @@ type queuedRide struct {
 	RingCellIDs []grid.CellID `json:"ringCellIds"`
 }
 
-// sourceRoutes controls the fake platforms.
-type sourceRoutes struct {
-	*devServer
-	platforms *fake.Sources
-}
-
-func (s sourceRoutes) addRoutes(mux *http.ServeMux) {
+// addSourceRoutes adds the routes that control the fake platforms.
+func (s *devServer) addSourceRoutes(mux *http.ServeMux) {
 	mux.HandleFunc("GET /dev/sources/{source}/consent", func(w http.ResponseWriter, r *http.Request) {
 		// A failed write means that the client has disconnected.
 		_ = consentPage.Execute(w, map[string]string{"Source": r.PathValue("source"), "State": r.URL.Query().Get("state")})
@@ -57,14 +52,14 @@ func (s sourceRoutes) addRoutes(mux *http.ServeMux) {
 	mux.HandleFunc("POST /dev/sources/{source}/revoke", s.requireSourceAccount(s.revokeAccess))
 }
 
-func (s sourceRoutes) requireSourceAccount(next func(http.ResponseWriter, *http.Request, user.User, db.Source)) http.HandlerFunc {
+func (s *devServer) requireSourceAccount(next func(http.ResponseWriter, *http.Request, user.User, db.Source)) http.HandlerFunc {
 	return func(w http.ResponseWriter, r *http.Request) {
 		name := db.Source(r.PathValue("source"))
 		if !slices.ContainsFunc(s.Sources.Platforms, func(platform source.Platform) bool { return platform.Source == name }) {
 			http.Error(w, "expected the source garmin, strava or wahoo", http.StatusNotFound)
 			return
 		}
-		session, err := s.Auth.Authenticate(r.Context(), strings.TrimPrefix(r.Header.Get("Authorization"), "Bearer "))
+		session, err := s.Auth.Authenticate(r.Context(), httpapi.ReadBearerToken(r))
 		if err != nil {
 			http.Error(w, err.Error(), http.StatusUnauthorized)
 			return
@@ -73,12 +68,12 @@ func (s sourceRoutes) requireSourceAccount(next func(http.ResponseWriter, *http.
 	}
 }
 
-func (s sourceRoutes) revokeAccess(w http.ResponseWriter, _ *http.Request, rider user.User, name db.Source) {
-	s.platforms.Revoke(rider.ID, name)
+func (s *devServer) revokeAccess(w http.ResponseWriter, _ *http.Request, viewer user.User, name db.Source) {
+	s.fakeSources.Revoke(viewer.ID, name)
 	w.WriteHeader(http.StatusNoContent)
 }
 
-func (s sourceRoutes) queueRide(w http.ResponseWriter, r *http.Request, rider user.User, name db.Source) {
+func (s *devServer) queueRide(w http.ResponseWriter, r *http.Request, viewer user.User, name db.Source) {
 	var body struct {
 		Fixture fake.Fixture `json:"fixture"`
 	}
@@ -86,7 +81,7 @@ func (s sourceRoutes) queueRide(w http.ResponseWriter, r *http.Request, rider us
 		http.Error(w, `expected a body such as {"fixture": "five_cells"}`, http.StatusBadRequest)
 		return
 	}
-	queued, err := s.platforms.QueueRide(rider, name, body.Fixture, s.clock.Now())
+	queued, err := s.fakeSources.QueueRide(viewer, name, body.Fixture, s.clock.Now())
 	if err != nil {
 		http.Error(w, err.Error(), http.StatusBadRequest)
 		return

@@ -11,7 +11,6 @@ import (
 	"testing"
 	"time"
 
-	"spokeland/internal/activity/activitytest"
 	"spokeland/internal/apitest"
 )
 
@@ -22,7 +21,7 @@ const (
 
 func encodeRideUpload(server process, index int) (contentType string, body []byte) {
 	ride := apitest.BuildRide(apitest.StartTime.Add(time.Duration(index)*time.Hour), rideCells...)
-	return server.EncodeUpload(apitest.File{Name: "ride.gpx", Content: activitytest.EncodeGPX(ride)})
+	return server.EncodeUpload(apitest.BuildGPXFile(ride))
 }
 
 // tryUpload reports whether the server acknowledged the ride with the given index.

@@ -53,7 +53,7 @@ func (d deployment) buildCommand(name string) *exec.Cmd {
 	command := exec.CommandContext(d.t.Context(), binaryPath, name)
 	command.Dir = d.t.TempDir()
 	command.Env = append(os.Environ(),
-		"DATABASE_URL="+d.databaseURL, "DATABASE_POOL_SIZE=6", "SECRET_KEY=a test secret key of over 32 characters",
+		"DATABASE_URL="+d.databaseURL, "DATABASE_POOL_SIZE=4", "SECRET_KEY=a test secret key of over 32 characters",
 		"LISTEN_HOST=127.0.0.1", "PORT=0", "METRICS_ADDRESS=127.0.0.1:0",
 		"SMTP_HOST=127.0.0.1", fmt.Sprint("SMTP_PORT=", d.smtpServer.port), "SMTP_TLS=none", "SMTP_FROM=hello@example.com")
 	return command

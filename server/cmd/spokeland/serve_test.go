@@ -87,8 +87,7 @@ func TestRebuildRestoresLostTotals(t *testing.T) {
 	client := server.CreateUser("Nightowl")
 	client.UploadRide(time.Now(), rideCells...)
 	expected := client.GetProfile().Stats
-	_, err := server.Database.Pool.Exec(t.Context(), `DELETE FROM owner_stats`)
-	apitest.RequireNoError(t, err)
+	server.ExecuteSQL(`DELETE FROM owner_stats`)
 
 	apitest.RequireNoError(t, deployment.buildCommand("rebuild").Run())
 

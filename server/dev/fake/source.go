@@ -59,12 +59,6 @@ func (s *Sources) Revoke(userID db.ID, name db.Source) {
 	s.useAccount(name, userID.String(), func(a *account) { a.isRevoked = true })
 }
 
-// IsRevoked reports whether the user or the server has revoked the access to the user's account.
-func (s *Sources) IsRevoked(userID db.ID, name db.Source) (isRevoked bool) {
-	s.useAccount(name, userID.String(), func(a *account) { isRevoked = a.isRevoked })
-	return isRevoked
-}
-
 func (s *Sources) useAccount(name db.Source, id string, use func(*account)) {
 	s.mutex.Lock()
 	defer s.mutex.Unlock()

@@ -69,16 +69,16 @@ func buildZigzag() []orb.Point {
 	return waypoints
 }
 
-// QueueRide adds a ride of the rider's current week to their account, and returns it. It is a ride that another source
+// QueueRide adds a ride of the user's current week to their account, and returns it. It is a ride that another source
 // already has if there is one, and otherwise a new one.
-func (s *Sources) QueueRide(rider user.User, name db.Source, fixture Fixture, now time.Time) (queued activity.Activity, err error) {
+func (s *Sources) QueueRide(viewer user.User, name db.Source, fixture Fixture, now time.Time) (queued activity.Activity, err error) {
 	fixed, ok := routes[fixture]
 	if !ok {
 		return queued, fmt.Errorf("unknown fixture %q: expected %s, %s or %s", fixture, FixtureFiveCells, FixtureRing, FixtureContested)
 	}
-	currentWeek := rider.GetCurrentWeek(now)
-	key := fixtureKey{rider.ID, fixture, currentWeek.Key}
-	s.useAccount(name, rider.ID.String(), func(stored *account) {
+	currentWeek := viewer.GetCurrentWeek(now)
+	key := fixtureKey{viewer.ID, fixture, currentWeek.Key}
+	s.useAccount(name, viewer.ID.String(), func(stored *account) {
 		index := slices.IndexFunc(s.fixtureRides[key], stored.lacksRide)
 		if index < 0 {
 			index = len(s.fixtureRides[key])

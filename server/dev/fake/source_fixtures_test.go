@@ -14,11 +14,11 @@ import (
 	"spokeland/internal/user"
 )
 
-var rider = user.FromRow(db.User{ID: 1, HomeCityID: new(apitest.BerlinID)})
+var berlinUser = user.FromRow(db.User{ID: 1, HomeCityID: new(apitest.BerlinID)})
 
 func queueRide(t *testing.T, sources *fake.Sources, name db.Source, fixture fake.Fixture, now time.Time) activity.Evaluation {
 	t.Helper()
-	queued, err := sources.QueueRide(rider, name, fixture, now)
+	queued, err := sources.QueueRide(berlinUser, name, fixture, now)
 	apitest.RequireNoError(t, err)
 	evaluation := activity.Evaluate(queued, now)
 	apitest.AssertEqual(t, activity.ResultImported, evaluation.Result)
@@ -64,11 +64,11 @@ func TestContestedFixtureIsOneTraversal(t *testing.T) {
 }
 
 func TestFixtureQueuedJustAfterTheResetIsInTheNewWeek(t *testing.T) {
-	now := rider.GetCurrentWeek(apitest.StartTime).EndsAt.Add(time.Second)
+	now := berlinUser.GetCurrentWeek(apitest.StartTime).EndsAt.Add(time.Second)
 
 	actual := queueRide(t, fake.NewSources(), db.SourceStrava, fake.FixtureFiveCells, now)
 
-	apitest.AssertEqual(t, "2025-W20", rider.GetCurrentWeek(actual.StartedAt).Key)
+	apitest.AssertEqual(t, "2025-W20", berlinUser.GetCurrentWeek(actual.StartedAt).Key)
 }
 
 func TestFixtureQueuedOnASecondSourceIsTheSameRide(t *testing.T) {

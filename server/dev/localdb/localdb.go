@@ -45,7 +45,13 @@ func CreateTemporary(ctx context.Context) (string, error) {
 
 // Drop closes a database's connections and removes it, even if ctx is cancelled.
 func Drop(ctx context.Context, databaseURL string) error {
-	return executeOnServer(context.WithoutCancel(ctx), "DROP DATABASE %s WITH (FORCE)", databaseURL)
+	ctx = context.WithoutCancel(ctx)
+	err := executeOnServer(ctx, "DROP DATABASE %s WITH (FORCE)", databaseURL)
+	// FORCE needs a superuser while autovacuum is connected, which the plain statement stops by itself.
+	if db.HasErrorCode(err, pgerrcode.InsufficientPrivilege) {
+		return executeOnServer(ctx, "DROP DATABASE %s", databaseURL)
+	}
+	return err
 }
 
 // executeOnServer runs a statement about the database at databaseURL from outside that database.

@@ -4,14 +4,13 @@ import (
 	"testing"
 	"time"
 
-	"spokeland/dev/fake"
 	"spokeland/dev/seed"
 	"spokeland/internal/apitest"
 )
 
 func createSeededServer(t *testing.T, now time.Time) *apitest.Server {
 	t.Helper()
-	server := apitest.NewServer(t, apitest.WithPlatforms(fake.NewSources().ListPlatforms()...))
+	server := apitest.NewServer(t, apitest.WithFakePlatforms)
 	server.Clock.Set(now)
 	apitest.RequireNoError(t, seed.Run(t.Context(), server.App, server.Database, now))
 	return server

@@ -1,18 +1,14 @@
 package account_test
 
 import (
-	"archive/zip"
-	"bytes"
 	"regexp"
 	"slices"
 	"testing"
-	"testing/fstest"
 	"time"
 
 	"github.com/jackc/pgx/v5"
 
 	"spokeland/dev/fake"
-	"spokeland/internal/activity/activitytest"
 	"spokeland/internal/apitest"
 	"spokeland/internal/db"
 	"spokeland/internal/httpapi/api"
@@ -42,13 +38,9 @@ func dumpRows(t *testing.T, server *apitest.Server) []string {
 	return dump
 }
 
-func uploadArchive(t *testing.T, client apitest.Client) {
-	var content bytes.Buffer
-	writer := zip.NewWriter(&content)
-	lateRide := apitest.BuildRide(apitest.StartTime.AddDate(0, -1, 0), contestedCells...)
-	apitest.RequireNoError(t, writer.AddFS(fstest.MapFS{"ride.gpx": {Data: activitytest.EncodeGPX(lateRide)}}))
-	apitest.RequireNoError(t, writer.Close())
-	client.UploadFiles(apitest.File{Name: "export.zip", Content: content.Bytes()}).RequireSuccess()
+func uploadArchive(t *testing.T, server *apitest.Server, client apitest.Client) {
+	lateRide := apitest.BuildFITFile("ride.fit", apitest.StartTime.AddDate(0, -1, 0))
+	client.UploadFiles(server.BuildZip("export.zip", lateRide)).RequireSuccess()
 	apitest.WaitUntil(t, "the archive is imported", func() bool {
 		return apitest.Decode[[]api.ArchiveImport](client.Get("/archive-imports"))[0].Status == api.ArchiveImportStatusCompleted
 	})
@@ -62,7 +54,7 @@ func useSources(t *testing.T, server *apitest.Server, sources *fake.Sources, cli
 	client.LinkFakeSource(db.SourceStrava)
 	client.StartAuthorization(db.SourceWahoo)
 	client.UploadFiles(apitest.File{Name: "notes.txt", Content: []byte("not a ride")}).RequireSuccess()
-	uploadArchive(t, client)
+	uploadArchive(t, server, client)
 }
 
 // exchangeCells leaves each of the two users a notification about the other, and the rival's rides as they were.

@@ -2,7 +2,6 @@ package activity_test
 
 import (
 	"bytes"
-	"compress/gzip"
 	"errors"
 	"fmt"
 	"io"
@@ -70,17 +69,6 @@ func assertLegs(t *testing.T, expected []legSummary, file []byte) {
 	}
 }
 
-func compressFile(t testing.TB, file []byte) []byte {
-	t.Helper()
-	var compressed bytes.Buffer
-	writer := gzip.NewWriter(&compressed)
-	_, err := writer.Write(file)
-	if err := errors.Join(err, writer.Close()); err != nil {
-		t.Fatal(err)
-	}
-	return compressed.Bytes()
-}
-
 // encodeTCX returns a TCX file of content, in which TRACK stands for a Track element with points.
 func encodeTCX(content string, points []scoring.Point) []byte {
 	track := []byte("<Track>\n")
@@ -100,12 +88,11 @@ func buildXMLFiles() map[string][]byte {
 	}
 }
 
-func buildFiles(t testing.TB) map[string][]byte {
-	t.Helper()
+func buildFiles() map[string][]byte {
 	files := buildXMLFiles()
 	files["FIT"] = activitytest.EncodeFIT(buildRide())
 	for _, format := range []string{"GPX", "TCX", "FIT"} {
-		files["gzipped "+format] = compressFile(t, files[format])
+		files["gzipped "+format] = activitytest.CompressFile(files[format])
 	}
 	return files
 }
@@ -119,26 +106,26 @@ func isTrackPrefix(prefix, points []scoring.Point) bool {
 
 func TestDecodeReturnsThePointsOfEveryFormat(t *testing.T) {
 	expected := buildRide().Points
-	for format, file := range buildFiles(t) {
+	for format, file := range buildFiles() {
 		if actual := decodeOne(t, file).Points; len(actual) != len(expected) || !isTrackPrefix(actual, expected) {
 			t.Errorf("%s: expected %v, actual %v", format, expected, actual)
 		}
 	}
 }
 
-func TestFileCutAtAnyByteKeepsOnlyWholePoints(t *testing.T) {
+func TestFileTruncatedAtAnyByteKeepsOnlyWholePoints(t *testing.T) {
 	points := buildRide().Points
-	for format, file := range buildFiles(t) {
+	for format, file := range buildFiles() {
 		for length := len(file) / 2; length < len(file)/2+200; length++ {
 			if actual := decodeOne(t, file[:length]).Points; len(actual) < len(points)/4 || !isTrackPrefix(actual, points) {
-				t.Fatalf("%s cut to %d bytes: expected the start of the track, actual %v", format, length, actual)
+				t.Fatalf("%s truncated to %d bytes: expected the start of the track, actual %v", format, length, actual)
 			}
 		}
 	}
 }
 
-func TestReadErrorIsNotMistakenForAFileCutShort(t *testing.T) {
-	for format, file := range buildFiles(t) {
+func TestReadErrorIsNotMistakenForATruncatedFile(t *testing.T) {
+	for format, file := range buildFiles() {
 		_, actual := activity.Decode(io.MultiReader(bytes.NewReader(file[:len(file)/2]), iotest.ErrReader(io.ErrUnexpectedEOF)))
 		if _, isRejection := activity.ClassifyError(actual); isRejection || !errors.Is(actual, io.ErrUnexpectedEOF) {
 			t.Errorf("%s: expected the read error, actual %v", format, actual)
@@ -147,7 +134,7 @@ func TestReadErrorIsNotMistakenForAFileCutShort(t *testing.T) {
 }
 
 func TestDecodeRefusesOtherFormats(t *testing.T) {
-	wrongChecksum := buildFiles(t)["gzipped GPX"]
+	wrongChecksum := buildFiles()["gzipped GPX"]
 	wrongChecksum[len(wrongChecksum)-5] ^= 1
 	for name, file := range map[string][]byte{
 		"empty":                      nil,
@@ -155,9 +142,9 @@ func TestDecodeRefusesOtherFormats(t *testing.T) {
 		"KML":                        []byte(`<?xml version="1.0"?><kml></kml>`),
 		"JPEG":                       []byte("\xff\xd8\xff\xe0\x00\x10JFIF\x00"),
 		"FIT header alone":           activitytest.EncodeFIT(buildRide())[:14],
-		"gzipped text":               compressFile(t, []byte("text")),
+		"gzipped text":               activitytest.CompressFile([]byte("text")),
 		"gzip with a wrong checksum": wrongChecksum,
-		"GPX damaged in the middle":  bytes.Replace(buildXMLFiles()["GPX"], []byte("</trkpt>"), []byte("<<"), 1),
+		"GPX corrupt in the middle":  bytes.Replace(buildXMLFiles()["GPX"], []byte("</trkpt>"), []byte("<<"), 1),
 	} {
 		t.Run(name, func(t *testing.T) { assertRejection(t, activity.ResultInvalidFormat, file) })
 	}
@@ -176,14 +163,14 @@ func TestDecodeRefusesXMLPastALimit(t *testing.T) {
 }
 
 func TestDecodeRefusesADecompressionBomb(t *testing.T) {
-	assertRejection(t, activity.ResultLimitExceeded, compressFile(t, []byte("<gpx>"+strings.Repeat("<!-- -->", 1<<20))))
+	assertRejection(t, activity.ResultLimitExceeded, activitytest.CompressFile([]byte("<gpx>"+strings.Repeat("<!-- -->", 1<<20))))
 }
 
 func FuzzDecode(f *testing.F) {
 	ride := activity.Activity{Title: "Loop", Points: activitytest.ResampleTrack(buildRide().Points, 200)}
 	f.Add(activitytest.EncodeFIT(ride))
 	f.Add(activitytest.EncodeGPX(ride))
-	f.Add(compressFile(f, activitytest.EncodeGPX(ride)))
+	f.Add(activitytest.CompressFile(activitytest.EncodeGPX(ride)))
 	f.Add(encodeTCX(`<Activities><Activity Sport="Biking">TRACK</Activity></Activities>`, ride.Points))
 	f.Add(activitytest.EncodeFITMessages(buildDuathlon()))
 	f.Fuzz(func(t *testing.T, file []byte) {

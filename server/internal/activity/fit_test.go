@@ -91,7 +91,7 @@ func TestFITFileOfATrainerAppIsIndoor(t *testing.T) {
 	assertEqual(t, activity.KindIndoor, decodeOne(t, encodeRecordsWith(fileID.ToMesg(nil))).Kind)
 }
 
-func TestFITDeviceHasTheNameThatRidersKnow(t *testing.T) {
+func TestFITDeviceIsNamedByBrandAndModel(t *testing.T) {
 	newGarminID := func(product typedef.GarminProduct) *mesgdef.FileId {
 		return mesgdef.NewFileId(nil).SetManufacturer(typedef.ManufacturerGarmin).SetProduct(product.Uint16())
 	}

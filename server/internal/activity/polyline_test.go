@@ -46,7 +46,7 @@ func TestDecodePolylineRefusesBadInput(t *testing.T) {
 		expected error
 	}{
 		"too few offsets":   {examplePolyline, []float64{0, 1}, activity.ErrInvalidFormat},
-		"cut short":         {examplePolyline[:7], nil, activity.ErrInvalidFormat},
+		"truncated":         {examplePolyline[:7], nil, activity.ErrInvalidFormat},
 		"invalid character": {"!!", nil, activity.ErrInvalidFormat},
 		"too many points":   {strings.Repeat("??", activity.MaxPointCount+1), nil, activity.ErrLimitExceeded},
 	} {

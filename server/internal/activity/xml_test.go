@@ -101,7 +101,7 @@ func TestGPXTrackTypeGivesTheKind(t *testing.T) {
 	}
 }
 
-func TestGPXCutShortKeepsItsKind(t *testing.T) {
+func TestTruncatedGPXKeepsItsKind(t *testing.T) {
 	assertEqual(t, activity.KindNotCycling, decodeOne(t, []byte("<gpx><trk><type>running</type>"+gpxSegment)).Kind)
 }
 

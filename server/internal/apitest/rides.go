@@ -1,9 +1,6 @@
 package apitest
 
 import (
-	"bytes"
-	"mime/multipart"
-	"net/http"
 	"time"
 
 	"github.com/oapi-codegen/nullable"
@@ -25,12 +22,6 @@ var (
 	WeekEnd = time.Date(2025, time.May, 11, 22, 0, 0, 0, time.UTC)
 )
 
-// File is one part of an upload.
-type File struct {
-	Name    string
-	Content []byte
-}
-
 // BuildRide returns a ride through the centres of cells. Two of a user's rides of equal length are duplicates unless
 // they start more than two minutes apart.
 func BuildRide(start time.Time, cells ...grid.CellID) activity.Activity {
@@ -40,54 +31,6 @@ func BuildRide(start time.Time, cells ...grid.CellID) activity.Activity {
 // BuildLoopRide returns a ride along activitytest.BuildLoop.
 func BuildLoopRide(start time.Time, southWest grid.CellID, widthKm, heightKm int) activity.Activity {
 	return activity.Activity{StartedAt: start, Points: activitytest.BuildLoop(start, RideSpeedKmh, southWest, widthKm, heightKm)}
-}
-
-// EncodeUpload returns the content type and the body of an upload.
-func (s *Server) EncodeUpload(files ...File) (contentType string, body []byte) {
-	var buffer bytes.Buffer
-	form := multipart.NewWriter(&buffer)
-	for _, file := range files {
-		part, err := form.CreateFormFile("file", file.Name)
-		RequireNoError(s.t, err)
-		_, err = part.Write(file.Content)
-		RequireNoError(s.t, err)
-	}
-	RequireNoError(s.t, form.Close())
-	return form.FormDataContentType(), buffer.Bytes()
-}
-
-// UploadFiles sends files in one request.
-func (c Client) UploadFiles(files ...File) Response {
-	return c.SendUpload(c.server.EncodeUpload(files...))
-}
-
-// SendUpload sends any body to the upload route.
-func (c Client) SendUpload(contentType string, body []byte) Response {
-	return c.WithHeader("Content-Type", contentType).Send(http.MethodPost, "/rides/upload", bytes.NewReader(body))
-}
-
-// UploadActivity uploads an activity as a GPX file.
-func (c Client) UploadActivity(source activity.Activity) api.ImportOutcome {
-	c.server.t.Helper()
-	return Decode[api.UploadReport](c.UploadFiles(File{"ride.gpx", activitytest.EncodeGPX(source)})).Results[0]
-}
-
-// UploadRide uploads BuildRide(start, cells...), which must be imported.
-func (c Client) UploadRide(start time.Time, cells ...grid.CellID) db.ID {
-	c.server.t.Helper()
-	outcome := c.UploadActivity(BuildRide(start, cells...))
-	if outcome.RideID == nil {
-		c.server.t.Fatalf("expected result %s, actual %s", activity.ResultImported, outcome.Result)
-	}
-	return *outcome.RideID
-}
-
-// UploadHourlyRides uploads rideCount rides through cells, an hour apart.
-func (c Client) UploadHourlyRides(rideCount int, firstStart time.Time, cells ...grid.CellID) {
-	c.server.t.Helper()
-	for index := range rideCount {
-		c.UploadRide(firstStart.Add(time.Duration(index)*time.Hour), cells...)
-	}
 }
 
 // SetDefaultPack makes a pack, whose disclosure the user has accepted, that of all new rides.
@@ -117,7 +60,7 @@ func (c Client) ListSkippedActivities() []api.SkippedActivity {
 // AssignRide accepts the pack's disclosure and assigns the ride to it.
 func (c Client) AssignRide(rideID, packID db.ID) {
 	c.server.t.Helper()
-	c.Put("/packs/"+packID.String()+"/disclosure", nil).RequireSuccess()
+	c.Put(BuildPackPath(packID, "/disclosure"), nil).RequireSuccess()
 	c.Patch("/rides/"+rideID.String(), api.RideUpdate{PackID: nullable.NewNullableWithValue(packID)}).RequireSuccess()
 }
 

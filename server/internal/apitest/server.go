@@ -35,7 +35,7 @@ type Server struct {
 	DatabaseURL string
 	Clock       *fake.Clock
 	Mailer      *fake.Mailer
-	// Stop drains the instance and waits for it.
+	// Stop drains the instance, waits for it and closes its idle connections.
 	Stop func()
 
 	t          testing.TB
@@ -105,6 +105,7 @@ func (s *Server) start(options []Option) {
 		if err := <-result; err != nil {
 			s.t.Errorf("stop server: %v", err)
 		}
+		s.Database.Pool.Reset()
 	})
 	s.t.Cleanup(s.Stop)
 }

@@ -4,6 +4,7 @@ import (
 	"net/url"
 	"slices"
 
+	"spokeland/dev/fake"
 	"spokeland/internal/app"
 	"spokeland/internal/db"
 	"spokeland/internal/httpapi/api"
@@ -13,6 +14,11 @@ import (
 // WithPlatforms returns an Option that makes platforms linkable.
 func WithPlatforms(platforms ...source.Platform) Option {
 	return func(options *app.Options) { options.Platforms = platforms }
+}
+
+// WithFakePlatforms is an Option that makes the fake platforms linkable.
+func WithFakePlatforms(options *app.Options) {
+	options.Platforms = fake.NewSources().ListPlatforms()
 }
 
 // StartAuthorization begins a consent flow and returns the URL of the consent page.

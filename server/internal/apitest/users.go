@@ -68,3 +68,27 @@ func (c Client) UpdateProfile(update api.ProfileUpdate) api.Profile {
 	c.server.t.Helper()
 	return Decode[api.Profile](c.Patch("/me", update))
 }
+
+// SetVisibility changes who sees the user's cells.
+func (c Client) SetVisibility(visibility api.Visibility) api.Profile {
+	c.server.t.Helper()
+	return c.UpdateProfile(api.ProfileUpdate{Visibility: &visibility})
+}
+
+// SetHomeCity changes the user's home city.
+func (c Client) SetHomeCity(cityID db.ID) api.Profile {
+	c.server.t.Helper()
+	return c.UpdateProfile(api.ProfileUpdate{HomeCityID: &cityID})
+}
+
+// DeleteAccount deletes the user's account.
+func (c Client) DeleteAccount() {
+	c.server.t.Helper()
+	c.Delete("/me").RequireSuccess()
+}
+
+// UseDistinctiveUserIDs gives later users IDs that occur in no other text, so that a test can search for them.
+func (s *Server) UseDistinctiveUserIDs() {
+	s.t.Helper()
+	s.ExecuteSQL("ALTER TABLE users ALTER id RESTART WITH 777000777000")
+}

@@ -29,7 +29,7 @@ func TestStravaIndexSuppliesTitlesAndTypesAndExcludesRoutes(t *testing.T) {
 			f := createFixture(t)
 
 			actual := f.importArchive(
-				f.compressFile(buildRideFile(root+"activities/1.fit", 1)),
+				compressFile(buildRideFile(root+"activities/1.fit", 1)),
 				buildRideFile(root+"activities/2.fit", 2),
 				buildRideFile(root+"activities/3.fit", 3),
 				buildRideFile(root+"routes/4.fit", 4),
@@ -65,8 +65,8 @@ func TestOneLevelOfNestedZipsIsImported(t *testing.T) {
 
 	actual := f.importArchive(
 		rides[0],
-		f.buildZip("DI_CONNECT/UploadedFiles_0-_Part1.zip", rides[1], f.buildZip("deeper.zip", rides[2])),
-		f.buildZip("DI_CONNECT/UploadedFiles_0-_Part2.zip", f.compressFile(rides[3])),
+		f.BuildZip("DI_CONNECT/UploadedFiles_0-_Part1.zip", rides[1], f.BuildZip("deeper.zip", rides[2])),
+		f.BuildZip("DI_CONNECT/UploadedFiles_0-_Part2.zip", compressFile(rides[3])),
 		rides[4],
 	)
 
@@ -89,10 +89,10 @@ func TestFITFileThatIsNoActivityGetsNoResult(t *testing.T) {
 	apitest.AssertEqual(t, 1, len(f.user.ListSkippedActivities()))
 }
 
-func TestDamagedEntriesDoNotAffectTheOthers(t *testing.T) {
+func TestCorruptEntriesDoNotAffectTheOthers(t *testing.T) {
 	t.Parallel()
 	f := createFixture(t)
-	archiveFile := f.buildZip("export.zip",
+	archiveFile := f.BuildZip("export.zip",
 		buildRideFile("corrupt.fit", 0), buildPhoto("photo.gpx", 100), buildPhoto("photo.zip", 100),
 		apitest.File{Name: "activities.csv", Content: []byte(stravaIndex)}, buildRideFile("whole.fit", 1))
 	for _, name := range []string{"corrupt.fit", "activities.csv"} {
@@ -109,7 +109,7 @@ func TestEntriesAreReadAcrossChunkBoundaries(t *testing.T) {
 	f := createFixture(t)
 	rides := buildRideFiles(2)
 
-	actual := f.importArchive(buildPhoto("1.jpg", 1<<19), f.buildZip("part.zip", buildPhoto("2.jpg", 2<<20), rides[0]), rides[1])
+	actual := f.importArchive(buildPhoto("1.jpg", 1<<19), f.BuildZip("part.zip", buildPhoto("2.jpg", 2<<20), rides[0]), rides[1])
 
 	apitest.AssertEqual(t, buildCompletedReport(2, resultCounts{"imported": 2}), actual)
 }

@@ -1,12 +1,9 @@
 package archive_test
 
 import (
-	"archive/zip"
 	"bytes"
-	"compress/gzip"
 	"context"
 	"crypto/rand"
-	"errors"
 	"fmt"
 	"io"
 	"testing"
@@ -51,8 +48,7 @@ func createFixture(t *testing.T) fixture {
 
 // buildRideFile returns a FIT file that is a duplicate only of those with the same index.
 func buildRideFile(name string, index int) apitest.File {
-	start := monday.Add(time.Duration(index) * 10 * time.Minute)
-	return apitest.File{Name: name, Content: activitytest.EncodeFIT(apitest.BuildRide(start, apitest.TwoCells...))}
+	return apitest.BuildFITFile(name, monday.Add(time.Duration(index)*10*time.Minute))
 }
 
 func buildRideFiles(fileCount int) []apitest.File {
@@ -70,37 +66,20 @@ func buildPhoto(name string, byteCount int) apitest.File {
 	return apitest.File{Name: name, Content: content}
 }
 
-func (f fixture) buildZip(name string, files ...apitest.File) apitest.File {
-	var buffer bytes.Buffer
-	writer := zip.NewWriter(&buffer)
-	for _, file := range files {
-		entry, err := writer.Create(file.Name)
-		apitest.RequireNoError(f.t, err)
-		_, err = entry.Write(file.Content)
-		apitest.RequireNoError(f.t, err)
-	}
-	apitest.RequireNoError(f.t, writer.Close())
-	return apitest.File{Name: name, Content: buffer.Bytes()}
-}
-
-func (f fixture) compressFile(file apitest.File) apitest.File {
-	var buffer bytes.Buffer
-	writer := gzip.NewWriter(&buffer)
-	_, err := writer.Write(file.Content)
-	apitest.RequireNoError(f.t, errors.Join(err, writer.Close()))
-	return apitest.File{Name: file.Name + ".gz", Content: buffer.Bytes()}
+func compressFile(file apitest.File) apitest.File {
+	return apitest.File{Name: file.Name + ".gz", Content: activitytest.CompressFile(file.Content)}
 }
 
 // importArchive uploads a zip of files and waits for its job.
 func (f fixture) importArchive(files ...apitest.File) report {
-	f.user.UploadFiles(f.buildZip("export.zip", files...)).RequireSuccess()
+	f.user.UploadFiles(f.BuildZip("export.zip", files...)).RequireSuccess()
 	return f.waitForReport(f.user)
 }
 
 // storeArchive stops the server, so that no job runs, and stores a zip of files through the service.
 func (f fixture) storeArchive(files ...apitest.File) db.ID {
 	f.Stop()
-	importID, err := f.storeContent(f.t.Context(), bytes.NewReader(f.buildZip("export.zip", files...).Content))
+	importID, err := f.storeContent(f.t.Context(), bytes.NewReader(f.BuildZip("export.zip", files...).Content))
 	apitest.RequireNoError(f.t, err)
 	return importID
 }

@@ -20,7 +20,7 @@ func TestImportStopsAtTwentyThousandRides(t *testing.T) {
 	f := createFixture(t)
 	importID := f.storeArchive(buildRideFiles(5)...)
 
-	f.execute("INSERT INTO archive_result_counts VALUES ($1, 'imported', 19998)", importID)
+	f.ExecuteSQL("INSERT INTO archive_result_counts VALUES ($1, 'imported', 19998)", importID)
 
 	expected := report{api.ArchiveImportStatusFailed, 5, 2, resultCounts{"imported": 20_000, "limit_exceeded": 3}}
 	apitest.AssertEqual(t, expected, f.resumeOnPeer())
@@ -33,7 +33,7 @@ func TestFourthPendingArchiveIsRefused(t *testing.T) {
 		f.storeArchive()
 	}
 
-	_, err := f.storeContent(t.Context(), bytes.NewReader(f.buildZip("export.zip").Content))
+	_, err := f.storeContent(t.Context(), bytes.NewReader(f.BuildZip("export.zip").Content))
 
 	apitest.AssertEqual(t, true, errors.Is(err, activity.ErrLimitExceeded))
 }
@@ -43,7 +43,7 @@ func TestArchiveWithAnOversizedDirectoryIsRefusedAtOnce(t *testing.T) {
 	f := createFixture(t)
 	entries := slices.Repeat([]apitest.File{{Name: strings.Repeat("a", 65_000) + "/"}}, 260)
 
-	actual := apitest.Decode[api.UploadReport](f.user.UploadFiles(f.buildZip("export.zip", entries...)))
+	actual := apitest.Decode[api.UploadReport](f.user.UploadFiles(f.BuildZip("export.zip", entries...)))
 
 	expected := api.UploadReport{Results: []api.ImportOutcome{{FileName: new("export.zip"), Result: activity.ResultLimitExceeded}}}
 	apitest.AssertEqual(t, expected, actual)
@@ -79,7 +79,7 @@ func TestChunksOfAnAbortedUploadAreDeleted(t *testing.T) {
 func TestPurgeDeletesOldImportsAndTheUploadsOfKilledProcesses(t *testing.T) {
 	t.Parallel()
 	f := createFixture(t)
-	f.execute(`INSERT INTO archive_imports (user_id, file_name, status, created_at) VALUES
+	f.ExecuteSQL(`INSERT INTO archive_imports (user_id, file_name, status, created_at) VALUES
 		($1, 'expired', 'completed', $2::timestamptz - interval '8 days'),
 		($1, 'retained', 'completed', $2 - interval '6 days'),
 		($1, 'expired', 'uploading', $2 - interval '4 hours'),

@@ -19,7 +19,7 @@ import (
 func TestAnotherInstanceResumesInsideANestedZip(t *testing.T) {
 	t.Parallel()
 	f := createFixture(t)
-	importID := f.storeArchive(f.buildZip("part.zip", buildRideFiles(20)...))
+	importID := f.storeArchive(f.BuildZip("part.zip", buildRideFiles(20)...))
 	f.runSteps(importID, 3)
 	apitest.AssertEqual(t, 8, f.CountRows("SELECT count(*) FROM rides"))
 
@@ -30,24 +30,24 @@ func TestFailedTransactionStoresNeitherTheRideNorItsCount(t *testing.T) {
 	t.Parallel()
 	f := createFixture(t)
 	importID := f.storeArchive(buildRideFiles(5)...)
-	f.execute("ALTER TABLE archive_result_counts ADD CONSTRAINT injected_fault CHECK (activity_count < 3)")
+	f.ExecuteSQL("ALTER TABLE archive_result_counts ADD CONSTRAINT injected_fault CHECK (activity_count < 3)")
 	_, err := f.Archives.RunBatch(t.Context(), importID, time.Hour)
 	apitest.AssertEqual(t, true, db.HasErrorCode(err, pgerrcode.CheckViolation))
 
-	f.execute("ALTER TABLE archive_result_counts DROP CONSTRAINT injected_fault")
+	f.ExecuteSQL("ALTER TABLE archive_result_counts DROP CONSTRAINT injected_fault")
 
 	apitest.AssertEqual(t, buildCompletedReport(5, resultCounts{"imported": 5}), f.resumeOnPeer())
 }
 
-func TestUnavailableChunkIsRetriedAndNotTakenForADamagedFile(t *testing.T) {
+func TestUnavailableChunkIsRetriedAndNotReportedAsCorrupt(t *testing.T) {
 	t.Parallel()
 	f := createFixture(t)
 	importID := f.storeArchive(buildRideFile("ride.fit", 0), buildPhoto("photo.jpg", 2<<20))
-	f.execute("UPDATE archive_chunks SET chunk_index = -1 WHERE chunk_index = 0")
+	f.ExecuteSQL("UPDATE archive_chunks SET chunk_index = -1 WHERE chunk_index = 0")
 	isDone, _ := f.Archives.RunBatch(t.Context(), importID, time.Hour)
 	apitest.AssertEqual(t, false, isDone)
 
-	f.execute("UPDATE archive_chunks SET chunk_index = 0 WHERE chunk_index = -1")
+	f.ExecuteSQL("UPDATE archive_chunks SET chunk_index = 0 WHERE chunk_index = -1")
 
 	apitest.AssertEqual(t, buildCompletedReport(1, resultCounts{"imported": 1}), f.resumeOnPeer())
 }
@@ -72,7 +72,7 @@ func TestImportFailsWithItsJobsLastAttempt(t *testing.T) {
 	t.Parallel()
 	f := createFixture(t)
 	arguments := archive.ImportArgs{UserID: f.user.ID, ImportID: f.storeArchive(buildRideFiles(1)...)}
-	f.execute("DELETE FROM archive_chunks")
+	f.ExecuteSQL("DELETE FROM archive_chunks")
 
 	err := f.Archives.WorkImport(t.Context(), &river.Job[archive.ImportArgs]{JobRow: &rivertype.JobRow{Attempt: 8, MaxAttempts: 8}, Args: arguments})
 
@@ -95,16 +95,10 @@ func TestImportOfADeletedAccountIsDone(t *testing.T) {
 	t.Parallel()
 	f := createFixture(t)
 	importID := f.storeArchive(buildRideFiles(1)...)
-	f.execute("DELETE FROM users")
+	f.ExecuteSQL("DELETE FROM users")
 
 	isDone, err := f.Archives.RunBatch(t.Context(), importID, time.Hour)
 
 	apitest.RequireNoError(t, err)
 	apitest.AssertEqual(t, true, isDone)
-}
-
-func (f fixture) execute(statement string, arguments ...any) {
-	f.t.Helper()
-	_, err := f.Database.Pool.Exec(f.t.Context(), statement, arguments...)
-	apitest.RequireNoError(f.t, err)
 }

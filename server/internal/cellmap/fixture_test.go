@@ -20,9 +20,9 @@ type rivals struct {
 	anna, ben apitest.Client
 }
 
-func createRivals(t *testing.T) rivals {
+func createRivals(t *testing.T, options ...apitest.Option) rivals {
 	t.Helper()
-	server := apitest.NewServer(t)
+	server := apitest.NewServer(t, options...)
 	return rivals{Server: server, anna: server.CreateUser("Anna"), ben: server.CreateUser("Ben")}
 }
 

@@ -12,7 +12,7 @@ import (
 	"spokeland/internal/httpapi/api"
 )
 
-func TestCheck7ResetEmptiesTheWeeklyMapAndKeepsTheExploredCells(t *testing.T) {
+func TestResetEmptiesTheWeeklyMapAndKeepsTheExploredCells(t *testing.T) {
 	t.Parallel()
 	f := createRivals(t)
 	f.anna.UploadRide(monday, twoCells...)

@@ -10,17 +10,13 @@ import (
 	"spokeland/internal/httpapi/api"
 )
 
-func setVisibility(client apitest.Client, visibility api.Visibility) {
-	client.UpdateProfile(api.ProfileUpdate{Visibility: &visibility})
-}
-
-func TestCheck9PrivateOwnerIsAnonymizedInTheRanking(t *testing.T) {
+func TestPrivateOwnerIsAnonymizedInTheRanking(t *testing.T) {
 	t.Parallel()
 	f := createRivals(t)
 	f.ben.JoinPack(f.anna.CreatePack("Commuters"))
 	f.anna.UploadRide(monday, twoCells...)
 
-	setVisibility(f.anna, api.VisibilityPrivate)
+	f.anna.SetVisibility(api.VisibilityPrivate)
 
 	expected := api.CellEntry{IsAnonymized: true, TraversalCount: 1}
 	expected.ID.SetNull()
@@ -34,7 +30,7 @@ func TestCheck9PrivateOwnerIsAnonymizedInTheRanking(t *testing.T) {
 func TestPrivateUserSeesTheirOwnCells(t *testing.T) {
 	t.Parallel()
 	f := createRivals(t)
-	setVisibility(f.anna, api.VisibilityPrivate)
+	f.anna.SetVisibility(api.VisibilityPrivate)
 
 	f.anna.UploadRide(monday, twoCells...)
 
@@ -46,7 +42,7 @@ func TestHiddenUsersFormOneOwnerAndOnlyWhereTheViewerRode(t *testing.T) {
 	t.Parallel()
 	f := createRivals(t)
 	for index, hidden := range []apitest.Client{f.ben, f.CreateUser("Cleo")} {
-		setVisibility(hidden, api.VisibilityPrivate)
+		hidden.SetVisibility(api.VisibilityPrivate)
 		hidden.UploadRide(monday, listRow(1-index)...)
 	}
 	apitest.AssertEqual(t, nil, f.anna.GetOwnedCells(""))
@@ -60,7 +56,7 @@ func TestHiddenUsersFormOneOwnerAndOnlyWhereTheViewerRode(t *testing.T) {
 func TestPacksVisibilityShowsCellsOnlyWhileAPackIsShared(t *testing.T) {
 	t.Parallel()
 	f := createRivals(t)
-	setVisibility(f.anna, api.VisibilityPacks)
+	f.anna.SetVisibility(api.VisibilityPacks)
 	f.anna.UploadRide(monday, twoCells...)
 	pack := f.anna.CreatePack("Commuters")
 
@@ -88,7 +84,7 @@ func TestPackMapShowsTheAssignedRidesOfAPrivateMember(t *testing.T) {
 	f := createRivals(t)
 	pack := f.anna.CreatePack("Commuters")
 	f.ben.JoinPack(pack)
-	setVisibility(f.ben, api.VisibilityPrivate)
+	f.ben.SetVisibility(api.VisibilityPrivate)
 	f.ben.UploadRide(monday, listRow(1)...)
 
 	f.ben.AssignRide(f.ben.UploadRide(tuesday, twoCells...), pack.ID)

@@ -20,7 +20,7 @@ func formatEntries(ranking api.CellRanking) []string {
 	return entries
 }
 
-func TestCheck5TieGoesToWhoeverReachedTheTotalFirstOnTheRoad(t *testing.T) {
+func TestTieGoesToWhoeverReachedTheTotalFirstOnTheRoad(t *testing.T) {
 	t.Parallel()
 	f := createRivals(t)
 	f.ben.UploadHourlyRides(2, monday, twoCells...)
@@ -87,10 +87,9 @@ func TestRankingOfAMalformedCellIDIsRefused(t *testing.T) {
 
 func TestRankingsAreRateLimitedForEachViewer(t *testing.T) {
 	t.Parallel()
-	f := createRivals(t)
+	f := createRivals(t, apitest.WithStoppedClock)
 	for range 120 {
 		f.anna.GetCellRanking(apitest.BerlinCell)
-		f.Clock.Set(apitest.StartTime)
 	}
 
 	f.anna.Get("/cells/33U-389-5819").RequireError(apperror.RateLimited)

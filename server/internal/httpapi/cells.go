@@ -9,7 +9,6 @@ import (
 	"spokeland/internal/cellmap"
 	"spokeland/internal/city"
 	"spokeland/internal/db"
-	"spokeland/internal/grid"
 	"spokeland/internal/httpapi/api"
 	"spokeland/internal/week"
 )
@@ -104,14 +103,6 @@ func (h *handler) loadCellMap(ctx context.Context, view cellmap.View, area cellm
 	return h.CellMaps.GetWeekMap(ctx, view, area, key)
 }
 
-// convertCellIDs never returns nil, which JSON would encode as null.
-func convertCellIDs(cellIDs []grid.CellID) api.CellIDs {
-	if cellIDs == nil {
-		return api.CellIDs{}
-	}
-	return cellIDs
-}
-
 func convertCellOwner(owner cellmap.Owner) api.CellOwner {
 	return api.CellOwner{
 		ID:           nullifyZero(owner.ID),
@@ -130,12 +121,4 @@ func convertCellEntry(entry cellmap.Entry) api.CellEntry {
 		IsAnonymized:   entry.IsAnonymized(),
 		TraversalCount: entry.TraversalCount,
 	}
-}
-
-func nullifyZero[T comparable](value T) nullable.Nullable[T] {
-	var zero T
-	if value == zero {
-		return nullable.NewNullNullable[T]()
-	}
-	return nullable.NewNullableWithValue(value)
 }

@@ -11,15 +11,15 @@ func (h *handler) SearchCities(_ context.Context, request api.SearchCitiesReques
 	return api.SearchCities200JSONResponse(mapSlice(city.Search(request.Params.Q), convertCity)), nil
 }
 
-func convertCity(source *city.City) api.City {
+func convertCity(found *city.City) api.City {
 	return api.City{
-		ID:          source.ID,
-		Name:        source.Name,
-		Region:      source.Region,
-		CountryCode: source.CountryCode,
-		CountryName: source.CountryName,
-		Lat:         source.Lat,
-		Lon:         source.Lon,
-		TimeZone:    source.Location.String(),
+		ID:          found.ID,
+		Name:        found.Name,
+		Region:      found.Region,
+		CountryCode: found.CountryCode,
+		CountryName: found.CountryName,
+		Lat:         found.Lat,
+		Lon:         found.Lon,
+		TimeZone:    found.Location.String(),
 	}
 }

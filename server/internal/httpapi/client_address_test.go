@@ -5,7 +5,7 @@ import (
 	"testing"
 )
 
-func TestFindClientAddress(t *testing.T) {
+func TestClientAddressIsThePeersUnlessAProxyHeaderIsConfigured(t *testing.T) {
 	for _, test := range []struct{ name, peer, forwardedFor, proxyHeader, expected string }{
 		{"ignores the header unless configured", "192.0.2.1:5000", "198.51.100.7", "", "192.0.2.1"},
 		{"takes the proxy's own entry", "192.0.2.1:5000", "203.0.113.9, 198.51.100.7", "X-Forwarded-For", "198.51.100.7"},

@@ -1,6 +1,12 @@
 package httpapi
 
-import "spokeland/internal/paging"
+import (
+	"github.com/oapi-codegen/nullable"
+
+	"spokeland/internal/grid"
+	"spokeland/internal/httpapi/api"
+	"spokeland/internal/paging"
+)
 
 // mapSlice converts each item. The result is never nil, which JSON would encode as null.
 func mapSlice[From, To any](items []From, convert func(From) To) []To {
@@ -18,6 +24,23 @@ func omitZero[T comparable](value T) *T {
 		return nil
 	}
 	return &value
+}
+
+// nullifyZero returns JSON's null for the zero value.
+func nullifyZero[T comparable](value T) nullable.Nullable[T] {
+	var zero T
+	if value == zero {
+		return nullable.NewNullNullable[T]()
+	}
+	return nullable.NewNullableWithValue(value)
+}
+
+// convertCellIDs never returns nil, which JSON would encode as null.
+func convertCellIDs(cellIDs []grid.CellID) api.CellIDs {
+	if cellIDs == nil {
+		return api.CellIDs{}
+	}
+	return cellIDs
 }
 
 // getOrZero returns the value of an optional request field, or the zero value if it is absent.

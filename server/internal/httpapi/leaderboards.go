@@ -24,15 +24,15 @@ func (h *handler) GetLeaderboard(ctx context.Context, request api.GetLeaderboard
 	}, nil
 }
 
-func convertLeaderboardRow(source leaderboard.Row) api.LeaderboardRow {
-	return api.LeaderboardRow{ID: source.OwnerID, Rank: source.Rank, Name: source.Name, Color: source.Color, CellCount: source.CellCount}
+func convertLeaderboardRow(row leaderboard.Row) api.LeaderboardRow {
+	return api.LeaderboardRow{ID: row.OwnerID, Rank: row.Rank, Name: row.Name, Color: row.Color, CellCount: row.CellCount}
 }
 
-func convertPinnedRow(source leaderboard.PinnedRow) api.PinnedRow {
+func convertPinnedRow(row leaderboard.PinnedRow) api.PinnedRow {
 	result := api.PinnedRow{
-		ID: source.OwnerID, Rank: omitZero(source.Rank), Name: source.Name, Color: source.Color, CellCount: source.CellCount,
+		ID: row.OwnerID, Rank: omitZero(row.Rank), Name: row.Name, Color: row.Color, CellCount: row.CellCount,
 	}
-	if rival := source.NextRival; rival != nil {
+	if rival := row.NextRival; rival != nil {
 		result.NextRival = &api.Rival{Name: rival.Name, CellCount: rival.CellCount}
 	}
 	return result

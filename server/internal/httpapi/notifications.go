@@ -23,6 +23,6 @@ func (h *handler) AcknowledgeNotifications(ctx context.Context, request api.Ackn
 	return api.AcknowledgeNotifications204Response{}, h.Notifications.Acknowledge(ctx, getViewer(ctx).ID, request.Params.ThroughID)
 }
 
-func convertNotification(source notification.Notification) api.Notification {
-	return api.Notification{ID: source.ID, Title: source.Title, Body: source.Body, CellID: source.CellID, CreatedAt: source.CreatedAt}
+func convertNotification(stored notification.Notification) api.Notification {
+	return api.Notification{ID: stored.ID, Title: stored.Title, Body: stored.Body, CellID: stored.CellID, CreatedAt: stored.CreatedAt}
 }

@@ -59,22 +59,22 @@ func (h *handler) RemovePackMember(ctx context.Context, request api.RemovePackMe
 	return api.RemovePackMember204Response{}, h.Packs.RemoveMember(ctx, getViewer(ctx).ID, request.PackID, request.UserID)
 }
 
-func convertPack(source pack.Summary) api.Pack {
+func convertPack(summary pack.Summary) api.Pack {
 	return api.Pack{
-		ID:                   source.Pack.ID,
-		Name:                 source.Pack.Name,
-		Color:                source.Pack.Color,
-		OwnerID:              source.Pack.OwnerID,
-		InviteCode:           source.Pack.InviteCode,
-		MemberCount:          source.MemberCount,
-		IsDisclosureAccepted: source.IsDisclosureAccepted,
-		ResetsAt:             source.ResetsAt,
-		OwnedCellCount:       source.OwnedCellCount,
-		Rank:                 omitZero(source.Rank),
-		ExploredCellCount:    source.ExploredCellCount,
+		ID:                   summary.Pack.ID,
+		Name:                 summary.Pack.Name,
+		Color:                summary.Pack.Color,
+		OwnerID:              summary.Pack.OwnerID,
+		InviteCode:           summary.Pack.InviteCode,
+		MemberCount:          summary.MemberCount,
+		IsDisclosureAccepted: summary.IsDisclosureAccepted,
+		ResetsAt:             summary.ResetsAt,
+		OwnedCellCount:       summary.OwnedCellCount,
+		Rank:                 omitZero(summary.Rank),
+		ExploredCellCount:    summary.ExploredCellCount,
 	}
 }
 
-func convertPackMember(source db.ListPackMembersRow) api.PackMember {
-	return api.PackMember{ID: source.ID, DisplayName: source.DisplayName, Color: source.Color, TraversalCount: source.TraversalCount}
+func convertPackMember(member db.ListPackMembersRow) api.PackMember {
+	return api.PackMember{ID: member.ID, DisplayName: member.DisplayName, Color: member.Color, TraversalCount: member.TraversalCount}
 }

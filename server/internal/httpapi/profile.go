@@ -43,33 +43,33 @@ func (h *handler) CheckDisplayName(ctx context.Context, request api.CheckDisplay
 	return api.CheckDisplayName204Response{}, h.Profiles.CheckDisplayName(ctx, getViewer(ctx).ID, request.Params.DisplayName)
 }
 
-func convertProfile(source profile.Profile) api.Profile {
+func convertProfile(account profile.Profile) api.Profile {
 	result := api.Profile{
-		ID:                             source.ID,
-		Email:                          source.Email,
-		IsOnboarded:                    source.IsOnboarded(),
-		DisplayName:                    omitZero(source.DisplayName),
-		Color:                          omitZero(source.Color),
-		Visibility:                     api.Visibility(source.Visibility),
-		DefaultPackID:                  source.DefaultPackID,
-		IsCellTakenNotificationEnabled: source.IsCellTakenNotificationEnabled,
-		IsSundayReminderEnabled:        source.IsSundayReminderEnabled,
-		LastRecapWeekKey:               omitZero(source.LastRecapWeekKey),
-		Level:                          source.Level.Number,
-		LevelThreshold:                 source.Level.Threshold,
-		NextLevelThreshold:             source.Level.NextThreshold,
-		WeekKey:                        source.Week.Key,
-		ResetsAt:                       source.Week.EndsAt,
-		ReminderTimes:                  source.ReminderTimes,
+		ID:                             account.ID,
+		Email:                          account.Email,
+		IsOnboarded:                    account.IsOnboarded(),
+		DisplayName:                    omitZero(account.DisplayName),
+		Color:                          omitZero(account.Color),
+		Visibility:                     api.Visibility(account.Visibility),
+		DefaultPackID:                  account.DefaultPackID,
+		IsCellTakenNotificationEnabled: account.IsCellTakenNotificationEnabled,
+		IsSundayReminderEnabled:        account.IsSundayReminderEnabled,
+		LastRecapWeekKey:               omitZero(account.LastRecapWeekKey),
+		Level:                          account.Level.Number,
+		LevelThreshold:                 account.Level.Threshold,
+		NextLevelThreshold:             account.Level.NextThreshold,
+		WeekKey:                        account.Week.Key,
+		ResetsAt:                       account.Week.EndsAt,
+		ReminderTimes:                  account.ReminderTimes,
 		Stats: api.Stats{
-			DistinctCells: source.Stats.ExploredCellCount,
-			Rides:         source.Stats.RideCount,
-			DistanceM:     source.Stats.DistanceM,
-			Rings:         source.Stats.RingCount,
+			DistinctCells: account.Stats.ExploredCellCount,
+			Rides:         account.Stats.RideCount,
+			DistanceM:     account.Stats.DistanceM,
+			Rings:         account.Stats.RingCount,
 		},
 	}
-	if source.HomeCity != nil {
-		result.HomeCity = new(convertCity(source.HomeCity))
+	if account.HomeCity != nil {
+		result.HomeCity = new(convertCity(account.HomeCity))
 	}
 	return result
 }

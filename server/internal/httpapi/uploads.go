@@ -21,13 +21,6 @@ const (
 	maxUploadResultCount = 5000
 )
 
-var archiveStatuses = map[db.ArchiveStatus]api.ArchiveImportStatus{
-	db.ArchiveStatusCounting:  api.ArchiveImportStatusRunning,
-	db.ArchiveStatusImporting: api.ArchiveImportStatusRunning,
-	db.ArchiveStatusCompleted: api.ArchiveImportStatusCompleted,
-	db.ArchiveStatusFailed:    api.ArchiveImportStatusFailed,
-}
-
 func (h *handler) UploadRides(ctx context.Context, request api.UploadRidesRequestObject) (api.UploadRidesResponseObject, error) {
 	origin := ride.Origin{UserID: getViewer(ctx).ID, Source: db.SourceFile, ReceivedAt: h.Now()}
 	report := api.UploadReport{Results: []api.ImportOutcome{}, ArchiveImportIDs: []db.ID{}}
@@ -100,23 +93,4 @@ func appendOutcomes(report *api.UploadReport, fileName string, outcomes ...ride.
 
 func convertOutcome(outcome ride.Outcome) api.ImportOutcome {
 	return api.ImportOutcome{Result: outcome.Result, RideID: omitZero(outcome.RideID)}
-}
-
-func (h *handler) ListArchiveImports(ctx context.Context, _ api.ListArchiveImportsRequestObject) (api.ListArchiveImportsResponseObject, error) {
-	imports, err := h.Archives.List(ctx, getViewer(ctx).ID)
-	return api.ListArchiveImports200JSONResponse(mapSlice(imports, convertArchiveImport)), err
-}
-
-func convertArchiveImport(source archive.Import) api.ArchiveImport {
-	return api.ArchiveImport{
-		ID:                 source.ID,
-		FileName:           source.FileName,
-		Status:             archiveStatuses[source.Status],
-		CreatedAt:          source.CreatedAt,
-		FileCount:          source.FileCount,
-		ProcessedFileCount: source.ProcessedFileCount,
-		ResultCounts: mapSlice(source.ResultCounts, func(counted db.ArchiveResultCount) api.ResultCount {
-			return api.ResultCount{Result: activity.Result(counted.Result), Count: counted.ActivityCount}
-		}),
-	}
 }

@@ -32,6 +32,7 @@ func TestStopLetsARunningJobFinish(t *testing.T) {
 	started, finished := make(chan struct{}), make(chan error, 1)
 	queue := startQueue(t, dbtest.CreateURL(t), func(ctx context.Context, _ *river.Job[testArgs]) error {
 		close(started)
+		// Stop gives no signal that it has begun. A job that ends before then passes too, so this cannot fail by chance.
 		time.Sleep(200 * time.Millisecond)
 		finished <- ctx.Err()
 		return nil

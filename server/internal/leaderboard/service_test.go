@@ -133,7 +133,7 @@ func TestUserIsListedOnlyInTheirHomeCity(t *testing.T) {
 	t.Parallel()
 	users := createOwners(apitest.NewServer(t), 3, 2)
 
-	users[0].UpdateProfile(api.ProfileUpdate{HomeCityID: new(apitest.LondonID)})
+	users[0].SetHomeCity(apitest.LondonID)
 
 	for _, query := range []string{weeklyUsers, allTimeUsers} {
 		assertRows(t, users[0], query, "1. User 0: 3")
@@ -144,7 +144,7 @@ func TestUserIsListedOnlyInTheirHomeCity(t *testing.T) {
 func TestPrivateUserIsListedByName(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
-	createOwners(server, 3)[0].UpdateProfile(api.ProfileUpdate{Visibility: new(api.VisibilityPrivate)})
+	createOwners(server, 3)[0].SetVisibility(api.VisibilityPrivate)
 
 	assertRows(t, server.CreateUser("Ada"), weeklyUsers, "1. User 0: 3")
 }
@@ -165,7 +165,7 @@ func TestPackIsListedOnceInEachCityWithAMember(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	ada, londoner := server.CreateUser("Ada"), server.CreateUser("Ben")
-	londoner.UpdateProfile(api.ProfileUpdate{HomeCityID: new(apitest.LondonID)})
+	londoner.SetHomeCity(apitest.LondonID)
 	pack := ada.CreatePack("Night Owls")
 	ada.AssignRide(uploadRow(ada, 0, 3), pack.ID)
 	assertRows(t, londoner, weeklyPacks)

@@ -23,23 +23,23 @@ var (
 	eastCell = westCell.Offset(2, 0)
 )
 
-// contest has an owner with one traversal in each of the three cells from westCell to eastCell.
-type contest struct {
+// fixture has an owner with one traversal in each of the three cells from westCell to eastCell.
+type fixture struct {
 	*apitest.Server
 	owner, taker apitest.Client
 }
 
-func createContest(t *testing.T, options ...apitest.Option) contest {
+func createFixture(t *testing.T, options ...apitest.Option) fixture {
 	server := apitest.NewServer(t, options...)
-	result := contest{Server: server, owner: server.CreateUser("Ada"), taker: server.CreateUser("Ben")}
+	result := fixture{Server: server, owner: server.CreateUser("Ada"), taker: server.CreateUser("Ben")}
 	result.owner.UploadRide(apitest.StartTime.Add(-time.Hour), westCell, eastCell)
 	return result
 }
 
 // takeCells wins each cell on the way by having ridden it earlier than the owner.
-func (c contest) takeCells(waypoints ...grid.CellID) {
-	c.taker.UploadRide(apitest.StartTime.Add(-2*time.Hour), waypoints...)
-	c.WaitUntilNotificationsSent()
+func (f fixture) takeCells(waypoints ...grid.CellID) {
+	f.taker.UploadRide(apitest.StartTime.Add(-2*time.Hour), waypoints...)
+	f.WaitUntilNotificationsSent()
 }
 
 func listBodies(client apitest.Client) []string {
@@ -57,93 +57,93 @@ func setNotificationsEnabled(client apitest.Client, isEnabled bool) {
 func TestTakenCellGoesThroughThePushSender(t *testing.T) {
 	t.Parallel()
 	sender := &fake.PushSender{}
-	game := createContest(t, func(options *app.Options) { options.WrapPushSender = sender.Wrap })
+	f := createFixture(t, func(options *app.Options) { options.WrapPushSender = sender.Wrap })
 
-	game.takeCells(eastCell, eastCell.Offset(0, 1))
+	f.takeCells(eastCell, eastCell.Offset(0, 1))
 
 	apitest.AssertEqual(t, []fake.SentNotification{{
-		UserID: game.owner.ID, Title: "Your cell was taken", Body: fmt.Sprintf("Ben took your square %s.", eastCell), CellID: eastCell,
+		UserID: f.owner.ID, Title: "Your cell was taken", Body: fmt.Sprintf("Ben took your square %s.", eastCell), CellID: eastCell,
 	}}, sender.ListNotifications())
 }
 
 func TestOneImportNotifiesEachFormerOwnerOnce(t *testing.T) {
 	t.Parallel()
-	game := createContest(t)
-	cleo, cleoCell := game.CreateUser("Cleo"), eastCell.Offset(1, 0)
+	f := createFixture(t)
+	cleo, cleoCell := f.CreateUser("Cleo"), eastCell.Offset(1, 0)
 	cleo.UploadRide(apitest.StartTime.Add(-time.Hour), cleoCell, cleoCell.Offset(0, 1))
 
-	game.takeCells(westCell, cleoCell)
+	f.takeCells(westCell, cleoCell)
 
-	apitest.AssertEqual(t, []string{fmt.Sprintf("Ben took 3 of your squares, including %s.", westCell)}, listBodies(game.owner))
+	apitest.AssertEqual(t, []string{fmt.Sprintf("Ben took 3 of your squares, including %s.", westCell)}, listBodies(f.owner))
 	apitest.AssertEqual(t, []string{fmt.Sprintf("Ben took your square %s.", cleoCell)}, listBodies(cleo))
-	apitest.AssertEqual(t, nil, listBodies(game.taker))
+	apitest.AssertEqual(t, nil, listBodies(f.taker))
 }
 
 func TestRideThatTakesNoCellNotifiesNobody(t *testing.T) {
 	t.Parallel()
-	game := createContest(t)
+	f := createFixture(t)
 
-	game.taker.UploadRide(apitest.StartTime.Add(-30*time.Minute), westCell, eastCell)
-	game.WaitUntilNotificationsSent()
+	f.taker.UploadRide(apitest.StartTime.Add(-30*time.Minute), westCell, eastCell)
+	f.WaitUntilNotificationsSent()
 
-	apitest.AssertEqual(t, nil, listBodies(game.owner))
+	apitest.AssertEqual(t, nil, listBodies(f.owner))
 }
 
 func TestNotificationReachesSocketOnAnotherInstance(t *testing.T) {
 	t.Parallel()
-	game := createContest(t)
-	socket := game.owner.WithServer(game.NewPeer()).OpenSocket()
+	f := createFixture(t)
+	socket := f.owner.WithServer(f.NewPeer()).OpenSocket()
 
-	game.takeCells(westCell, eastCell)
+	f.takeCells(westCell, eastCell)
 
 	socket.WaitForTopics(realtime.TopicNotifications)
-	apitest.AssertEqual(t, 1, len(game.owner.ListNotifications()))
+	apitest.AssertEqual(t, 1, len(f.owner.ListNotifications()))
 }
 
 func TestCellTakenWhileDisabledIsNeverNotified(t *testing.T) {
 	t.Parallel()
-	game := createContest(t)
-	setNotificationsEnabled(game.owner, false)
+	f := createFixture(t)
+	setNotificationsEnabled(f.owner, false)
 
-	game.takeCells(westCell, eastCell)
+	f.takeCells(westCell, eastCell)
 
-	setNotificationsEnabled(game.owner, true)
-	apitest.AssertEqual(t, nil, listBodies(game.owner))
+	setNotificationsEnabled(f.owner, true)
+	apitest.AssertEqual(t, nil, listBodies(f.owner))
 }
 
 func TestDisablingHidesUnreadNotifications(t *testing.T) {
 	t.Parallel()
-	game := createContest(t)
-	game.takeCells(westCell, eastCell)
+	f := createFixture(t)
+	f.takeCells(westCell, eastCell)
 
-	setNotificationsEnabled(game.owner, false)
+	setNotificationsEnabled(f.owner, false)
 
-	apitest.AssertEqual(t, nil, listBodies(game.owner))
+	apitest.AssertEqual(t, nil, listBodies(f.owner))
 }
 
 func TestPushSenderDoesNotReceiveTheNameOfPrivateTaker(t *testing.T) {
 	t.Parallel()
 	sender := &fake.PushSender{}
-	game := createContest(t, func(options *app.Options) { options.WrapPushSender = sender.Wrap })
-	game.taker.UpdateProfile(api.ProfileUpdate{Visibility: new(api.VisibilityPrivate)})
+	f := createFixture(t, func(options *app.Options) { options.WrapPushSender = sender.Wrap })
+	f.taker.SetVisibility(api.VisibilityPrivate)
 
-	game.takeCells(eastCell, eastCell.Offset(0, 1))
+	f.takeCells(eastCell, eastCell.Offset(0, 1))
 
 	apitest.AssertEqual(t, fmt.Sprintf("A hidden rider took your square %s.", eastCell), sender.ListNotifications()[0].Body)
 }
 
 func TestTakerIsNamedByVisibilityAtTheTimeOfReading(t *testing.T) {
 	t.Parallel()
-	game := createContest(t)
-	game.takeCells(eastCell, eastCell.Offset(0, 1))
+	f := createFixture(t)
+	f.takeCells(eastCell, eastCell.Offset(0, 1))
 	assertTakerName := func(visibility api.Visibility, expected string) {
 		t.Helper()
-		game.taker.UpdateProfile(api.ProfileUpdate{Visibility: &visibility})
-		apitest.AssertEqual(t, []string{fmt.Sprintf("%s took your square %s.", expected, eastCell)}, listBodies(game.owner))
+		f.taker.SetVisibility(visibility)
+		apitest.AssertEqual(t, []string{fmt.Sprintf("%s took your square %s.", expected, eastCell)}, listBodies(f.owner))
 	}
 
 	assertTakerName(api.VisibilityPacks, "A hidden rider")
-	game.taker.JoinPack(game.owner.CreatePack("Night Owls"))
+	f.taker.JoinPack(f.owner.CreatePack("Night Owls"))
 	assertTakerName(api.VisibilityPacks, "Ben")
 	assertTakerName(api.VisibilityPrivate, "A hidden rider")
 }
@@ -164,29 +164,29 @@ func (s *failingSender) Send(ctx context.Context, userID db.ID, message notifica
 
 func TestFailedSendIsRetriedAndStoredOnce(t *testing.T) {
 	t.Parallel()
-	game := createContest(t, func(options *app.Options) {
+	f := createFixture(t, func(options *app.Options) {
 		options.WrapPushSender = func(next notification.PushSender) notification.PushSender { return &failingSender{PushSender: next} }
 	})
 
-	game.takeCells(westCell, eastCell)
+	f.takeCells(westCell, eastCell)
 
-	apitest.AssertEqual(t, 1, len(game.owner.ListNotifications()))
+	apitest.AssertEqual(t, 1, len(f.owner.ListNotifications()))
 }
 
 // sendMessages stores notifications for the owner whose cell counts are 2, 3 and so on.
-func (c contest) sendMessages(t *testing.T, messageCount int) {
+func (f fixture) sendMessages(t *testing.T, messageCount int) {
 	for index := range messageCount {
-		message := notification.Message{Loss: notification.Loss{TakerID: c.taker.ID, CellID: westCell, CellCount: index + 2}}
-		apitest.RequireNoError(t, c.Notifications.Sender.Send(t.Context(), c.owner.ID, message))
+		message := notification.Message{Loss: notification.Loss{TakerID: f.taker.ID, CellID: westCell, CellCount: index + 2}}
+		apitest.RequireNoError(t, f.Notifications.Sender.Send(t.Context(), f.owner.ID, message))
 	}
 }
 
 func TestListHoldsTheNewestFiftyOldestFirst(t *testing.T) {
 	t.Parallel()
-	game := createContest(t)
-	game.sendMessages(t, 51)
+	f := createFixture(t)
+	f.sendMessages(t, 51)
 
-	bodies := listBodies(game.owner)
+	bodies := listBodies(f.owner)
 
 	apitest.AssertEqual(t, 50, len(bodies))
 	apitest.AssertEqual(t, fmt.Sprintf("Ben took 3 of your squares, including %s.", westCell), bodies[0])
@@ -194,35 +194,35 @@ func TestListHoldsTheNewestFiftyOldestFirst(t *testing.T) {
 
 func TestAcknowledgingKeepsNewerNotifications(t *testing.T) {
 	t.Parallel()
-	game := createContest(t)
-	game.sendMessages(t, 3)
-	notifications := game.owner.ListNotifications()
+	f := createFixture(t)
+	f.sendMessages(t, 3)
+	notifications := f.owner.ListNotifications()
 
-	game.owner.Delete("/notifications?throughId=" + notifications[1].ID.String()).RequireSuccess()
+	f.owner.Delete("/notifications?throughId=" + notifications[1].ID.String()).RequireSuccess()
 
-	apitest.AssertEqual(t, notifications[2:], game.owner.ListNotifications())
+	apitest.AssertEqual(t, notifications[2:], f.owner.ListNotifications())
 }
 
 func TestAcknowledgingLeavesNotificationsOfOthers(t *testing.T) {
 	t.Parallel()
-	game := createContest(t)
-	game.sendMessages(t, 1)
+	f := createFixture(t)
+	f.sendMessages(t, 1)
 
-	game.taker.Delete("/notifications?throughId=1000").RequireSuccess()
+	f.taker.Delete("/notifications?throughId=1000").RequireSuccess()
 
-	apitest.AssertEqual(t, 1, len(game.owner.ListNotifications()))
+	apitest.AssertEqual(t, 1, len(f.owner.ListNotifications()))
 }
 
 func TestPurgeDeletesNotificationsOlderThanAWeek(t *testing.T) {
 	t.Parallel()
-	game := createContest(t)
-	game.sendMessages(t, 2)
-	game.Clock.Advance(7*24*time.Hour + time.Minute)
-	game.sendMessages(t, 1)
+	f := createFixture(t)
+	f.sendMessages(t, 2)
+	f.Clock.Advance(7*24*time.Hour + time.Minute)
+	f.sendMessages(t, 1)
 
-	apitest.RequireNoError(t, game.Notifications.PurgeExpired(t.Context()))
+	apitest.RequireNoError(t, f.Notifications.PurgeExpired(t.Context()))
 
-	apitest.AssertEqual(t, 1, game.CountRows("SELECT count(*) FROM notifications"))
+	apitest.AssertEqual(t, 1, f.CountRows("SELECT count(*) FROM notifications"))
 }
 
 func TestInstallationMovesToTheNextAccountOnThePhone(t *testing.T) {

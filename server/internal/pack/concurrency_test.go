@@ -11,7 +11,6 @@ import (
 	"testing"
 	"time"
 
-	"spokeland/internal/activity/activitytest"
 	"spokeland/internal/apitest"
 	"spokeland/internal/httpapi/api"
 )
@@ -46,7 +45,7 @@ func listConflictingRequests(f fixture, client apitest.Client, defaultPack, othe
 
 	return []request{
 		func() apitest.Response {
-			return client.UploadFiles(apitest.File{Name: "ride.gpx", Content: activitytest.EncodeGPX(nextRide)})
+			return client.UploadFiles(apitest.BuildGPXFile(nextRide))
 		},
 		func() apitest.Response {
 			return addIdempotencyKey(client).Patch(ridePath, map[string]any{"packId": otherPack.ID})

@@ -34,17 +34,6 @@ func TestNameHasThreeToThirtyTwoCharacters(t *testing.T) {
 	}
 }
 
-func TestReplayedCreateMakesOnePack(t *testing.T) {
-	t.Parallel()
-	ada := apitest.NewServer(t).CreateUser("Ada")
-
-	for range 2 {
-		ada.WithHeader("Idempotency-Key", "create").Post("/packs", api.NewPack{Name: "Night Owls", Color: apitest.DefaultColor}).RequireSuccess()
-	}
-
-	apitest.AssertEqual(t, 1, len(ada.ListPacks()))
-}
-
 func TestUpdateChangesOnlyTheGivenFields(t *testing.T) {
 	t.Parallel()
 	f := createFixture(t)

@@ -27,7 +27,7 @@ func TestOnboardingEndsWithTheVisibilityChoice(t *testing.T) {
 	client := apitest.NewServer(t).SignIn("rider@example.com")
 
 	apitest.AssertEqual(t, false, client.UpdateProfile(profileWithoutVisibility).IsOnboarded)
-	apitest.AssertEqual(t, true, client.UpdateProfile(api.ProfileUpdate{Visibility: new(api.VisibilityPrivate)}).IsOnboarded)
+	apitest.AssertEqual(t, true, client.SetVisibility(api.VisibilityPrivate).IsOnboarded)
 }
 
 func TestGameRoutesRequireAProfile(t *testing.T) {
@@ -77,7 +77,7 @@ func TestMovingWestDoesNotReopenAnEndedWeek(t *testing.T) {
 	mondayInBerlinSundayInLosAngeles := time.Date(2025, time.May, 12, 1, 0, 0, 0, time.UTC)
 	server.Clock.Set(mondayInBerlinSundayInLosAngeles)
 
-	actual := client.UpdateProfile(api.ProfileUpdate{HomeCityID: new(apitest.LosAngelesID)})
+	actual := client.SetHomeCity(apitest.LosAngelesID)
 
 	apitest.AssertEqual(t, "2025-W20", actual.WeekKey)
 }

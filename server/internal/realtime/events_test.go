@@ -23,7 +23,7 @@ var (
 
 func createSydneyUser(server *apitest.Server, displayName string) apitest.Client {
 	client := server.CreateUser(displayName)
-	client.UpdateProfile(api.ProfileUpdate{HomeCityID: new(apitest.SydneyID)})
+	client.SetHomeCity(apitest.SydneyID)
 	return client
 }
 
@@ -114,7 +114,7 @@ func TestSocketFollowsChangeOfHomeCity(t *testing.T) {
 	server := apitest.NewServer(t)
 	ada := createSydneyUser(server, "Ada")
 	socket := ada.OpenSocket()
-	ada.UpdateProfile(api.ProfileUpdate{HomeCityID: new(apitest.BerlinID)})
+	ada.SetHomeCity(apitest.BerlinID)
 	socket.WaitForTopics(realtime.TopicProfile, realtime.TopicTerritory)
 
 	server.Events.PublishTerritoryChange(t.Context(), realtime.TerritoryChange{CityIDs: []db.ID{apitest.BerlinID}})
@@ -129,7 +129,7 @@ func TestChangeOfVisibilityReachesTheAreaOfTheUsersCells(t *testing.T) {
 	visitor.UploadRide(rideStart, apitest.BerlinCell, apitest.BerlinCell.Offset(1, 0))
 	socket := server.CreateUser("Ben").OpenSocket()
 
-	visitor.UpdateProfile(api.ProfileUpdate{Visibility: new(api.VisibilityPrivate)})
+	visitor.SetVisibility(api.VisibilityPrivate)
 
 	socket.WaitForTopics(realtime.TopicTerritory)
 }

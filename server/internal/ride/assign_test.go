@@ -51,13 +51,20 @@ func TestHiddenRideKeepsItsPackButLeavesThePacksMap(t *testing.T) {
 	apitest.AssertEqual(t, nil, listPackCells(f.user, f.pack.ID))
 }
 
-func TestAssignmentRequiresMembershipAndThenTheDisclosure(t *testing.T) {
+func TestAssignmentRequiresMembership(t *testing.T) {
 	t.Parallel()
 	f := createPackRide(t)
 	other := f.CreateUser("Ben").CreatePack("Other")
 
 	requestPack(f.user, f.rideID, &other.ID).RequireError(apperror.PackNotFound)
+}
+
+func TestAssignmentRequiresTheDisclosure(t *testing.T) {
+	t.Parallel()
+	f := createPackRide(t)
+	other := f.CreateUser("Ben").CreatePack("Other")
 	f.user.SendInvite(other.InviteCode).RequireSuccess()
+
 	requestPack(f.user, f.rideID, &other.ID).RequireError(apperror.DisclosureRequired)
 }
 
@@ -94,16 +101,4 @@ func TestDefaultPackTakesOnlyRidesThatAreInTime(t *testing.T) {
 
 	apitest.AssertEqual(t, &f.pack.ID, f.user.GetRide(f.rideID).Ride.PackID)
 	apitest.AssertEqual(t, nil, f.user.GetRide(lateRideID).Ride.PackID)
-}
-
-func TestDepartureUnassignsOnlyTheRidesOfTheOpenWeek(t *testing.T) {
-	t.Parallel()
-	f := createPackRide(t)
-	f.Clock.Set(apitest.WeekEnd)
-	openRideID := f.user.UploadRide(apitest.WeekEnd, twoCells...)
-
-	apitest.RequireNoError(t, f.Rides.UnassignMemberRides(t.Context(), f.user.ID, f.pack.ID))
-
-	apitest.AssertEqual(t, &f.pack.ID, f.user.GetRide(f.rideID).Ride.PackID)
-	apitest.AssertEqual(t, nil, f.user.GetRide(openRideID).Ride.PackID)
 }

@@ -51,7 +51,7 @@ func TestChangingTheHomeCityKeepsTheEndOfARidesWeek(t *testing.T) {
 	_, anna := createServerAndUser(t)
 	rideID := anna.UploadRide(monday, twoCells...)
 
-	anna.UpdateProfile(api.ProfileUpdate{HomeCityID: new(apitest.SydneyID)})
+	anna.SetHomeCity(apitest.SydneyID)
 
 	apitest.AssertEqual(t, apitest.WeekEnd, anna.GetRide(rideID).Ride.WeekEndsAt)
 }
@@ -60,7 +60,7 @@ func TestMovingWestDoesNotReopenAnEndedWeek(t *testing.T) {
 	t.Parallel()
 	server, anna := createServerAndUser(t)
 	server.Clock.Set(apitest.WeekEnd.Add(time.Hour))
-	anna.UpdateProfile(api.ProfileUpdate{HomeCityID: new(apitest.LosAngelesID)})
+	anna.SetHomeCity(apitest.LosAngelesID)
 
 	rideID := anna.UploadRide(apitest.StartTime, twoCells...)
 
@@ -71,7 +71,7 @@ func TestChangingTheHomeCityKeepsAQueuedRideInTime(t *testing.T) {
 	t.Parallel()
 	server, anna := createServerAndUser(t)
 	server.Clock.Set(apitest.WeekEnd.Add(2 * time.Hour))
-	anna.UpdateProfile(api.ProfileUpdate{HomeCityID: new(apitest.LondonID)})
+	anna.SetHomeCity(apitest.LondonID)
 
 	origin := ride.Origin{UserID: anna.ID, Source: db.SourceStrava, ReceivedAt: apitest.StartTime}
 	outcome, err := server.Rides.Import(t.Context(), origin, buildSourceRide("1", monday))

@@ -13,7 +13,7 @@ import (
 	"spokeland/internal/httpapi/api"
 )
 
-func TestCheck3SyncedRideOwnsExactlyItsFiveCells(t *testing.T) {
+func TestSyncedRideOwnsExactlyItsFiveCells(t *testing.T) {
 	t.Parallel()
 	server, anna := createServerAndUser(t)
 	var zigzag []orb.Point
@@ -31,7 +31,7 @@ func TestCheck3SyncedRideOwnsExactlyItsFiveCells(t *testing.T) {
 	apitest.AssertEqual(t, apitest.DefaultColor, anna.GetCellMap("").Owners[0].Color.MustGet())
 }
 
-func TestCheck6LoopEndingNearItsStartClaimsTheEnclosedCell(t *testing.T) {
+func TestLoopEndingNearItsStartClaimsTheEnclosedCell(t *testing.T) {
 	t.Parallel()
 	_, anna := createServerAndUser(t)
 	loop := buildPath(monday, orb.Point{0.5, 0.5}, orb.Point{2.5, 0.5}, orb.Point{2.5, 2.5}, orb.Point{0.5, 2.5}, orb.Point{0.5, 0.65})

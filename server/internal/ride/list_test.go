@@ -11,10 +11,6 @@ import (
 	"spokeland/internal/httpapi/api"
 )
 
-func getUnseenRides(client apitest.Client) api.UnseenRides {
-	return apitest.Decode[api.UnseenRides](client.Get("/me/unseen-rides"))
-}
-
 func TestRidesArePagedLatestStartFirst(t *testing.T) {
 	t.Parallel()
 	_, anna := createServerAndUser(t)
@@ -51,62 +47,6 @@ func TestTrackHasOnePolylineForEachSegment(t *testing.T) {
 
 	apitest.AssertEqual(t, 2, len(detail.Polylines))
 	apitest.AssertEqual(t, 2, len(detail.Ride.PreviewPolylines))
-}
-
-func TestUnseenRidesSumUpWhatWasImportedAfterTheLastSeenOne(t *testing.T) {
-	t.Parallel()
-	_, anna := createServerAndUser(t)
-	anna.UpdateProfile(api.ProfileUpdate{LastSeenRideID: new(anna.UploadRide(monday, twoCells...))})
-	loopID := *anna.UploadActivity(apitest.BuildLoopRide(monday.Add(time.Hour), apitest.BerlinCell, 2, 2)).RideID
-	lateID := anna.UploadRide(lastWeek, apitest.BerlinCell, apitest.BerlinCell.Offset(-1, 0))
-
-	actual := getUnseenRides(anna)
-
-	apitest.AssertEqual(t, []db.ID{loopID, lateID}, listRideIDs(actual.LatestRides))
-	apitest.AssertEqual(t, api.UnseenRides{
-		LastRideID: &lateID, RideCount: 2, DistanceM: 9002, NewCellCount: 8, TakenCellCount: 7, RingCellCount: 1,
-		ReachedLevel: new(2), LatestRides: actual.LatestRides,
-	}, actual)
-}
-
-func TestUnseenRidesListAtMostFiveAndNoUnchangedLevel(t *testing.T) {
-	t.Parallel()
-	_, anna := createServerAndUser(t)
-	anna.UploadHourlyRides(6, monday, twoCells...)
-
-	actual := getUnseenRides(anna)
-
-	apitest.AssertEqual(t, listRideIDs(anna.ListRides()[:5]), listRideIDs(actual.LatestRides))
-	apitest.AssertEqual(t, nil, actual.ReachedLevel)
-}
-
-func TestWeeksArePagedWithoutGapsBackToTheFirstRide(t *testing.T) {
-	t.Parallel()
-	server, anna := createServerAndUser(t)
-	anna.UploadRide(monday.AddDate(0, 0, -14), twoCells...)
-	anna.UploadHourlyRides(2, monday, twoCells...)
-	anna.SetRideHidden(anna.UploadRide(apitest.StartTime, twoCells...), true)
-	server.Clock.Set(apitest.WeekEnd)
-
-	first := apitest.Decode[api.WeekPage](anna.Get("/me/weeks?limit=2"))
-	second := apitest.Decode[api.WeekPage](anna.Get("/me/weeks?limit=2&cursor=" + *first.NextCursor))
-
-	apitest.AssertEqual(t, []api.WeekSummary{
-		{WeekKey: "2025-W20"},
-		{WeekKey: "2025-W19", OwnedCellCount: 2, RideCount: 2, DistanceM: 2000},
-		{WeekKey: "2025-W18"},
-		{WeekKey: "2025-W17", RideCount: 1, DistanceM: 1000},
-	}, append(first.Items, second.Items...))
-	apitest.AssertEqual(t, nil, second.NextCursor)
-}
-
-func TestUserWithoutRidesHasOnlyTheCurrentWeek(t *testing.T) {
-	t.Parallel()
-	_, anna := createServerAndUser(t)
-
-	actual := apitest.Decode[api.WeekPage](anna.Get("/me/weeks"))
-
-	apitest.AssertEqual(t, api.WeekPage{Items: []api.WeekSummary{{WeekKey: "2025-W19"}}}, actual)
 }
 
 func TestNoListIsEncodedAsNull(t *testing.T) {

@@ -10,16 +10,11 @@ import (
 
 	"golang.org/x/sync/semaphore"
 
-	"spokeland/internal/activity/activitytest"
 	"spokeland/internal/apitest"
 	"spokeland/internal/apperror"
 	"spokeland/internal/httpapi/api"
 	"spokeland/internal/ride"
 )
-
-func buildRideFile(name string, start time.Time) apitest.File {
-	return apitest.File{Name: name, Content: activitytest.EncodeFIT(apitest.BuildRide(start, twoCells...))}
-}
 
 func listResults(response apitest.Response) []string {
 	var results []string
@@ -35,16 +30,16 @@ func TestBadFileGetsItsReasonAndDoesNotAffectTheOthers(t *testing.T) {
 
 	actual := listResults(anna.UploadFiles(
 		apitest.File{Name: "photo.jpg", Content: bytes.Repeat([]byte{0xff, 0xd8}, 100_000)},
-		buildRideFile("first.fit", monday),
+		apitest.BuildFITFile("first.fit", monday),
 		apitest.File{Name: "empty.gpx"},
 		apitest.File{Name: "nested.gpx", Content: []byte("<gpx>" + strings.Repeat("<a>", 100))},
-		apitest.File{Name: "cut.zip", Content: []byte("PK\x03\x04")},
-		buildRideFile("second.fit", lastWeek),
+		apitest.File{Name: "truncated.zip", Content: []byte("PK\x03\x04")},
+		apitest.BuildFITFile("second.fit", lastWeek),
 	))
 
 	apitest.AssertEqual(t, []string{
 		"photo.jpg: invalid_format", "first.fit: imported", "empty.gpx: invalid_format",
-		"nested.gpx: limit_exceeded", "cut.zip: invalid_format", "second.fit: imported",
+		"nested.gpx: limit_exceeded", "truncated.zip: invalid_format", "second.fit: imported",
 	}, actual)
 }
 
@@ -52,7 +47,7 @@ func TestRenamedCopyOfAFileIsADuplicate(t *testing.T) {
 	t.Parallel()
 	_, anna := createServerAndUser(t)
 
-	actual := listResults(anna.UploadFiles(buildRideFile("a.fit", monday), buildRideFile("b.fit", monday), buildRideFile("a.fit", lastWeek)))
+	actual := listResults(anna.UploadFiles(apitest.BuildFITFile("a.fit", monday), apitest.BuildFITFile("b.fit", monday), apitest.BuildFITFile("a.fit", lastWeek)))
 
 	apitest.AssertEqual(t, []string{"a.fit: imported", "b.fit: duplicate", "a.fit: imported"}, actual)
 }
@@ -60,7 +55,7 @@ func TestRenamedCopyOfAFileIsADuplicate(t *testing.T) {
 func TestInterruptedUploadImportsNoPartOfItsLastFile(t *testing.T) {
 	t.Parallel()
 	server, anna := createServerAndUser(t)
-	contentType, body := server.EncodeUpload(buildRideFile("whole.fit", monday), buildRideFile("cut.fit", lastWeek))
+	contentType, body := server.EncodeUpload(apitest.BuildFITFile("whole.fit", monday), apitest.BuildFITFile("truncated.fit", lastWeek))
 
 	anna.SendUpload(contentType, body[:len(body)-100]).RequireError(apperror.InvalidRequest)
 

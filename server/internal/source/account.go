@@ -34,7 +34,7 @@ func (s *Service) openAccount(ctx context.Context, source db.Source, tokenID db.
 	if err != nil {
 		return platform, Account{}, fmt.Errorf("load token %s: %w", tokenID, err)
 	}
-	credentials, err := s.Cipher.decrypt(ciphertext)
+	credentials, err := s.Cipher.decryptCredentials(ciphertext)
 	session := &tokenSession{Service: s, platform: platform, tokenID: tokenID, token: credentials.Token}
 	return platform, Account{ID: credentials.AccountID, UseToken: session.sendWithinQuota}, err
 }
@@ -42,7 +42,7 @@ func (s *Service) openAccount(ctx context.Context, source db.Source, tokenID db.
 // encryptNewToken dates the expiry of a token that was just issued by the server's clock, and encrypts it.
 func (s *Service) encryptNewToken(credentials Credentials) []byte {
 	credentials.Token.Expiry = s.Now().Add(time.Duration(credentials.Token.ExpiresIn) * time.Second)
-	return s.Cipher.encrypt(credentials)
+	return s.Cipher.encryptCredentials(credentials)
 }
 
 // sendWithinQuota makes all instances wait out a quota error together, because rejected requests count too.
@@ -90,7 +90,7 @@ func (t *tokenSession) refreshToken(ctx context.Context) error {
 		if err != nil {
 			return err
 		}
-		stored, err := t.Cipher.decrypt(ciphertext)
+		stored, err := t.Cipher.decryptCredentials(ciphertext)
 		if err != nil {
 			return err
 		}

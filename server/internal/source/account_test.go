@@ -10,6 +10,7 @@ import (
 )
 
 func TestEachRotatedRefreshTokenIsStored(t *testing.T) {
+	t.Parallel()
 	runForEach(t, allProtocols, func(t *testing.T, f *fixture) {
 		f.linkSource()
 		requestCount := len(f.listRequests(f.listingRoute))
@@ -25,6 +26,7 @@ func TestEachRotatedRefreshTokenIsStored(t *testing.T) {
 }
 
 func TestValidTokenIsNotRefreshed(t *testing.T) {
+	t.Parallel()
 	runForEach(t, allProtocols, func(t *testing.T, f *fixture) {
 		f.linkSource()
 
@@ -35,6 +37,7 @@ func TestValidTokenIsNotRefreshed(t *testing.T) {
 }
 
 func TestStatus401IsAnsweredWithOneRefresh(t *testing.T) {
+	t.Parallel()
 	runForEach(t, allProtocols, func(t *testing.T, f *fixture) {
 		f.linkSource()
 		f.useState(func() { f.accessToken = "replaced" })
@@ -47,6 +50,7 @@ func TestStatus401IsAnsweredWithOneRefresh(t *testing.T) {
 }
 
 func TestRevokedGrantSetsError(t *testing.T) {
+	t.Parallel()
 	runForEach(t, allProtocols, func(t *testing.T, f *fixture) {
 		f.linkSource()
 		f.useState(f.clearTokens)
@@ -56,7 +60,8 @@ func TestRevokedGrantSetsError(t *testing.T) {
 }
 
 func TestRevokedLinkSendsNoMoreRequests(t *testing.T) {
-	f := newFixture(t, stravaProtocol)
+	t.Parallel()
+	f := createFixture(t, stravaProtocol)
 	f.linkSource()
 	f.useState(f.clearTokens)
 	f.syncSource()
@@ -68,6 +73,7 @@ func TestRevokedLinkSendsNoMoreRequests(t *testing.T) {
 }
 
 func TestReconnectingImportsWhatWasMissed(t *testing.T) {
+	t.Parallel()
 	runForEach(t, listingProtocols, func(t *testing.T, f *fixture) {
 		f.linkSource()
 		f.useState(f.clearTokens)
@@ -83,10 +89,11 @@ func TestReconnectingImportsWhatWasMissed(t *testing.T) {
 func (f *fixture) restartServer(options ...apitest.Option) {
 	f.server.Stop()
 	f.server = f.server.NewPeer(options...)
-	f.rider = f.rider.WithServer(f.server)
+	f.user = f.user.WithServer(f.server)
 }
 
 func TestWrongClientSecretDoesNotSetError(t *testing.T) {
+	t.Parallel()
 	runForEach(t, allProtocols, func(t *testing.T, f *fixture) {
 		f.linkSource()
 		f.restartServer(configurePlatforms(t, map[string]string{f.getVariablePrefix() + "CLIENT_SECRET": "wrong"}, f.fakePlatform))
@@ -99,10 +106,11 @@ func TestWrongClientSecretDoesNotSetError(t *testing.T) {
 }
 
 func TestWrongSecretKeyDoesNotSetError(t *testing.T) {
-	f := newFixture(t, stravaProtocol)
+	t.Parallel()
+	f := createFixture(t, stravaProtocol)
 	f.linkSource()
 	f.restartServer(configurePlatforms(t, nil, f.fakePlatform), func(options *app.Options) { options.SecretKey = "another key" })
-	f.rider = f.server.SignIn(f.rider.Email)
+	f.user = f.server.SignIn(f.user.Email)
 
 	f.startSync()
 
@@ -110,7 +118,8 @@ func TestWrongSecretKeyDoesNotSetError(t *testing.T) {
 }
 
 func TestTokensAreEncryptedAtRest(t *testing.T) {
-	f := newFixture(t, stravaProtocol)
+	t.Parallel()
+	f := createFixture(t, stravaProtocol)
 
 	f.linkSource()
 
@@ -122,7 +131,8 @@ func TestTokensAreEncryptedAtRest(t *testing.T) {
 }
 
 func TestTwoInstancesRefreshATokenOnce(t *testing.T) {
-	f := newFixture(t, stravaProtocol)
+	t.Parallel()
+	f := createFixture(t, stravaProtocol)
 	f.server.NewPeer(configurePlatforms(t, nil, f.fakePlatform))
 	f.linkSource()
 	f.server.Clock.Advance(f.tokenLifetime)

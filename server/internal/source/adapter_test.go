@@ -12,6 +12,7 @@ import (
 )
 
 func TestConsentLinksTheAccount(t *testing.T) {
+	t.Parallel()
 	runForEach(t, allProtocols, func(t *testing.T, f *fixture) {
 		link := f.linkSource()
 
@@ -21,47 +22,52 @@ func TestConsentLinksTheAccount(t *testing.T) {
 }
 
 func TestConsentPageRequestsTheScopesForFullTracks(t *testing.T) {
+	t.Parallel()
 	expected := map[string]string{"strava": "activity:read_all", "wahoo": "user_read workouts_read offline_data", "garmin": ""}
-	for _, f := range newFixtures(t, nil, allProtocols...) {
-		apitest.AssertEqual(t, expected[string(f.source)], f.rider.StartAuthorization(f.source).Query().Get("scope"))
+	for _, f := range createFixtures(t, nil, allProtocols...) {
+		apitest.AssertEqual(t, expected[string(f.source)], f.user.StartAuthorization(f.source).Query().Get("scope"))
 	}
 }
 
 func TestPartialGrantIsRefusedAndRevoked(t *testing.T) {
+	t.Parallel()
 	runForEach(t, allProtocols, func(t *testing.T, f *fixture) {
 		f.useState(func() { f.grantedScope = f.partialScope })
 
-		f.rider.SubmitGrant(f.source, f.requestGrant()).RequireError(apperror.MissingPermission)
+		f.user.SubmitGrant(f.source, f.requestGrant()).RequireError(apperror.MissingPermission)
 
-		apitest.AssertEqual(t, api.SourceLinkStatusUnlinked, f.rider.GetSourceLink(f.source).Status)
+		apitest.AssertEqual(t, api.SourceLinkStatusUnlinked, f.user.GetSourceLink(f.source).Status)
 		apitest.AssertEqual(t, false, f.isAuthorized())
 	})
 }
 
 func TestRejectedCodeIsAnInvalidAuthorization(t *testing.T) {
+	t.Parallel()
 	runForEach(t, allProtocols, func(_ *testing.T, f *fixture) {
 		grant := f.requestGrant()
 		grant.Code = new("unknown")
 
-		f.rider.SubmitGrant(f.source, grant).RequireError(apperror.InvalidAuthorization)
+		f.user.SubmitGrant(f.source, grant).RequireError(apperror.InvalidAuthorization)
 	})
 }
 
 func TestOutageDuringCodeExchangeIsReportedAsUnavailable(t *testing.T) {
+	t.Parallel()
 	runForEach(t, allProtocols, func(_ *testing.T, f *fixture) {
 		f.overrideRoute(f.tokenRoute, respondWith(http.StatusBadGateway, nil))
 
-		f.rider.SubmitGrant(f.source, f.requestGrant()).RequireError(apperror.SourceUnavailable)
+		f.user.SubmitGrant(f.source, f.requestGrant()).RequireError(apperror.SourceUnavailable)
 	})
 }
 
 func TestRideKeepsItsTrackTitleAndDevice(t *testing.T) {
+	t.Parallel()
 	runForEach(t, allProtocols, func(t *testing.T, f *fixture) {
 		f.linkSource()
 
 		expected := f.importRide("Müggelsee 🚲", time.Hour)
 
-		actual := f.rider.ListRides()[0]
+		actual := f.user.ListRides()[0]
 		apitest.AssertEqual(t, apitest.ListRowCells(apitest.BerlinCell, 3), actual.CrossedCellIDs)
 		apitest.AssertEqual(t, expected.StartedAt, actual.StartedAt)
 		apitest.AssertEqual(t, 6*time.Minute, actual.EndedAt.Sub(actual.StartedAt).Round(10*time.Second))
@@ -72,6 +78,7 @@ func TestRideKeepsItsTrackTitleAndDevice(t *testing.T) {
 }
 
 func TestOtherSportsAndIndoorRidesAreSkipped(t *testing.T) {
+	t.Parallel()
 	runForEach(t, allProtocols, func(_ *testing.T, f *fixture) {
 		f.linkSource()
 
@@ -83,6 +90,7 @@ func TestOtherSportsAndIndoorRidesAreSkipped(t *testing.T) {
 }
 
 func TestRideWithoutPositionsIsSkipped(t *testing.T) {
+	t.Parallel()
 	runForEach(t, allProtocols, func(_ *testing.T, f *fixture) {
 		f.linkSource()
 
@@ -92,8 +100,9 @@ func TestRideWithoutPositionsIsSkipped(t *testing.T) {
 	})
 }
 
-func TestCheck12SameRideFromSeveralSourcesExistsOnce(t *testing.T) {
-	fixtures := newFixtures(t, nil, allProtocols...)
+func TestSameRideFromSeveralSourcesExistsOnce(t *testing.T) {
+	t.Parallel()
+	fixtures := createFixtures(t, nil, allProtocols...)
 	for _, f := range fixtures {
 		f.linkSource()
 	}

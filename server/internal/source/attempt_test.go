@@ -25,24 +25,27 @@ func (f *fixture) assertSyncRecovers(handler http.HandlerFunc) {
 }
 
 func TestStatus5xxIsRetried(t *testing.T) {
+	t.Parallel()
 	runForEach(t, allProtocols, func(_ *testing.T, f *fixture) {
 		f.assertSyncRecovers(respondWith(http.StatusServiceUnavailable, "maintenance"))
 	})
 }
 
 func TestStatus429IsRetried(t *testing.T) {
+	t.Parallel()
 	runForEach(t, allProtocols, func(_ *testing.T, f *fixture) { f.assertSyncRecovers(f.writeQuotaError) })
 }
 
 func TestMalformedResponseIsRetried(t *testing.T) {
+	t.Parallel()
 	runForEach(t, allProtocols, func(_ *testing.T, f *fixture) { f.assertSyncRecovers(respondWith(http.StatusOK, "<html>")) })
 }
 
 func TestTimeoutIsRetried(t *testing.T) {
 	t.Parallel()
-	for _, api := range allProtocols {
-		t.Run(string(api.source), func(t *testing.T) {
-			f := newFixtures(t, map[string]string{api.getVariablePrefix() + "REQUEST_TIMEOUT": "3s"}, api)[0]
+	for _, platformAPI := range allProtocols {
+		t.Run(string(platformAPI.source), func(t *testing.T) {
+			f := createFixtures(t, map[string]string{platformAPI.getVariablePrefix() + "REQUEST_TIMEOUT": "3s"}, platformAPI)[0]
 
 			f.assertSyncRecovers(func(_ http.ResponseWriter, r *http.Request) { <-r.Context().Done() })
 		})
@@ -50,7 +53,8 @@ func TestTimeoutIsRetried(t *testing.T) {
 }
 
 func TestQuotaWaitIsSharedBetweenInstances(t *testing.T) {
-	f := newFixture(t, wahooProtocol)
+	t.Parallel()
+	f := createFixture(t, wahooProtocol)
 	f.linkSource()
 	f.overrideRoute(f.listingRoute, f.writeQuotaError)
 	f.startSync()
@@ -66,7 +70,8 @@ func TestQuotaWaitIsSharedBetweenInstances(t *testing.T) {
 }
 
 func TestSlowPlatformDelaysNoOther(t *testing.T) {
-	fixtures := newFixtures(t, map[string]string{"STRAVA_REQUEST_TIMEOUT": "5m"}, stravaProtocol, wahooProtocol)
+	t.Parallel()
+	fixtures := createFixtures(t, map[string]string{"STRAVA_REQUEST_TIMEOUT": "5m"}, stravaProtocol, wahooProtocol)
 	slow, other := fixtures[0], fixtures[1]
 	slow.overrideRoute(stravaStreamsRoute, func(http.ResponseWriter, *http.Request) { <-t.Context().Done() })
 	for index := range 8 {
@@ -83,7 +88,8 @@ func TestSlowPlatformDelaysNoOther(t *testing.T) {
 }
 
 func TestFailingTrackBlocksNoOtherAndIsRetriedByTheNextSync(t *testing.T) {
-	f := newFixture(t, wahooProtocol)
+	t.Parallel()
+	f := createFixture(t, wahooProtocol)
 	failing := f.addRide("Failing", time.Hour)
 	f.addRide("Other", day)
 	f.overrideRoute(wahooFileRoute, func(w http.ResponseWriter, r *http.Request) {

@@ -22,13 +22,13 @@ func NewCipher(key []byte) (*Cipher, error) {
 	return &Cipher{aead}, err
 }
 
-func (c *Cipher) encrypt(credentials Credentials) []byte {
+func (c *Cipher) encryptCredentials(credentials Credentials) []byte {
 	// Credentials hold only strings, a number and a time of this era, so encoding cannot fail.
 	plaintext, _ := json.Marshal(credentials)
 	return c.aead.Seal(nil, nil, plaintext, nil)
 }
 
-func (c *Cipher) decrypt(ciphertext []byte) (Credentials, error) {
+func (c *Cipher) decryptCredentials(ciphertext []byte) (Credentials, error) {
 	var credentials Credentials
 	plaintext, err := c.aead.Open(nil, nil, ciphertext, nil)
 	if err != nil {

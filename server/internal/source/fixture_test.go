@@ -28,9 +28,6 @@ var (
 	// listingProtocols can list and look up activities.
 	listingProtocols = []protocol{stravaProtocol, wahooProtocol}
 
-	// weekEnd is the end of the week of apitest.StartTime in Berlin.
-	weekEnd = time.Date(2025, time.May, 11, 22, 0, 0, 0, time.UTC)
-
 	activityCount atomic.Int64
 )
 
@@ -39,34 +36,34 @@ type fixture struct {
 	*fakePlatform
 	t      *testing.T
 	server *apitest.Server
-	rider  apitest.Client
+	user   apitest.Client
 }
 
 func runForEach(t *testing.T, protocols []protocol, test func(*testing.T, *fixture)) {
 	t.Parallel()
-	for _, api := range protocols {
-		t.Run(string(api.source), func(t *testing.T) { test(t, newFixture(t, api)) })
+	for _, platformAPI := range protocols {
+		t.Run(string(platformAPI.source), func(t *testing.T) { test(t, createFixture(t, platformAPI)) })
 	}
 }
 
-func newFixture(t *testing.T, api protocol) *fixture {
-	return newFixtures(t, nil, api)[0]
+func createFixture(t *testing.T, platformAPI protocol) *fixture {
+	return createFixtures(t, nil, platformAPI)[0]
 }
 
-// newFixtures returns one fixture for each protocol, all with the same server and user.
-func newFixtures(t *testing.T, variables map[string]string, protocols ...protocol) []*fixture {
+// createFixtures returns one fixture for each protocol, all with the same server and user.
+func createFixtures(t *testing.T, variables map[string]string, protocols ...protocol) []*fixture {
 	t.Parallel()
 	var platforms []*fakePlatform
-	for _, api := range protocols {
-		platforms = append(platforms, startFakePlatform(t, api))
+	for _, platformAPI := range protocols {
+		platforms = append(platforms, startFakePlatform(t, platformAPI))
 	}
 	server := apitest.NewServer(t, configurePlatforms(t, variables, platforms...))
 	pauseScheduledTasks(t, server)
-	rider := server.CreateUser("Rider")
+	user := server.CreateUser("Anna")
 	var fixtures []*fixture
 	for _, platform := range platforms {
 		platform.useState(func() { platform.now = server.Clock.Now })
-		fixtures = append(fixtures, &fixture{platform, t, server, rider})
+		fixtures = append(fixtures, &fixture{platform, t, server, user})
 	}
 	return fixtures
 }
@@ -96,8 +93,7 @@ func (p protocol) getVariablePrefix() string {
 
 // pauseScheduledTasks keeps a scheduled sync, which runs on the system's clock, from adding requests to a test.
 func pauseScheduledTasks(t *testing.T, server *apitest.Server) {
-	_, err := server.Database.Pool.Exec(t.Context(), `ALTER TABLE river_job ADD CHECK (kind <> 'periodic_task') NOT VALID`)
-	apitest.RequireNoError(t, err)
+	server.ExecuteSQL(`ALTER TABLE river_job ADD CHECK (kind <> 'periodic_task') NOT VALID`)
 }
 
 // requestGrant follows the consent page's redirects as far as the app's callback.
@@ -109,7 +105,7 @@ func (f *fixture) requestGrant() api.AuthorizationGrant {
 		}
 		return nil
 	}}
-	response, err := browser.Get(f.rider.StartAuthorization(f.source).String())
+	response, err := browser.Get(f.user.StartAuthorization(f.source).String())
 	apitest.RequireNoError(f.t, err)
 	defer response.Body.Close()
 	callback, err := url.Parse(response.Header.Get("Location"))
@@ -120,7 +116,7 @@ func (f *fixture) requestGrant() api.AuthorizationGrant {
 
 func (f *fixture) startLinking() {
 	f.t.Helper()
-	f.rider.SubmitGrant(f.source, f.requestGrant()).RequireSuccess()
+	f.user.SubmitGrant(f.source, f.requestGrant()).RequireSuccess()
 }
 
 func (f *fixture) linkSource() api.SourceLink {
@@ -131,14 +127,14 @@ func (f *fixture) linkSource() api.SourceLink {
 
 func (f *fixture) unlinkSource(query string) {
 	f.t.Helper()
-	f.rider.Delete(fmt.Sprintf("/sources/%s/link%s", f.source, query)).RequireSuccess()
+	f.user.Delete(fmt.Sprintf("/sources/%s/link%s", f.source, query)).RequireSuccess()
 }
 
 // startSync requests a sync late enough not to be deferred.
 func (f *fixture) startSync() {
 	f.t.Helper()
 	f.server.Clock.Advance(apiclient.MinSyncInterval)
-	f.rider.RequestSync(f.source).RequireSuccess()
+	f.user.RequestSync(f.source).RequireSuccess()
 }
 
 func (f *fixture) syncSource() api.SourceLink {
@@ -149,14 +145,14 @@ func (f *fixture) syncSource() api.SourceLink {
 
 func (f *fixture) waitForSync() api.SourceLink {
 	f.t.Helper()
-	return f.rider.WaitForSync(f.source)
+	return f.user.WaitForSync(f.source)
 }
 
 // waitForRetry returns the link once a job has failed or snoozed.
 func (f *fixture) waitForRetry() (link api.SourceLink) {
 	f.t.Helper()
 	apitest.WaitUntil(f.t, "a retry is scheduled", func() bool {
-		link = f.rider.GetSourceLink(f.source)
+		link = f.user.GetSourceLink(f.source)
 		return link.RetryAt != nil
 	})
 	return link
@@ -175,7 +171,7 @@ func (f *fixture) resumeDelayedJobs() int {
 func (f *fixture) runDelayedJobs() api.SourceLink {
 	f.t.Helper()
 	apitest.WaitUntil(f.t, "all jobs have finished", func() bool { return f.resumeDelayedJobs() == 0 })
-	return f.rider.GetSourceLink(f.source)
+	return f.user.GetSourceLink(f.source)
 }
 
 // addRide stores a ride through three cells at the platform that started age ago.
@@ -229,7 +225,7 @@ func (f *fixture) importRide(title string, age time.Duration, changes ...func(*a
 func (f *fixture) assertRides(expected ...string) {
 	f.t.Helper()
 	var actual []string
-	for _, ride := range f.rider.ListRides() {
+	for _, ride := range f.user.ListRides() {
 		actual = append(actual, ride.Title)
 	}
 	apitest.AssertEqual(f.t, expected, actual)
@@ -239,7 +235,7 @@ func (f *fixture) assertRides(expected ...string) {
 func (f *fixture) assertSkipped(expected map[string]activity.Result) {
 	f.t.Helper()
 	actual := map[string]activity.Result{}
-	for _, skipped := range f.rider.ListSkippedActivities() {
+	for _, skipped := range f.user.ListSkippedActivities() {
 		actual[*skipped.Title] = skipped.Result
 	}
 	apitest.AssertEqual(f.t, expected, actual)

@@ -11,13 +11,14 @@ import (
 	"spokeland/internal/httpapi/api"
 )
 
-func (f *fixture) sendGarminNotice(summaryType string) api.SourceLink {
+func (f *fixture) sendGarminEvent(summaryType string) api.SourceLink {
 	f.postWebhook(object{summaryType: []object{{"userId": accountID}}}).RequireSuccess()
 	return f.waitForSync()
 }
 
 func TestGarminBackfillOfTheLast28DaysIsRequestedOnce(t *testing.T) {
-	f := newFixture(t, garminProtocol)
+	t.Parallel()
+	f := createFixture(t, garminProtocol)
 
 	f.linkSource()
 	f.syncSource()
@@ -34,7 +35,8 @@ func TestGarminBackfillOfTheLast28DaysIsRequestedOnce(t *testing.T) {
 }
 
 func TestGarminLinksWithoutTheHistoryPermission(t *testing.T) {
-	f := newFixture(t, garminProtocol)
+	t.Parallel()
+	f := createFixture(t, garminProtocol)
 	f.useState(func() { f.grantedScope = "ACTIVITY_EXPORT" })
 
 	apitest.AssertEqual(t, api.SourceLinkStatusLinked, f.linkSource().Status)
@@ -42,7 +44,8 @@ func TestGarminLinksWithoutTheHistoryPermission(t *testing.T) {
 }
 
 func TestGarminRefusedBackfillKeepsTheLink(t *testing.T) {
-	f := newFixture(t, garminProtocol)
+	t.Parallel()
+	f := createFixture(t, garminProtocol)
 	for _, statusCode := range []int{http.StatusBadRequest, http.StatusForbidden, http.StatusConflict, http.StatusPreconditionFailed} {
 		f.overrideRoute(garminBackfillRoute, respondWith(statusCode, object{}))
 
@@ -51,14 +54,16 @@ func TestGarminRefusedBackfillKeepsTheLink(t *testing.T) {
 }
 
 func TestGarminPermissionsMayBeAnArray(t *testing.T) {
-	f := newFixture(t, garminProtocol)
+	t.Parallel()
+	f := createFixture(t, garminProtocol)
 	f.overrideRoute(garminPermissionsRoute, respondWith(http.StatusOK, []string{"ACTIVITY_EXPORT"}))
 
 	apitest.AssertEqual(t, api.SourceLinkStatusLinked, f.linkSource().Status)
 }
 
 func TestGarminBackfillMayArriveInSeveralPushes(t *testing.T) {
-	f := newFixture(t, garminProtocol)
+	t.Parallel()
+	f := createFixture(t, garminProtocol)
 	f.linkSource()
 
 	f.postWebhook(buildGarminPush(f.addRide("A", day), f.addRide("C", 20*day))).RequireSuccess()
@@ -70,7 +75,8 @@ func TestGarminBackfillMayArriveInSeveralPushes(t *testing.T) {
 }
 
 func TestGarminSummaryWithoutSamplesDoesNotBlockItsDetails(t *testing.T) {
-	f := newFixture(t, garminProtocol)
+	t.Parallel()
+	f := createFixture(t, garminProtocol)
 	f.linkSource()
 	ride := f.addRide("Ride", time.Hour)
 	push := buildGarminPush(ride)
@@ -84,7 +90,8 @@ func TestGarminSummaryWithoutSamplesDoesNotBlockItsDetails(t *testing.T) {
 }
 
 func TestGarminMalformedRecordLosesNoOther(t *testing.T) {
-	f := newFixture(t, garminProtocol)
+	t.Parallel()
+	f := createFixture(t, garminProtocol)
 	f.linkSource()
 	records := []object{{"userId": accountID, "samples": "none"}, encodeGarminRecord(f.addRide("Ride", time.Hour))}
 
@@ -95,13 +102,15 @@ func TestGarminMalformedRecordLosesNoOther(t *testing.T) {
 }
 
 func TestGarminPingIsRefused(t *testing.T) {
-	f := newFixture(t, garminProtocol)
+	t.Parallel()
+	f := createFixture(t, garminProtocol)
 
 	f.postWebhook(object{"activityDetails": []object{{"userId": accountID, "callbackURL": f.url}}}).RequireError(apperror.InvalidRequest)
 }
 
 func TestGarminPushIsImportedDuringAnOutageOfItsAPI(t *testing.T) {
-	f := newFixture(t, garminProtocol)
+	t.Parallel()
+	f := createFixture(t, garminProtocol)
 	f.linkSource()
 	f.server.Clock.Advance(f.tokenLifetime)
 	f.overrideRoute(f.tokenRoute, respondWith(http.StatusServiceUnavailable, nil))
@@ -112,30 +121,34 @@ func TestGarminPushIsImportedDuringAnOutageOfItsAPI(t *testing.T) {
 }
 
 func TestGarminDeregistrationSetsError(t *testing.T) {
-	f := newFixture(t, garminProtocol)
+	t.Parallel()
+	f := createFixture(t, garminProtocol)
 	f.linkSource()
 	f.useState(f.clearTokens)
 
-	apitest.AssertEqual(t, api.SourceLinkStatusError, f.sendGarminNotice("deregistrations").Status)
+	apitest.AssertEqual(t, api.SourceLinkStatusError, f.sendGarminEvent("deregistrations").Status)
 }
 
 func TestGarminDeregistrationAfterAReconnectKeepsTheLink(t *testing.T) {
-	f := newFixture(t, garminProtocol)
+	t.Parallel()
+	f := createFixture(t, garminProtocol)
 	f.linkSource()
 
-	apitest.AssertEqual(t, api.SourceLinkStatusLinked, f.sendGarminNotice("deregistrations").Status)
+	apitest.AssertEqual(t, api.SourceLinkStatusLinked, f.sendGarminEvent("deregistrations").Status)
 }
 
 func TestGarminWithdrawnActivityPermissionSetsError(t *testing.T) {
-	f := newFixture(t, garminProtocol)
+	t.Parallel()
+	f := createFixture(t, garminProtocol)
 	f.linkSource()
 	f.useState(func() { f.grantedScope = f.partialScope })
 
-	apitest.AssertEqual(t, api.SourceLinkStatusError, f.sendGarminNotice("userPermissionsChange").Status)
+	apitest.AssertEqual(t, api.SourceLinkStatusError, f.sendGarminEvent("userPermissionsChange").Status)
 }
 
 func TestGarminUserIDWithANULCharacterIsRefused(t *testing.T) {
-	f := newFixture(t, garminProtocol)
+	t.Parallel()
+	f := createFixture(t, garminProtocol)
 
 	f.postWebhook(object{"deregistrations": []object{{"userId": "\x00"}}}).RequireError(apperror.InvalidRequest)
 }

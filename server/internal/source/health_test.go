@@ -16,9 +16,9 @@ import (
 var healthCells = apitest.ListRowCells(apitest.BerlinCell, 3)
 
 func createHealthUser(t *testing.T) apitest.Client {
-	_, rider := newServerWithFakeSources(t)
-	rider.SubmitGrant(db.SourceHealth, api.AuthorizationGrant{}).RequireSuccess()
-	return rider
+	_, user := createServerWithFakeSources(t)
+	user.SubmitGrant(db.SourceHealth, api.AuthorizationGrant{}).RequireSuccess()
+	return user
 }
 
 func buildWorkout(externalID string, age time.Duration) api.HealthActivity {
@@ -32,8 +32,8 @@ func buildWorkout(externalID string, age time.Duration) api.HealthActivity {
 	return workout
 }
 
-func importWorkouts(rider apitest.Client, workouts ...api.HealthActivity) (results []activity.Result) {
-	report := apitest.Decode[api.SyncReport](rider.Post("/rides/import", api.SyncRequest{Source: "health", Activities: &workouts}))
+func importWorkouts(user apitest.Client, workouts ...api.HealthActivity) (results []activity.Result) {
+	report := apitest.Decode[api.SyncReport](user.Post("/rides/import", api.SyncRequest{Source: "health", Activities: &workouts}))
 	for _, outcome := range report.Results {
 		results = append(results, outcome.Result)
 	}
@@ -41,14 +41,16 @@ func importWorkouts(rider apitest.Client, workouts ...api.HealthActivity) (resul
 }
 
 func TestHealthWorkoutIsImportedAtOnce(t *testing.T) {
-	rider := createHealthUser(t)
+	t.Parallel()
+	user := createHealthUser(t)
 
-	importWorkouts(rider, buildWorkout("workout", time.Hour))
+	importWorkouts(user, buildWorkout("workout", time.Hour))
 
-	apitest.AssertEqual(t, healthCells, rider.ListRides()[0].CrossedCellIDs)
+	apitest.AssertEqual(t, healthCells, user.ListRides()[0].CrossedCellIDs)
 }
 
 func TestEachHealthWorkoutGetsItsOwnResult(t *testing.T) {
+	t.Parallel()
 	corrupt, indoor, valid := buildWorkout("corrupt", day), buildWorkout("indoor", 2*day), buildWorkout("valid", 3*day)
 	corrupt.OffsetsS, indoor.IsIndoor = corrupt.OffsetsS[1:], true
 
@@ -59,6 +61,7 @@ func TestEachHealthWorkoutGetsItsOwnResult(t *testing.T) {
 }
 
 func TestHealthRouteThatArrivesAfterItsWorkoutIsImported(t *testing.T) {
+	t.Parallel()
 	withRoute := buildWorkout("workout", time.Hour)
 	withoutRoute := withRoute
 	withoutRoute.Polyline, withoutRoute.OffsetsS = "", []float64{}
@@ -69,33 +72,37 @@ func TestHealthRouteThatArrivesAfterItsWorkoutIsImported(t *testing.T) {
 }
 
 func TestHealthTitleLosesItsControlCharacters(t *testing.T) {
-	rider, workout := createHealthUser(t), buildWorkout("workout", time.Hour)
+	t.Parallel()
+	user, workout := createHealthUser(t), buildWorkout("workout", time.Hour)
 	workout.Title = new("Evening\x00ride\r\n")
 
-	importWorkouts(rider, workout)
+	importWorkouts(user, workout)
 
-	apitest.AssertEqual(t, "Evening ride", rider.ListRides()[0].Title)
+	apitest.AssertEqual(t, "Evening ride", user.ListRides()[0].Title)
 }
 
 func TestHealthSyncWithoutWorkoutsRecordsItsTime(t *testing.T) {
+	t.Parallel()
 	report := apitest.Decode[api.SyncReport](createHealthUser(t).RequestSync(db.SourceHealth))
 
 	apitest.AssertEqual(t, true, report.Link.LastSyncAt != nil)
 }
 
 func TestHealthCountsSpanTheRequestsOfOneSync(t *testing.T) {
-	server, rider := newServerWithFakeSources(t)
-	rider.SubmitGrant(db.SourceHealth, api.AuthorizationGrant{}).RequireSuccess()
-	importWorkouts(rider, buildWorkout("earlier", 3*day))
+	t.Parallel()
+	server, user := createServerWithFakeSources(t)
+	user.SubmitGrant(db.SourceHealth, api.AuthorizationGrant{}).RequireSuccess()
+	importWorkouts(user, buildWorkout("earlier", 3*day))
 	server.Clock.Advance(time.Hour)
 
-	importWorkouts(rider, buildWorkout("first", 2*day))
-	importWorkouts(rider, buildWorkout("second", day))
+	importWorkouts(user, buildWorkout("first", 2*day))
+	importWorkouts(user, buildWorkout("second", day))
 
-	apitest.AssertEqual(t, 2, rider.GetSourceLink(db.SourceHealth).ImportedCount)
+	apitest.AssertEqual(t, 2, user.GetSourceLink(db.SourceHealth).ImportedCount)
 }
 
 func TestPlatformSyncTakesNoActivities(t *testing.T) {
+	t.Parallel()
 	request := api.SyncRequest{Source: "strava", Activities: &[]api.HealthActivity{buildWorkout("workout", time.Hour)}}
 
 	createHealthUser(t).Post("/rides/import", request).RequireError(apperror.InvalidRequest)

@@ -5,7 +5,6 @@ import (
 	"testing"
 	"time"
 
-	"spokeland/dev/fake"
 	"spokeland/internal/apitest"
 	"spokeland/internal/apperror"
 	"spokeland/internal/db"
@@ -13,15 +12,16 @@ import (
 	"spokeland/internal/realtime"
 )
 
-// newServerWithFakeSources accepts any code, so that only the state can be the reason for a refusal.
-func newServerWithFakeSources(t *testing.T) (*apitest.Server, apitest.Client) {
+// createServerWithFakeSources accepts any code, so that only the state can be the reason for a refusal.
+func createServerWithFakeSources(t *testing.T) (*apitest.Server, apitest.Client) {
 	t.Parallel()
-	server := apitest.NewServer(t, apitest.WithPlatforms(fake.NewSources().ListPlatforms()...))
-	return server, server.CreateUser("Rider")
+	server := apitest.NewServer(t, apitest.WithFakePlatforms)
+	return server, server.CreateUser("Anna")
 }
 
 func TestSourceWithoutCredentialsIsListedAsUnavailable(t *testing.T) {
-	f := newFixture(t, stravaProtocol)
+	t.Parallel()
+	f := createFixture(t, stravaProtocol)
 
 	expected := []api.SourceLink{
 		{Source: "garmin", Status: "unlinked"},
@@ -29,15 +29,17 @@ func TestSourceWithoutCredentialsIsListedAsUnavailable(t *testing.T) {
 		{Source: "wahoo", Status: "unlinked"},
 		{Source: "health", Status: "unlinked", IsAvailable: true},
 	}
-	apitest.AssertEqual(t, expected, apitest.Decode[[]api.SourceLink](f.rider.Get("/sources")))
+	apitest.AssertEqual(t, expected, apitest.Decode[[]api.SourceLink](f.user.Get("/sources")))
 }
 
 func TestSourceWithoutCredentialsCannotBeAuthorized(t *testing.T) {
-	newFixture(t, stravaProtocol).rider.Post("/sources/wahoo/authorization", nil).RequireError(apperror.SourceUnavailable)
+	t.Parallel()
+	createFixture(t, stravaProtocol).user.Post("/sources/wahoo/authorization", nil).RequireError(apperror.SourceUnavailable)
 }
 
 func TestSourceThatLostItsCredentialsCanBeUnlinked(t *testing.T) {
-	f := newFixture(t, stravaProtocol)
+	t.Parallel()
+	f := createFixture(t, stravaProtocol)
 	f.linkSource()
 	f.restartServer()
 
@@ -47,15 +49,17 @@ func TestSourceThatLostItsCredentialsCanBeUnlinked(t *testing.T) {
 }
 
 func TestUnlinkedSourceCannotBeSynced(t *testing.T) {
-	_, rider := newServerWithFakeSources(t)
+	t.Parallel()
+	_, user := createServerWithFakeSources(t)
 
 	for _, name := range []db.Source{db.SourceStrava, db.SourceHealth} {
-		rider.RequestSync(name).RequireError(apperror.SourceNotLinked)
+		user.RequestSync(name).RequireError(apperror.SourceNotLinked)
 	}
 }
 
 func TestCallbackForwardsADenialToTheApp(t *testing.T) {
-	server, _ := newServerWithFakeSources(t)
+	t.Parallel()
+	server, _ := createServerWithFakeSources(t)
 
 	response := server.NewAnonymousClient().Get("/sources/strava/callback?state=a%26b&error=access_denied&error_description=No")
 
@@ -63,56 +67,63 @@ func TestCallbackForwardsADenialToTheApp(t *testing.T) {
 }
 
 func TestStateWorksOnce(t *testing.T) {
-	_, rider := newServerWithFakeSources(t)
-	grant := rider.RequestFakeGrant(db.SourceStrava)
-	rider.SubmitGrant(db.SourceStrava, grant).RequireSuccess()
+	t.Parallel()
+	_, user := createServerWithFakeSources(t)
+	grant := user.RequestFakeGrant(db.SourceStrava)
+	user.SubmitGrant(db.SourceStrava, grant).RequireSuccess()
 
-	rider.SubmitGrant(db.SourceStrava, grant).RequireError(apperror.InvalidAuthorization)
+	user.SubmitGrant(db.SourceStrava, grant).RequireError(apperror.InvalidAuthorization)
 }
 
 func TestStateExpiresAfter15Minutes(t *testing.T) {
-	server, rider := newServerWithFakeSources(t)
-	grant := rider.RequestFakeGrant(db.SourceStrava)
+	t.Parallel()
+	server, user := createServerWithFakeSources(t)
+	grant := user.RequestFakeGrant(db.SourceStrava)
 
 	server.Clock.Advance(15 * time.Minute)
 
-	rider.SubmitGrant(db.SourceStrava, grant).RequireError(apperror.InvalidAuthorization)
+	user.SubmitGrant(db.SourceStrava, grant).RequireError(apperror.InvalidAuthorization)
 }
 
 func TestStateWorksOnlyForTheUserWhoBeganTheFlow(t *testing.T) {
-	server, rider := newServerWithFakeSources(t)
-	grant := rider.RequestFakeGrant(db.SourceStrava)
+	t.Parallel()
+	server, user := createServerWithFakeSources(t)
+	grant := user.RequestFakeGrant(db.SourceStrava)
 
 	server.CreateUser("Other").SubmitGrant(db.SourceStrava, grant).RequireError(apperror.InvalidAuthorization)
 
-	rider.SubmitGrant(db.SourceStrava, grant).RequireSuccess()
+	user.SubmitGrant(db.SourceStrava, grant).RequireSuccess()
 }
 
 func TestStateWorksOnlyForItsSource(t *testing.T) {
-	_, rider := newServerWithFakeSources(t)
+	t.Parallel()
+	_, user := createServerWithFakeSources(t)
 
-	rider.SubmitGrant(db.SourceWahoo, rider.RequestFakeGrant(db.SourceStrava)).RequireError(apperror.InvalidAuthorization)
+	user.SubmitGrant(db.SourceWahoo, user.RequestFakeGrant(db.SourceStrava)).RequireError(apperror.InvalidAuthorization)
 }
 
 func TestMissingOrMalformedStateIsRefused(t *testing.T) {
-	_, rider := newServerWithFakeSources(t)
-	grant := rider.RequestFakeGrant(db.SourceStrava)
+	t.Parallel()
+	_, user := createServerWithFakeSources(t)
+	grant := user.RequestFakeGrant(db.SourceStrava)
 
 	for _, grant.State = range []*string{nil, new("unknown"), new("\x00")} {
-		rider.SubmitGrant(db.SourceStrava, grant).RequireError(apperror.InvalidAuthorization)
+		user.SubmitGrant(db.SourceStrava, grant).RequireError(apperror.InvalidAuthorization)
 	}
 }
 
 func TestAccountCannotBeLinkedToTwoUsers(t *testing.T) {
-	f := newFixture(t, stravaProtocol)
+	t.Parallel()
+	f := createFixture(t, stravaProtocol)
 	f.linkSource()
-	f.rider = f.server.CreateUser("Other")
+	f.user = f.server.CreateUser("Other")
 
-	f.rider.SubmitGrant(f.source, f.requestGrant()).RequireError(apperror.SourceAccountTaken)
+	f.user.SubmitGrant(f.source, f.requestGrant()).RequireError(apperror.SourceAccountTaken)
 }
 
 func TestLinkingAnotherAccountKeepsTheRidesOfTheFirst(t *testing.T) {
-	f := newFixture(t, wahooProtocol)
+	t.Parallel()
+	f := createFixture(t, wahooProtocol)
 	f.addRide("First account", day)
 	f.linkSource()
 	f.deleteActivities()
@@ -125,13 +136,14 @@ func TestLinkingAnotherAccountKeepsTheRidesOfTheFirst(t *testing.T) {
 }
 
 func TestOpenAppLearnsOfARevokedLink(t *testing.T) {
-	f := newFixture(t, stravaProtocol)
+	t.Parallel()
+	f := createFixture(t, stravaProtocol)
 	f.linkSource()
 	f.useState(f.clearTokens)
 	isHeld, release := f.holdResponse(t, f.tokenRoute)
 	f.startSync()
 	<-isHeld
-	socket := f.rider.OpenSocket()
+	socket := f.user.OpenSocket()
 
 	release()
 
@@ -139,10 +151,11 @@ func TestOpenAppLearnsOfARevokedLink(t *testing.T) {
 }
 
 func TestPurgeDeletesOnlyExpiredAuthorizations(t *testing.T) {
-	server, rider := newServerWithFakeSources(t)
-	rider.StartAuthorization(db.SourceStrava)
+	t.Parallel()
+	server, user := createServerWithFakeSources(t)
+	user.StartAuthorization(db.SourceStrava)
 	server.Clock.Advance(time.Hour)
-	rider.StartAuthorization(db.SourceStrava)
+	user.StartAuthorization(db.SourceStrava)
 
 	apitest.RequireNoError(t, server.Sources.PurgeExpired(t.Context()))
 
@@ -150,8 +163,9 @@ func TestPurgeDeletesOnlyExpiredAuthorizations(t *testing.T) {
 }
 
 func TestPurgeDeletesWorkThatHasFailedFor28Days(t *testing.T) {
+	t.Parallel()
 	const countQuery = `SELECT (SELECT count(*) FROM sync_requests WHERE external_id <> '') + (SELECT count(*) FROM pending_activities)`
-	f := newFixture(t, wahooProtocol)
+	f := createFixture(t, wahooProtocol)
 	f.overrideRoute(wahooFileRoute, respondWith(http.StatusInternalServerError, nil))
 	f.overrideRoute(wahooWorkoutRoute, respondWith(http.StatusInternalServerError, nil))
 	ride := f.addRide("Ride", time.Hour)

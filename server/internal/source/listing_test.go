@@ -10,6 +10,7 @@ import (
 )
 
 func TestLinkingImportsEveryPageOfTheLast28Days(t *testing.T) {
+	t.Parallel()
 	runForEach(t, listingProtocols, func(_ *testing.T, f *fixture) {
 		for title, age := range map[string]time.Duration{"A": day, "B": 2 * day, "C": 9 * day, "D": 20 * day, "E": 27 * day, "Too old": 29 * day} {
 			f.addRide(title, age)
@@ -22,6 +23,7 @@ func TestLinkingImportsEveryPageOfTheLast28Days(t *testing.T) {
 }
 
 func TestEmptyPageEndsTheListing(t *testing.T) {
+	t.Parallel()
 	runForEach(t, listingProtocols, func(t *testing.T, f *fixture) {
 		f.linkSource()
 
@@ -30,7 +32,8 @@ func TestEmptyPageEndsTheListing(t *testing.T) {
 }
 
 func TestLinkReportsTheCountsOfItsLastSync(t *testing.T) {
-	f := newFixture(t, stravaProtocol)
+	t.Parallel()
+	f := createFixture(t, stravaProtocol)
 	f.addRide("Earlier", 3*day)
 	f.linkSource()
 	f.addRide("First", 2*day)
@@ -43,6 +46,7 @@ func TestLinkReportsTheCountsOfItsLastSync(t *testing.T) {
 }
 
 func TestRideUploadedAfterANewerOneIsImported(t *testing.T) {
+	t.Parallel()
 	runForEach(t, listingProtocols, func(_ *testing.T, f *fixture) {
 		f.addRide("Newer", time.Hour)
 		f.linkSource()
@@ -55,6 +59,7 @@ func TestRideUploadedAfterANewerOneIsImported(t *testing.T) {
 }
 
 func TestListingAfterALongPauseReachesBackToTheLastOne(t *testing.T) {
+	t.Parallel()
 	runForEach(t, listingProtocols, func(_ *testing.T, f *fixture) {
 		f.linkSource()
 		f.server.Clock.Advance(50 * day)
@@ -67,6 +72,7 @@ func TestListingAfterALongPauseReachesBackToTheLastOne(t *testing.T) {
 }
 
 func TestListingDeletesARideThatWasDeletedAtItsSource(t *testing.T) {
+	t.Parallel()
 	runForEach(t, listingProtocols, func(_ *testing.T, f *fixture) {
 		f.addRide("Deleted", day)
 		f.linkSource()
@@ -80,7 +86,8 @@ func TestListingDeletesARideThatWasDeletedAtItsSource(t *testing.T) {
 }
 
 func TestRideMissingFromOneListingIsKept(t *testing.T) {
-	f := newFixture(t, stravaProtocol)
+	t.Parallel()
+	f := createFixture(t, stravaProtocol)
 	f.addRide("Ride", day)
 	f.linkSource()
 	f.overrideRoute(f.listingRoute, respondWith(http.StatusOK, []object{}))
@@ -91,7 +98,8 @@ func TestRideMissingFromOneListingIsKept(t *testing.T) {
 }
 
 func TestRidesOfAnEarlierLinkAreNotTakenAsDeleted(t *testing.T) {
-	f := newFixture(t, stravaProtocol)
+	t.Parallel()
+	f := createFixture(t, stravaProtocol)
 	f.addRide("From another account", day)
 	f.linkSource()
 	f.unlinkSource("")
@@ -104,10 +112,11 @@ func TestRidesOfAnEarlierLinkAreNotTakenAsDeleted(t *testing.T) {
 }
 
 func TestRideDeletedInTheAppIsNotImportedAgain(t *testing.T) {
+	t.Parallel()
 	runForEach(t, allProtocols, func(_ *testing.T, f *fixture) {
 		f.linkSource()
 		deleted := f.importRide("Ride", day)
-		f.rider.DeleteRide(f.rider.ListRides()[0].ID)
+		f.user.DeleteRide(f.user.ListRides()[0].ID)
 
 		f.announceActivity(deleted)
 		f.syncSource()
@@ -117,12 +126,13 @@ func TestRideDeletedInTheAppIsNotImportedAgain(t *testing.T) {
 }
 
 func TestRequestsSoonAfterASyncCoalesceIntoOneLaterListing(t *testing.T) {
-	f := newFixture(t, wahooProtocol)
+	t.Parallel()
+	f := createFixture(t, wahooProtocol)
 	f.linkSource()
 	f.addRide("Ride", time.Hour)
 
 	for range 5 {
-		f.rider.RequestSync(f.source).RequireSuccess()
+		f.user.RequestSync(f.source).RequireSuccess()
 	}
 	f.waitForSync()
 	apitest.AssertEqual(t, 1, len(f.listRequests(f.listingRoute)))

@@ -7,7 +7,6 @@ import (
 
 	"spokeland/dev/fake"
 	"spokeland/internal/apitest"
-	"spokeland/internal/httpapi/api"
 	"spokeland/internal/source"
 )
 
@@ -18,7 +17,8 @@ func (f *fixture) runSchedule(now time.Time) {
 }
 
 func TestScheduleImportsARideWhoseWebhookWasLost(t *testing.T) {
-	f := newFixture(t, stravaProtocol)
+	t.Parallel()
+	f := createFixture(t, stravaProtocol)
 	f.linkSource()
 	f.addRide("Ride", time.Hour)
 
@@ -30,17 +30,18 @@ func TestScheduleImportsARideWhoseWebhookWasLost(t *testing.T) {
 }
 
 func TestScheduleImportsASundayRideInTheLastHourOfTheCitysWeek(t *testing.T) {
-	f := newFixture(t, stravaProtocol)
-	f.rider.UpdateProfile(api.ProfileUpdate{HomeCityID: new(apitest.LondonID)})
-	f.server.Clock.Set(weekEnd.Add(-time.Hour))
+	t.Parallel()
+	f := createFixture(t, stravaProtocol)
+	f.user.SetHomeCity(apitest.LondonID)
+	f.server.Clock.Set(apitest.WeekEnd.Add(-time.Hour))
 	f.linkSource()
 	f.addRide("Sunday ride", time.Hour)
 
-	f.runSchedule(weekEnd.Add(-5 * time.Minute))
+	f.runSchedule(apitest.WeekEnd.Add(-5 * time.Minute))
 	f.assertRides()
 
-	f.runSchedule(weekEnd.Add(55 * time.Minute))
-	apitest.AssertEqual(t, false, f.rider.ListRides()[0].IsLate)
+	f.runSchedule(apitest.WeekEnd.Add(55 * time.Minute))
+	apitest.AssertEqual(t, false, f.user.ListRides()[0].IsLate)
 }
 
 // linkUsers links userCount users in order, and returns a function that runs the schedule and lists the indexes of those it synced.
@@ -50,16 +51,16 @@ func linkUsers(t *testing.T, userCount int, quota source.Quota) func(now time.Ti
 	platform.Quota = quota
 	server := apitest.NewServer(t, apitest.WithPlatforms(platform))
 	pauseScheduledTasks(t, server)
-	var riders []apitest.Client
+	var users []apitest.Client
 	for index := range userCount {
-		riders = append(riders, server.CreateUser(fmt.Sprint("Rider ", index)))
-		riders[index].LinkFakeSource(platform.Source)
+		users = append(users, server.CreateUser(fmt.Sprint("User ", index)))
+		users[index].LinkFakeSource(platform.Source)
 	}
 	return func(now time.Time) (syncedIndexes []int) {
 		server.Clock.Set(now)
 		apitest.RequireNoError(t, server.Sources.ScheduleSyncs(t.Context()))
-		for index, rider := range riders {
-			if rider.WaitForSync(platform.Source).LastSyncAt.After(now) {
+		for index, user := range users {
+			if user.WaitForSync(platform.Source).LastSyncAt.After(now) {
 				syncedIndexes = append(syncedIndexes, index)
 			}
 		}
@@ -68,13 +69,15 @@ func linkUsers(t *testing.T, userCount int, quota source.Quota) func(now time.Ti
 }
 
 func TestScheduleSpendsHalfTheBurstQuotaOnTheLeastRecentlySynced(t *testing.T) {
+	t.Parallel()
 	runSchedule := linkUsers(t, 3, source.Quota{DailySyncCount: 1000, BurstSyncCount: 4})
 
-	apitest.AssertEqual(t, []int{0, 1}, runSchedule(weekEnd.Add(-50*time.Minute)))
-	apitest.AssertEqual(t, 2, runSchedule(weekEnd.Add(-35 * time.Minute))[1])
+	apitest.AssertEqual(t, []int{0, 1}, runSchedule(apitest.WeekEnd.Add(-50*time.Minute)))
+	apitest.AssertEqual(t, 2, runSchedule(apitest.WeekEnd.Add(-35 * time.Minute))[1])
 }
 
 func TestRoutineSyncsSpendAFifthOfTheDailyQuota(t *testing.T) {
+	t.Parallel()
 	runSchedule := linkUsers(t, 3, source.Quota{DailySyncCount: 10, BurstSyncCount: 100})
 
 	apitest.AssertEqual(t, []int{0, 1}, runSchedule(apitest.StartTime.Add(day)))
@@ -82,8 +85,9 @@ func TestRoutineSyncsSpendAFifthOfTheDailyQuota(t *testing.T) {
 }
 
 func TestRoutineSyncsLeaveABudgetForTheLastHour(t *testing.T) {
+	t.Parallel()
 	runSchedule := linkUsers(t, 2, source.Quota{DailySyncCount: 5, BurstSyncCount: 100})
-	runSchedule(weekEnd.Add(-3 * time.Hour))
+	runSchedule(apitest.WeekEnd.Add(-3 * time.Hour))
 
-	apitest.AssertEqual(t, []int{1}, runSchedule(weekEnd.Add(-5*time.Minute)))
+	apitest.AssertEqual(t, []int{1}, runSchedule(apitest.WeekEnd.Add(-5*time.Minute)))
 }

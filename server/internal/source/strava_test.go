@@ -22,17 +22,20 @@ func (f *fixture) sendStravaEvent(objectType, aspectType, objectID string) api.S
 }
 
 func TestStravaHandshakeEchoesTheChallenge(t *testing.T) {
-	actual := apitest.Decode[map[string]string](newFixture(t, stravaProtocol).sendStravaHandshake(webhookSecret))
+	t.Parallel()
+	actual := apitest.Decode[map[string]string](createFixture(t, stravaProtocol).sendStravaHandshake(webhookSecret))
 
 	apitest.AssertEqual(t, map[string]string{"hub.challenge": "15f7d1a9"}, actual)
 }
 
 func TestStravaHandshakeRequiresTheVerifyToken(t *testing.T) {
-	newFixture(t, stravaProtocol).sendStravaHandshake("wrong").RequireError(apperror.InvalidRequest)
+	t.Parallel()
+	createFixture(t, stravaProtocol).sendStravaHandshake("wrong").RequireError(apperror.InvalidRequest)
 }
 
 func TestStravaStreamsAreFetchedOnceAndOnlyForOutdoorRides(t *testing.T) {
-	f := newFixture(t, stravaProtocol)
+	t.Parallel()
+	f := createFixture(t, stravaProtocol)
 	ride := f.addRide("Ride", time.Hour)
 	f.addRide("Run", day, setKind(activity.KindNotCycling))
 	f.linkSource()
@@ -44,7 +47,8 @@ func TestStravaStreamsAreFetchedOnceAndOnlyForOutdoorRides(t *testing.T) {
 }
 
 func TestStravaTrainerAndManualRidesAreIndoor(t *testing.T) {
-	f := newFixture(t, stravaProtocol)
+	t.Parallel()
+	f := createFixture(t, stravaProtocol)
 	f.linkSource()
 
 	for _, flag := range []string{"trainer", "manual"} {
@@ -59,38 +63,42 @@ func TestStravaTrainerAndManualRidesAreIndoor(t *testing.T) {
 }
 
 func TestStravaPrivateRideIsImportedHidden(t *testing.T) {
-	f := newFixture(t, stravaProtocol)
+	t.Parallel()
+	f := createFixture(t, stravaProtocol)
 	f.addRide("Ride", time.Hour, func(changed *activity.Activity) { changed.IsPrivate = true })
 
 	f.linkSource()
 
-	apitest.AssertEqual(t, true, f.rider.ListRides()[0].Hidden)
+	apitest.AssertEqual(t, true, f.user.ListRides()[0].Hidden)
 }
 
 func TestStravaUpdateEventHidesARideThatBecamePrivate(t *testing.T) {
-	f := newFixture(t, stravaProtocol)
+	t.Parallel()
+	f := createFixture(t, stravaProtocol)
 	ride := f.addRide("Ride", time.Hour)
 	f.linkSource()
 	f.useState(func() { f.activities[0].IsPrivate = true })
 
 	f.sendStravaEvent("activity", "update", ride.ExternalID)
 
-	apitest.AssertEqual(t, true, f.rider.ListRides()[0].Hidden)
+	apitest.AssertEqual(t, true, f.user.ListRides()[0].Hidden)
 }
 
 func TestStravaListingHidesARideThatBecamePrivate(t *testing.T) {
-	f := newFixture(t, stravaProtocol)
+	t.Parallel()
+	f := createFixture(t, stravaProtocol)
 	f.addRide("Ride", time.Hour)
 	f.linkSource()
 	f.useState(func() { f.activities[0].IsPrivate = true })
 
 	f.syncSource()
 
-	apitest.AssertEqual(t, true, f.rider.ListRides()[0].Hidden)
+	apitest.AssertEqual(t, true, f.user.ListRides()[0].Hidden)
 }
 
 func TestStravaDeleteEventDeletesTheRide(t *testing.T) {
-	f := newFixture(t, stravaProtocol)
+	t.Parallel()
+	f := createFixture(t, stravaProtocol)
 	f.linkSource()
 	ride := f.importRide("Ride", 100*day)
 	f.deleteActivities()
@@ -101,7 +109,8 @@ func TestStravaDeleteEventDeletesTheRide(t *testing.T) {
 }
 
 func TestStravaUnconfirmedDeleteEventDeletesNothing(t *testing.T) {
-	f := newFixture(t, stravaProtocol)
+	t.Parallel()
+	f := createFixture(t, stravaProtocol)
 	ride := f.addRide("Ride", time.Hour)
 	f.linkSource()
 
@@ -111,7 +120,8 @@ func TestStravaUnconfirmedDeleteEventDeletesNothing(t *testing.T) {
 }
 
 func TestStravaActivityOfAnotherAthleteIsNotImported(t *testing.T) {
-	f := newFixture(t, stravaProtocol)
+	t.Parallel()
+	f := createFixture(t, stravaProtocol)
 	f.linkSource()
 	ride := f.addRide("Ride", time.Hour)
 	body := encodeStravaActivity(ride)
@@ -125,7 +135,8 @@ func TestStravaActivityOfAnotherAthleteIsNotImported(t *testing.T) {
 }
 
 func TestStravaRevocationEventSetsError(t *testing.T) {
-	f := newFixture(t, stravaProtocol)
+	t.Parallel()
+	f := createFixture(t, stravaProtocol)
 	f.linkSource()
 	f.useState(f.clearTokens)
 
@@ -133,21 +144,24 @@ func TestStravaRevocationEventSetsError(t *testing.T) {
 }
 
 func TestStravaUnconfirmedRevocationEventKeepsTheLink(t *testing.T) {
-	f := newFixture(t, stravaProtocol)
+	t.Parallel()
+	f := createFixture(t, stravaProtocol)
 	f.linkSource()
 
 	apitest.AssertEqual(t, api.SourceLinkStatusLinked, f.sendStravaEvent("athlete", "update", accountID).Status)
 }
 
 func TestStravaMissingScopeSetsError(t *testing.T) {
-	f := newFixture(t, stravaProtocol)
+	t.Parallel()
+	f := createFixture(t, stravaProtocol)
 	f.overrideRoute(f.listingRoute, respondWith(http.StatusUnauthorized, buildStravaFault("AccessToken", "activity:read_permission", "missing")))
 
 	apitest.AssertEqual(t, api.SourceLinkStatusError, f.linkSource().Status)
 }
 
 func TestStravaInactiveApplicationIsRetried(t *testing.T) {
-	newFixture(t, stravaProtocol).assertSyncRecovers(respondWith(http.StatusForbidden, buildStravaFault("Application", "Status", "Inactive")))
+	t.Parallel()
+	createFixture(t, stravaProtocol).assertSyncRecovers(respondWith(http.StatusForbidden, buildStravaFault("Application", "Status", "Inactive")))
 }
 
 func TestStravaQuotaWaitEndsWithTheExhaustedWindow(t *testing.T) {
@@ -157,7 +171,7 @@ func TestStravaQuotaWaitEndsWithTheExhaustedWindow(t *testing.T) {
 		"20,1001": time.Date(2025, time.May, 8, 0, 0, 0, 0, time.UTC),
 	} {
 		t.Run(usage, func(t *testing.T) {
-			f := newFixture(t, stravaProtocol)
+			f := createFixture(t, stravaProtocol)
 			f.overrideRoute(f.listingRoute, respondWithStravaUsage(usage))
 
 			f.startLinking()

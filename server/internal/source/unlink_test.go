@@ -10,6 +10,7 @@ import (
 )
 
 func TestUnlinkingRevokesAndDeletesTheToken(t *testing.T) {
+	t.Parallel()
 	runForEach(t, allProtocols, func(t *testing.T, f *fixture) {
 		f.linkSource()
 		f.server.Clock.Advance(f.tokenLifetime)
@@ -23,7 +24,8 @@ func TestUnlinkingRevokesAndDeletesTheToken(t *testing.T) {
 }
 
 func TestUnlinkingDuringAnOutageRevokesLater(t *testing.T) {
-	f := newFixture(t, wahooProtocol)
+	t.Parallel()
+	f := createFixture(t, wahooProtocol)
 	f.linkSource()
 	f.server.Clock.Advance(f.tokenLifetime)
 	f.overrideRoute(f.tokenRoute, respondWith(http.StatusServiceUnavailable, nil))
@@ -37,6 +39,7 @@ func TestUnlinkingDuringAnOutageRevokesLater(t *testing.T) {
 }
 
 func TestReconnectingDeletesTheOldTokenWithoutRevokingTheNewOne(t *testing.T) {
+	t.Parallel()
 	runForEach(t, allProtocols, func(t *testing.T, f *fixture) {
 		f.linkSource()
 
@@ -49,7 +52,8 @@ func TestReconnectingDeletesTheOldTokenWithoutRevokingTheNewOne(t *testing.T) {
 }
 
 func TestUnlinkingKeepsRidesByDefault(t *testing.T) {
-	f := newFixture(t, stravaProtocol)
+	t.Parallel()
+	f := createFixture(t, stravaProtocol)
 	f.addRide("Ride", time.Hour)
 	f.linkSource()
 
@@ -59,7 +63,8 @@ func TestUnlinkingKeepsRidesByDefault(t *testing.T) {
 }
 
 func TestUnlinkingDeletesOnlyTheRidesOfThatSource(t *testing.T) {
-	fixtures := newFixtures(t, nil, stravaProtocol, wahooProtocol)
+	t.Parallel()
+	fixtures := createFixtures(t, nil, stravaProtocol, wahooProtocol)
 	for index, f := range fixtures {
 		f.addRide(string(f.source), time.Duration(index+1)*day)
 		f.linkSource()
@@ -71,7 +76,8 @@ func TestUnlinkingDeletesOnlyTheRidesOfThatSource(t *testing.T) {
 }
 
 func TestRidesDeletedByUnlinkingReturnWithTheNextLink(t *testing.T) {
-	f := newFixture(t, stravaProtocol)
+	t.Parallel()
+	f := createFixture(t, stravaProtocol)
 	f.addRide("Ride", time.Hour)
 	f.linkSource()
 	f.unlinkSource("?deleteRides=true")
@@ -83,7 +89,8 @@ func TestRidesDeletedByUnlinkingReturnWithTheNextLink(t *testing.T) {
 }
 
 func TestDownloadInFlightImportsNothingAfterUnlinking(t *testing.T) {
-	f := newFixture(t, stravaProtocol)
+	t.Parallel()
+	f := createFixture(t, stravaProtocol)
 	f.addRide("Ride", time.Hour)
 	isHeld, release := f.holdResponse(t, stravaStreamsRoute)
 	f.startLinking()
@@ -97,12 +104,13 @@ func TestDownloadInFlightImportsNothingAfterUnlinking(t *testing.T) {
 }
 
 func TestAccountDeletionRevokesEveryToken(t *testing.T) {
-	fixtures := newFixtures(t, nil, allProtocols...)
+	t.Parallel()
+	fixtures := createFixtures(t, nil, allProtocols...)
 	for _, f := range fixtures {
 		f.linkSource()
 	}
 
-	fixtures[0].rider.Delete("/me").RequireSuccess()
+	fixtures[0].user.Delete("/me").RequireSuccess()
 
 	apitest.WaitUntil(t, "no token is stored", func() bool { return fixtures[0].server.CountRows(`SELECT count(*) FROM source_tokens`) == 0 })
 	for _, f := range fixtures {

@@ -40,7 +40,7 @@ func TestWahooFileIsNotRequestedFromAnotherHost(t *testing.T) {
 		},
 	} {
 		t.Run(name, func(t *testing.T) {
-			f := newFixture(t, wahooProtocol)
+			f := createFixture(t, wahooProtocol)
 			var requestCount atomic.Int64
 			other := httptest.NewServer(http.HandlerFunc(func(http.ResponseWriter, *http.Request) { requestCount.Add(1) }))
 			defer other.Close()
@@ -55,7 +55,8 @@ func TestWahooFileIsNotRequestedFromAnotherHost(t *testing.T) {
 }
 
 func TestWahooStatus403ForAFileDoesNotSetError(t *testing.T) {
-	f := newFixture(t, wahooProtocol)
+	t.Parallel()
+	f := createFixture(t, wahooProtocol)
 	f.addRide("Ride", time.Hour)
 	f.overrideRoute(wahooFileRoute, respondWith(http.StatusForbidden, nil))
 
@@ -65,7 +66,8 @@ func TestWahooStatus403ForAFileDoesNotSetError(t *testing.T) {
 }
 
 func TestWahooListingStopsAtTheFirstWorkoutBeforeTheWindow(t *testing.T) {
-	f := newFixture(t, wahooProtocol)
+	t.Parallel()
+	f := createFixture(t, wahooProtocol)
 	for index := range 3 * maxPageSize {
 		f.addRide("Old", time.Duration(30+index)*day)
 	}
@@ -76,7 +78,8 @@ func TestWahooListingStopsAtTheFirstWorkoutBeforeTheWindow(t *testing.T) {
 }
 
 func TestWahooPlannedWorkoutIsIgnored(t *testing.T) {
-	f := newFixture(t, wahooProtocol)
+	t.Parallel()
+	f := createFixture(t, wahooProtocol)
 	planned, ride := encodeWahooWorkout(f.addRide("Planned", -7*day), ""), f.addRide("Ride", time.Hour)
 	planned["workout_summary"] = nil
 	f.overrideWahooListing(planned, encodeWahooWorkout(ride, f.buildFileURL(ride)))
@@ -88,7 +91,8 @@ func TestWahooPlannedWorkoutIsIgnored(t *testing.T) {
 }
 
 func TestWahooFileThatArrivesAfterItsWorkoutIsImported(t *testing.T) {
-	f := newFixture(t, wahooProtocol)
+	t.Parallel()
+	f := createFixture(t, wahooProtocol)
 	f.overrideWahooListing(encodeWahooWorkout(f.addRide("Ride", time.Hour), ""))
 	f.linkSource()
 	f.overrideRoute(f.listingRoute, nil)
@@ -99,7 +103,8 @@ func TestWahooFileThatArrivesAfterItsWorkoutIsImported(t *testing.T) {
 }
 
 func TestWahooCorruptFileIsSkipped(t *testing.T) {
-	f := newFixture(t, wahooProtocol)
+	t.Parallel()
+	f := createFixture(t, wahooProtocol)
 	f.addRide("Ride", time.Hour)
 	f.overrideRoute(wahooFileRoute, respondWith(http.StatusOK, "not a FIT file"))
 
@@ -109,7 +114,8 @@ func TestWahooCorruptFileIsSkipped(t *testing.T) {
 }
 
 func TestWahooMultisportWorkoutCountsOnlyItsCyclingLeg(t *testing.T) {
-	f := newFixture(t, wahooProtocol)
+	t.Parallel()
+	f := createFixture(t, wahooProtocol)
 	duathlon := f.addRide("Duathlon", 3*time.Hour)
 	messages := []proto.Message{mesgdef.NewFileId(nil).SetType(typedef.FileActivity).ToMesg(nil)}
 	for index, sport := range []typedef.Sport{typedef.SportRunning, typedef.SportCycling} {
@@ -125,11 +131,12 @@ func TestWahooMultisportWorkoutCountsOnlyItsCyclingLeg(t *testing.T) {
 
 	f.linkSource()
 
-	apitest.AssertEqual(t, []grid.CellID{apitest.BerlinCell.Offset(0, 1), apitest.BerlinCell.Offset(1, 1)}, f.rider.ListRides()[0].CrossedCellIDs)
+	apitest.AssertEqual(t, []grid.CellID{apitest.BerlinCell.Offset(0, 1), apitest.BerlinCell.Offset(1, 1)}, f.user.ListRides()[0].CrossedCellIDs)
 }
 
 func TestWahooRefreshRefusedWithoutAnErrorCodeSetsError(t *testing.T) {
-	f := newFixture(t, wahooProtocol)
+	t.Parallel()
+	f := createFixture(t, wahooProtocol)
 	f.linkSource()
 	f.server.Clock.Advance(f.tokenLifetime)
 	f.overrideRoute(f.tokenRoute, respondWith(http.StatusBadRequest, object{}))
@@ -138,11 +145,13 @@ func TestWahooRefreshRefusedWithoutAnErrorCodeSetsError(t *testing.T) {
 }
 
 func TestWahooUnapprovedApplicationIsRetried(t *testing.T) {
-	newFixture(t, wahooProtocol).assertSyncRecovers(respondWith(http.StatusUnprocessableEntity, object{}))
+	t.Parallel()
+	createFixture(t, wahooProtocol).assertSyncRecovers(respondWith(http.StatusUnprocessableEntity, object{}))
 }
 
 func TestWahooWebhookRequiresItsToken(t *testing.T) {
-	f := newFixture(t, wahooProtocol)
+	t.Parallel()
+	f := createFixture(t, wahooProtocol)
 	body := f.buildWebhook(f.fakePlatform, f.addRide("Ride", time.Hour))
 	body["webhook_token"] = "wrong"
 
@@ -150,12 +159,13 @@ func TestWahooWebhookRequiresItsToken(t *testing.T) {
 }
 
 func TestWahooForbiddenWorkoutLeavesTheLinkIdle(t *testing.T) {
-	f := newFixture(t, wahooProtocol)
+	t.Parallel()
+	f := createFixture(t, wahooProtocol)
 	f.linkSource()
 	f.overrideRoute(wahooWorkoutRoute, respondWith(http.StatusForbidden, object{}))
 
 	f.announceActivity(f.addRide("From another application", time.Hour))
 
-	apitest.WaitUntil(t, "the link is idle", func() bool { return f.resumeDelayedJobs() > 0 && !f.rider.GetSourceLink(f.source).IsSyncing })
-	apitest.AssertEqual(t, api.SourceLinkStatusLinked, f.rider.GetSourceLink(f.source).Status)
+	apitest.WaitUntil(t, "the link is idle", func() bool { return f.resumeDelayedJobs() > 0 && !f.user.GetSourceLink(f.source).IsSyncing })
+	apitest.AssertEqual(t, api.SourceLinkStatusLinked, f.user.GetSourceLink(f.source).Status)
 }

@@ -13,6 +13,7 @@ import (
 )
 
 func TestRepeatedWebhookImportsOneRide(t *testing.T) {
+	t.Parallel()
 	runForEach(t, allProtocols, func(_ *testing.T, f *fixture) {
 		f.linkSource()
 		ride := f.addRide("Ride", time.Hour)
@@ -29,6 +30,7 @@ func TestRepeatedWebhookImportsOneRide(t *testing.T) {
 }
 
 func TestWebhookDuringARunningSyncIsNotLost(t *testing.T) {
+	t.Parallel()
 	runForEach(t, allProtocols, func(t *testing.T, f *fixture) {
 		f.linkSource()
 		isHeld, release := f.holdResponse(t, f.listingRoute)
@@ -44,6 +46,7 @@ func TestWebhookDuringARunningSyncIsNotLost(t *testing.T) {
 }
 
 func TestSyncRequestDuringARunningSyncIsNotLost(t *testing.T) {
+	t.Parallel()
 	runForEach(t, listingProtocols, func(t *testing.T, f *fixture) {
 		isHeld, release := f.holdResponse(t, f.listingRoute)
 		f.startLinking()
@@ -59,9 +62,10 @@ func TestSyncRequestDuringARunningSyncIsNotLost(t *testing.T) {
 }
 
 func TestWebhookJustAfterASyncIsNotDeferred(t *testing.T) {
+	t.Parallel()
 	runForEach(t, allProtocols, func(_ *testing.T, f *fixture) {
 		f.linkSource()
-		f.rider.RequestSync(f.source).RequireSuccess()
+		f.user.RequestSync(f.source).RequireSuccess()
 
 		f.importRide("Ride", time.Hour)
 
@@ -70,6 +74,7 @@ func TestWebhookJustAfterASyncIsNotDeferred(t *testing.T) {
 }
 
 func TestWebhookImportsARideOlderThanTheListingWindow(t *testing.T) {
+	t.Parallel()
 	runForEach(t, allProtocols, func(_ *testing.T, f *fixture) {
 		f.linkSource()
 
@@ -80,6 +85,7 @@ func TestWebhookImportsARideOlderThanTheListingWindow(t *testing.T) {
 }
 
 func TestActivityCorrectedToARideIsImported(t *testing.T) {
+	t.Parallel()
 	runForEach(t, allProtocols, func(_ *testing.T, f *fixture) {
 		f.linkSource()
 		corrected := f.importRide("Ride", time.Hour, setKind(activity.KindNotCycling))
@@ -94,6 +100,7 @@ func TestActivityCorrectedToARideIsImported(t *testing.T) {
 }
 
 func TestWebhookThatPrecedesItsActivityIsRetried(t *testing.T) {
+	t.Parallel()
 	runForEach(t, listingProtocols, func(_ *testing.T, f *fixture) {
 		f.linkSource()
 		ride := f.addRide("Ride", time.Hour)
@@ -109,6 +116,7 @@ func TestWebhookThatPrecedesItsActivityIsRetried(t *testing.T) {
 }
 
 func TestStatus404FromAWrongBaseURLDeletesNoRide(t *testing.T) {
+	t.Parallel()
 	runForEach(t, listingProtocols, func(t *testing.T, f *fixture) {
 		f.linkSource()
 		ride := f.importRide("Ride", time.Hour)
@@ -122,6 +130,7 @@ func TestStatus404FromAWrongBaseURLDeletesNoRide(t *testing.T) {
 }
 
 func TestWebhookForAnUnlinkedAccountIsAcknowledgedAndNotStored(t *testing.T) {
+	t.Parallel()
 	runForEach(t, allProtocols, func(t *testing.T, f *fixture) {
 		f.announceActivity(f.addRide("Ride", time.Hour))
 
@@ -130,7 +139,8 @@ func TestWebhookForAnUnlinkedAccountIsAcknowledgedAndNotStored(t *testing.T) {
 }
 
 func TestWebhookWithAWrongSecretIsNotFound(t *testing.T) {
-	for _, f := range newFixtures(t, nil, allProtocols...) {
+	t.Parallel()
+	for _, f := range createFixtures(t, nil, allProtocols...) {
 		body := f.buildWebhook(f.fakePlatform, f.addRide("Ride", time.Hour))
 
 		f.server.NewAnonymousClient().Post(f.getWebhookPath()+"0", body).RequireError(apperror.NotFound)
@@ -138,7 +148,8 @@ func TestWebhookWithAWrongSecretIsNotFound(t *testing.T) {
 }
 
 func TestMalformedWebhookIsRefused(t *testing.T) {
-	for _, f := range newFixtures(t, nil, allProtocols...) {
+	t.Parallel()
+	for _, f := range createFixtures(t, nil, allProtocols...) {
 		for _, body := range []string{"", "[]", `{"activityDetails": [`, "<xml/>"} {
 			f.server.NewAnonymousClient().Send(http.MethodPost, f.getWebhookPath(), strings.NewReader(body)).RequireError(apperror.InvalidRequest)
 		}
@@ -146,7 +157,8 @@ func TestMalformedWebhookIsRefused(t *testing.T) {
 }
 
 func TestOversizedWebhookIsRefused(t *testing.T) {
-	for _, f := range newFixtures(t, nil, listingProtocols...) {
+	t.Parallel()
+	for _, f := range createFixtures(t, nil, listingProtocols...) {
 		f.postWebhook(object{"padding": strings.Repeat(" ", apiclient.MaxEventBytes)}).RequireError(apperror.LimitExceeded)
 	}
 }

@@ -130,7 +130,7 @@ func (s *simulation) replaceAccount(user *modelUser) {
 
 func (s *simulation) changeCity(user *modelUser) {
 	home, _ := city.Find(pickItem(s.random, []db.ID{apitest.BerlinID, apitest.LosAngelesID, apitest.SydneyID}))
-	user.UpdateProfile(api.ProfileUpdate{HomeCityID: &home.ID})
+	user.SetHomeCity(home.ID)
 	now := s.server.Clock.Now()
 	if currentKey := formatWeekKey(now.In(user.location)); formatWeekKey(now.In(home.Location)) < currentKey {
 		user.firstOpenWeekKey = currentKey

@@ -35,14 +35,13 @@ func assertEqualsRebuild(t *testing.T, server *apitest.Server) {
 	apitest.AssertEqual(t, readTerritory(t, server), actual)
 }
 
-func TestRebuildRepairsDamagedTables(t *testing.T) {
+func TestRebuildRepairsCorruptTables(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	server.CreateUser("Anna").UploadRide(apitest.MondayMorning, apitest.TwoCells...)
 	expected := readTerritory(t, server)
 	for _, table := range derivedTables {
-		_, err := server.Database.Pool.Exec(t.Context(), "UPDATE "+table+" SET owner_id = 99")
-		apitest.RequireNoError(t, err)
+		server.ExecuteSQL("UPDATE " + table + " SET owner_id = 99")
 	}
 
 	apitest.RequireNoError(t, territory.Rebuild(t.Context(), server.Database))

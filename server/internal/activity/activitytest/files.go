@@ -2,6 +2,7 @@ package activitytest
 
 import (
 	"bytes"
+	"compress/gzip"
 	"fmt"
 	"html"
 	"time"
@@ -77,4 +78,14 @@ func EncodeFITMessages(messages []proto.Message) []byte {
 		panic(fmt.Sprintf("encode %d FIT messages: %v", len(messages), err))
 	}
 	return file.Bytes()
+}
+
+// CompressFile returns a file in the gzip format.
+func CompressFile(file []byte) []byte {
+	var compressed bytes.Buffer
+	writer := gzip.NewWriter(&compressed)
+	// Writing to a bytes.Buffer cannot fail.
+	_, _ = writer.Write(file)
+	_ = writer.Close()
+	return compressed.Bytes()
 }

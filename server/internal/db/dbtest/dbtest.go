@@ -8,8 +8,9 @@ import (
 	"spokeland/internal/db"
 )
 
-// poolSize keeps parallel tests within PostgreSQL's default limit of 100 connections.
-const poolSize = 6
+// poolSize keeps nine parallel tests within PostgreSQL's default limit of 100 connections. An instance opens two more
+// to listen on, and some tests run two instances.
+const poolSize = 4
 
 // CreateURL returns the address of an empty database that is dropped when the test ends.
 func CreateURL(t testing.TB) string {

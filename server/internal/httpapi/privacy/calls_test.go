@@ -3,7 +3,6 @@ package privacy_test
 import (
 	"slices"
 
-	"spokeland/internal/activity/activitytest"
 	"spokeland/internal/apitest"
 	"spokeland/internal/db"
 	"spokeland/internal/httpapi/api"
@@ -107,7 +106,7 @@ func (s scenario) listRideCalls() []call {
 	ownRide := "/rides/" + s.viewer.ListRides()[0].ID.String()
 	newRide := apitest.BuildRide(apitest.StartTime, s.privateUser.takenCell, s.publicUser.takenCell)
 	calls := []call{
-		{signedIn, "POST /rides/upload", apitest.File{Name: "ride.gpx", Content: activitytest.EncodeGPX(newRide)}},
+		{signedIn, "POST /rides/upload", apitest.BuildGPXFile(newRide)},
 		{signedIn, "GET /rides", nil},
 		{signedIn, "GET /skipped-activities", nil},
 		{signedIn, "GET /archive-imports", nil},

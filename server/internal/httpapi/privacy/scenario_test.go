@@ -7,7 +7,6 @@ import (
 	"testing"
 	"time"
 
-	"spokeland/dev/fake"
 	"spokeland/internal/apitest"
 	"spokeland/internal/db"
 	"spokeland/internal/grid"
@@ -37,7 +36,7 @@ type scenario struct {
 }
 
 func createScenario(t *testing.T, viewerRole role) scenario {
-	s := scenario{Server: apitest.NewServer(t, apitest.WithPlatforms(fake.NewSources().ListPlatforms()...))}
+	s := scenario{Server: apitest.NewServer(t, apitest.WithFakePlatforms)}
 	s.UseDistinctiveUserIDs()
 	s.viewer = s.CreateUser("Viewer")
 	viewerRideID := s.viewer.UploadRide(apitest.StartTime.Add(-time.Hour), apitest.ListRowCells(apitest.BerlinCell, 3)...)

@@ -72,6 +72,6 @@ func (r *pushReader) readRecord(summaryType json.Token) error {
 		r.recordErr = apiclient.NewBodyError(errors.New("an activityDetails record has no summary or ID; expected push delivery, not ping"))
 		return nil
 	default:
-		return r.handle(source.Event{AccountID: pushed.UserID, Activity: new(pushed.convert())})
+		return r.handle(source.Event{AccountID: pushed.UserID, Activity: new(pushed.convertToActivity())})
 	}
 }

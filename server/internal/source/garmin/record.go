@@ -41,7 +41,7 @@ func (r record) getExternalID() string {
 	return cmp.Or(r.SummaryID, r.ActivityID.String())
 }
 
-func (r record) convert() activity.Activity {
+func (r record) convertToActivity() activity.Activity {
 	converted := activity.Activity{
 		ExternalID: r.getExternalID(),
 		Title:      r.Summary.Name,

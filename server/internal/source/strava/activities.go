@@ -58,7 +58,7 @@ func (a adapter) ListActivities(ctx context.Context, account source.Account, cur
 			return summaries, nil
 		}
 		for _, listed := range page {
-			summaries = append(summaries, listed.convert())
+			summaries = append(summaries, listed.convertToSummary())
 		}
 	}
 }
@@ -71,7 +71,7 @@ func (a adapter) FindActivity(ctx context.Context, account source.Account, exter
 	if owner := found.Athlete.ID.String(); owner != "" && owner != account.ID {
 		return source.Summary{}, source.ErrNotFound
 	}
-	return found.convert(), nil
+	return found.convertToSummary(), nil
 }
 
 func (a adapter) FetchTrack(ctx context.Context, account source.Account, summary source.Summary) (activity.Activity, error) {
@@ -91,7 +91,7 @@ func (a adapter) FetchTrack(ctx context.Context, account source.Account, summary
 	return complete, nil
 }
 
-func (a apiActivity) convert() source.Summary {
+func (a apiActivity) convertToSummary() source.Summary {
 	return source.Summary{
 		Activity: activity.Activity{
 			ExternalID: a.ID.String(),

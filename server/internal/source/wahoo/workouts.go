@@ -56,7 +56,7 @@ func (a adapter) ListActivities(ctx context.Context, account source.Account, cur
 				return summaries, nil
 			}
 			if listed.Summary != nil {
-				summaries = append(summaries, listed.convert())
+				summaries = append(summaries, listed.convertToSummary())
 			}
 		}
 		if readCount += len(page.Workouts); len(page.Workouts) == 0 || readCount == page.Total {
@@ -79,7 +79,7 @@ func (a adapter) FindActivity(ctx context.Context, account source.Account, exter
 	case found.Summary == nil:
 		return source.Summary{}, source.ErrNotFound
 	default:
-		return found.convert(), nil
+		return found.convertToSummary(), nil
 	}
 }
 
@@ -112,7 +112,7 @@ func (a adapter) downloadFile(ctx context.Context, fileURL string) ([]activity.A
 	return activity.Decode(bytes.NewReader(file))
 }
 
-func (w workout) convert() source.Summary {
+func (w workout) convertToSummary() source.Summary {
 	kind := cyclingTypes.Classify(w.TypeID, w.Summary.IsManual)
 	return source.Summary{
 		Activity:      activity.Activity{ExternalID: w.ID.String(), Title: w.Name, StartedAt: w.Starts, Kind: kind},
