@@ -20,7 +20,7 @@ const poolSize = 12
 
 func main() {
 	host := flag.String("host", cmp.Or(os.Getenv("DEV_HOST"), "127.0.0.1"), "address to listen on; 0.0.0.0 lets a phone connect")
-	isSeeded := flag.Bool("seed", true, "top the demo city up to today")
+	isSeeded := flag.Bool("seed", true, "import the demo city's rides up to today")
 	dropsDatabase := flag.Bool("drop-database", false, "drop the database on exit, as the browser tests do")
 	flag.Parse()
 

@@ -72,7 +72,7 @@ func buildZigzag() []orb.Point {
 // QueueRide adds a ride of the user's current week to their account, and returns it. It is a ride that another source
 // already has if there is one, and otherwise a new one.
 func (s *Sources) QueueRide(viewer user.User, name db.Source, fixture Fixture, now time.Time) (queued activity.Activity, err error) {
-	fixed, ok := routes[fixture]
+	fixtureRoute, ok := routes[fixture]
 	if !ok {
 		return queued, fmt.Errorf("unknown fixture %q: expected %s, %s or %s", fixture, FixtureFiveCells, FixtureRing, FixtureContested)
 	}
@@ -84,7 +84,7 @@ func (s *Sources) QueueRide(viewer user.User, name db.Source, fixture Fixture, n
 			index = len(s.fixtureRides[key])
 			// The start grows with now, also early on Monday, so that whoever queues first wins a tie.
 			age := min(maxFixtureAge, now.Sub(currentWeek.StartsAt)/2)
-			s.fixtureRides[key] = append(s.fixtureRides[key], fixed.buildRide(now.Add(time.Duration(index)*startInterval-age)))
+			s.fixtureRides[key] = append(s.fixtureRides[key], fixtureRoute.buildRide(now.Add(time.Duration(index)*startInterval-age)))
 		}
 		queued = s.fixtureRides[key][index]
 		stored.activities = append(stored.activities, queued)

@@ -8,29 +8,22 @@ import (
 	"spokeland/internal/apitest"
 )
 
-func createSeededServer(t *testing.T, now time.Time) *apitest.Server {
-	t.Helper()
+// The subtests share one run, which imports hundreds of rides.
+func TestRunJustAfterTheReset(t *testing.T) {
+	now := apitest.WeekEnd.Add(time.Minute)
 	server := apitest.NewServer(t, apitest.WithFakePlatforms)
 	server.Clock.Set(now)
 	apitest.RequireNoError(t, seed.Run(t.Context(), server.App, server.Database, now))
-	return server
-}
 
-func TestEveryDemoUserHasRiddenJustAfterTheReset(t *testing.T) {
-	t.Parallel()
-	mondayAfterMidnight := time.Date(2025, time.May, 11, 22, 1, 0, 0, time.UTC)
+	t.Run("gives every demo user a ride in the new week", func(t *testing.T) {
+		apitest.AssertEqual(t, len(seed.Users), server.CountRows(`SELECT count(DISTINCT user_id) FROM rides WHERE week_key = '2025-W20'`))
+	})
 
-	server := createSeededServer(t, mondayAfterMidnight)
+	t.Run("adds no ride when it is repeated", func(t *testing.T) {
+		expected := server.CountRows(`SELECT count(*) FROM rides`)
 
-	apitest.AssertEqual(t, len(seed.Users), server.CountRows(`SELECT count(DISTINCT user_id) FROM rides WHERE week_key = '2025-W20'`))
-}
+		apitest.RequireNoError(t, seed.Run(t.Context(), server.App, server.Database, now))
 
-func TestSecondRunAddsNoRide(t *testing.T) {
-	t.Parallel()
-	server := createSeededServer(t, apitest.StartTime)
-	expected := server.CountRows(`SELECT count(*) FROM rides`)
-
-	apitest.RequireNoError(t, seed.Run(t.Context(), server.App, server.Database, apitest.StartTime))
-
-	apitest.AssertEqual(t, expected, server.CountRows(`SELECT count(*) FROM rides`))
+		apitest.AssertEqual(t, expected, server.CountRows(`SELECT count(*) FROM rides`))
+	})
 }

@@ -17,7 +17,7 @@ import (
 	"spokeland/internal/user"
 )
 
-// challengeRetention is how long failed attempts are remembered after the last code or lock has expired.
+// challengeRetention is how long failed attempts are kept after the last code or lock has expired.
 const challengeRetention = 24 * time.Hour
 
 // Service issues and checks sign-in codes and session tokens.

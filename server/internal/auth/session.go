@@ -18,7 +18,7 @@ import (
 const (
 	// sessionLifetime counts from the session's last use, so the expiry is in the database and not in the token.
 	sessionLifetime = 90 * 24 * time.Hour
-	// minSessionExtension spares a write on most requests.
+	// minSessionExtension avoids a write on most requests.
 	minSessionExtension = 10 * time.Minute
 )
 

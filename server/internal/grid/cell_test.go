@@ -104,7 +104,7 @@ func TestBandIsThatOfTheCenterInEveryRow(t *testing.T) {
 	}
 }
 
-func TestCellIDSurvivesJSON(t *testing.T) {
+func TestCellIDRoundTripsThroughJSON(t *testing.T) {
 	rapid.Check(t, func(t *rapid.T) {
 		expected := FindCell(drawPosition(t))
 		encoded, err := json.Marshal(expected)

@@ -21,7 +21,7 @@ var (
 	errServerFailure = errors.New("the handler responded with a server error")
 )
 
-// Store remembers the successful response to each key.
+// Store holds the successful response to each key.
 type Store struct {
 	Database *db.Database
 	Now      func() time.Time

@@ -50,6 +50,13 @@ func listBodies(client apitest.Client) []string {
 	return bodies
 }
 
+// waitForRecordedNotifications allows for sender recording a message only after its transaction has committed.
+func waitForRecordedNotifications(t *testing.T, sender *fake.PushSender) []fake.SentNotification {
+	t.Helper()
+	apitest.WaitUntil(t, "a notification is recorded", func() bool { return len(sender.ListNotifications()) > 0 })
+	return sender.ListNotifications()
+}
+
 func setNotificationsEnabled(client apitest.Client, isEnabled bool) {
 	client.UpdateProfile(api.ProfileUpdate{IsCellTakenNotificationEnabled: &isEnabled})
 }
@@ -63,7 +70,7 @@ func TestTakenCellGoesThroughThePushSender(t *testing.T) {
 
 	apitest.AssertEqual(t, []fake.SentNotification{{
 		UserID: f.owner.ID, Title: "Your cell was taken", Body: fmt.Sprintf("Ben took your square %s.", eastCell), CellID: eastCell,
-	}}, sender.ListNotifications())
+	}}, waitForRecordedNotifications(t, sender))
 }
 
 func TestOneImportNotifiesEachFormerOwnerOnce(t *testing.T) {
@@ -129,7 +136,7 @@ func TestPushSenderDoesNotReceiveTheNameOfPrivateTaker(t *testing.T) {
 
 	f.takeCells(eastCell, eastCell.Offset(0, 1))
 
-	apitest.AssertEqual(t, fmt.Sprintf("A hidden rider took your square %s.", eastCell), sender.ListNotifications()[0].Body)
+	apitest.AssertEqual(t, fmt.Sprintf("A hidden rider took your square %s.", eastCell), waitForRecordedNotifications(t, sender)[0].Body)
 }
 
 func TestTakerIsNamedByVisibilityAtTheTimeOfReading(t *testing.T) {

@@ -45,7 +45,7 @@ func (s *Service) encryptNewToken(credentials Credentials) []byte {
 	return s.Cipher.encryptCredentials(credentials)
 }
 
-// sendWithinQuota makes all instances wait out a quota error together, because rejected requests count too.
+// sendWithinQuota blocks the requests of all instances until an exhausted quota resets, because rejected requests count too.
 func (t *tokenSession) sendWithinQuota(ctx context.Context, send func(*oauth2.Token) error) error {
 	now := t.Now()
 	endsAt, err := t.Database.FindQuotaWait(ctx, db.FindQuotaWaitParams{Source: t.platform.Source, Now: now})

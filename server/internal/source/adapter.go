@@ -13,7 +13,7 @@ import (
 	"spokeland/internal/db"
 )
 
-// The failures that an adapter tells apart. Any other error is retried and leaves the link as it is.
+// The failures that an adapter distinguishes. Any other error is retried and leaves the link as it is.
 var (
 	// ErrTokenRejected reports an access token that the platform refused. A refresh may help.
 	ErrTokenRejected = errors.New("access token rejected")
@@ -38,7 +38,7 @@ func (e *QuotaError) Error() string {
 type Platform struct {
 	Source  db.Source
 	Adapter Adapter
-	// Fetcher is nil if the platform hands over whole activities and cannot be asked for one.
+	// Fetcher is nil if the platform delivers complete activities and has no lookup by ID.
 	Fetcher Fetcher
 	// Webhook is nil if the platform sends none.
 	Webhook *Webhook

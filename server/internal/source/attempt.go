@@ -22,7 +22,7 @@ const (
 var errLinkRevoked = errors.New("the link is revoked")
 
 // isRevocation reports whether only a new consent can remedy err. A token that is rejected right after a successful
-// refresh is not one: the grant is valid, so the fault is ours or the platform's.
+// refresh is not one: the grant is valid, so the cause is this server or the platform.
 func isRevocation(err error) bool {
 	return errors.Is(err, ErrInvalidGrant) || errors.Is(err, ErrMissingPermission)
 }

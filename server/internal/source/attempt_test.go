@@ -45,6 +45,7 @@ func TestTimeoutIsRetried(t *testing.T) {
 	t.Parallel()
 	for _, platformAPI := range allProtocols {
 		t.Run(string(platformAPI.source), func(t *testing.T) {
+			t.Parallel()
 			f := createFixtures(t, map[string]string{platformAPI.getVariablePrefix() + "REQUEST_TIMEOUT": "3s"}, platformAPI)[0]
 
 			f.assertSyncRecovers(func(_ http.ResponseWriter, r *http.Request) { <-r.Context().Done() })

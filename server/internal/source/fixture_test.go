@@ -40,9 +40,11 @@ type fixture struct {
 }
 
 func runForEach(t *testing.T, protocols []protocol, test func(*testing.T, *fixture)) {
-	t.Parallel()
 	for _, platformAPI := range protocols {
-		t.Run(string(platformAPI.source), func(t *testing.T) { test(t, createFixture(t, platformAPI)) })
+		t.Run(string(platformAPI.source), func(t *testing.T) {
+			t.Parallel()
+			test(t, createFixture(t, platformAPI))
+		})
 	}
 }
 
@@ -52,13 +54,12 @@ func createFixture(t *testing.T, platformAPI protocol) *fixture {
 
 // createFixtures returns one fixture for each protocol, all with the same server and user.
 func createFixtures(t *testing.T, variables map[string]string, protocols ...protocol) []*fixture {
-	t.Parallel()
 	var platforms []*fakePlatform
 	for _, platformAPI := range protocols {
 		platforms = append(platforms, startFakePlatform(t, platformAPI))
 	}
 	server := apitest.NewServer(t, configurePlatforms(t, variables, platforms...))
-	pauseScheduledTasks(t, server)
+	pauseScheduledTasks(server)
 	user := server.CreateUser("Anna")
 	var fixtures []*fixture
 	for _, platform := range platforms {
@@ -92,7 +93,7 @@ func (p protocol) getVariablePrefix() string {
 }
 
 // pauseScheduledTasks keeps a scheduled sync, which runs on the system's clock, from adding requests to a test.
-func pauseScheduledTasks(t *testing.T, server *apitest.Server) {
+func pauseScheduledTasks(server *apitest.Server) {
 	server.ExecuteSQL(`ALTER TABLE river_job ADD CHECK (kind <> 'periodic_task') NOT VALID`)
 }
 

@@ -39,11 +39,11 @@ func (s *Service) ImportHealthActivities(ctx context.Context, userID db.ID, acti
 	}
 
 	outcomes := make([]ride.Outcome, len(activities))
-	for index, workout := range activities {
+	for index, healthActivity := range activities {
 		var decodeErr error
-		workout.Points, decodeErr = activity.DecodePolyline(workout.Polyline, workout.StartedAt, workout.OffsetsS)
+		healthActivity.Points, decodeErr = activity.DecodePolyline(healthActivity.Polyline, healthActivity.StartedAt, healthActivity.OffsetsS)
 		err := s.changeLink(ctx, link, func(ctx context.Context) (err error) {
-			outcomes[index], err = s.importActivity(ctx, link, receivedAt, workout.Activity, decodeErr)
+			outcomes[index], err = s.importActivity(ctx, link, receivedAt, healthActivity.Activity, decodeErr)
 			return err
 		})
 		if err != nil {

@@ -14,7 +14,6 @@ import (
 
 // createServerWithFakeSources accepts any code, so that only the state can be the reason for a refusal.
 func createServerWithFakeSources(t *testing.T) (*apitest.Server, apitest.Client) {
-	t.Parallel()
 	server := apitest.NewServer(t, apitest.WithFakePlatforms)
 	return server, server.CreateUser("Anna")
 }

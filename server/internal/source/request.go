@@ -36,7 +36,7 @@ func (s *Service) RequestSync(ctx context.Context, userID db.ID, source db.Sourc
 	})
 }
 
-// beginSync is enqueueSync that also starts the link's progress over, unless a sync is under way.
+// beginSync is enqueueSync that also resets the link's sync counts, unless a sync is running.
 func (s *Service) beginSync(ctx context.Context, link db.SourceLink, request syncRequest) error {
 	state, err := s.GetLinkState(ctx, link.UserID, link.Source)
 	if err != nil || state.Status == StatusError {

@@ -46,11 +46,10 @@ func TestScheduleImportsASundayRideInTheLastHourOfTheCitysWeek(t *testing.T) {
 
 // linkUsers links userCount users in order, and returns a function that runs the schedule and lists the indexes of those it synced.
 func linkUsers(t *testing.T, userCount int, quota source.Quota) func(now time.Time) []int {
-	t.Parallel()
 	platform := fake.NewSources().ListPlatforms()[0]
 	platform.Quota = quota
 	server := apitest.NewServer(t, apitest.WithPlatforms(platform))
-	pauseScheduledTasks(t, server)
+	pauseScheduledTasks(server)
 	var users []apitest.Client
 	for index := range userCount {
 		users = append(users, server.CreateUser(fmt.Sprint("User ", index)))

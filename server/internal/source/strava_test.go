@@ -171,6 +171,7 @@ func TestStravaQuotaWaitEndsWithTheExhaustedWindow(t *testing.T) {
 		"20,1001": time.Date(2025, time.May, 8, 0, 0, 0, 0, time.UTC),
 	} {
 		t.Run(usage, func(t *testing.T) {
+			t.Parallel()
 			f := createFixture(t, stravaProtocol)
 			f.overrideRoute(f.listingRoute, respondWithStravaUsage(usage))
 

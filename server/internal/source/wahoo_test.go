@@ -40,6 +40,7 @@ func TestWahooFileIsNotRequestedFromAnotherHost(t *testing.T) {
 		},
 	} {
 		t.Run(name, func(t *testing.T) {
+			t.Parallel()
 			f := createFixture(t, wahooProtocol)
 			var requestCount atomic.Int64
 			other := httptest.NewServer(http.HandlerFunc(func(http.ResponseWriter, *http.Request) { requestCount.Add(1) }))

@@ -1,4 +1,4 @@
-// Package user loads accounts and answers which week it is for one.
+// Package user loads accounts and computes their current week.
 package user
 
 import (
