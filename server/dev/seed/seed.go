@@ -68,7 +68,9 @@ func (s *seeder) importAllRides(ctx context.Context, accounts map[int]user.User,
 	var imports errgroup.Group
 	imports.SetLimit(workerCount)
 	for userIndex, account := range accounts {
-		imports.Go(func() error { return s.importRides(ctx, account, userIndex, routesByDistrict[Users[userIndex].district]) })
+		imports.Go(func() error {
+			return s.importRides(ctx, account, userIndex, routesByDistrict[Users[userIndex].district])
+		})
 	}
 	return imports.Wait()
 }
