@@ -61,6 +61,7 @@ func TestEvaluateReportsTheFirstResultThatApplies(t *testing.T) {
 		"59 km/h":                 {points: buildLoop(startTime, 59), expected: activity.ResultImported},
 		"61 km/h":                 {points: buildLoop(startTime, 61), expected: activity.ResultSpeedAboveMaximum},
 		"starts in 60 minutes":    {points: buildLoop(now.Add(time.Hour), 25), expected: activity.ResultImported},
+		"starts in the year 9999": {points: buildLoop(now.AddDate(9999-now.Year(), 0, 0), 25), expected: activity.ResultFutureStartTime},
 		"starts in 61 minutes":    {points: buildLoop(now.Add(61*time.Minute), 25), expected: activity.ResultFutureStartTime},
 	} {
 		t.Run(name, func(t *testing.T) {
