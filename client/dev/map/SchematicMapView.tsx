@@ -91,7 +91,12 @@ export function SchematicMapView({ ref, ...props }: MapViewProps) {
           left: padding.left + 8,
           bottom: padding.bottom + 6,
           color: BASEMAP_COLORS[mapStyle].label,
-          fontSize: 9,
+          backgroundColor: BASEMAP_COLORS[mapStyle].land,
+          borderRadius: 4,
+          paddingHorizontal: 4,
+          paddingVertical: 1,
+          fontFamily: 'Inter_400Regular',
+          fontSize: 8,
           pointerEvents: 'none',
         }}
       >

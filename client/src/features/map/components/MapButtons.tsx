@@ -7,7 +7,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { IconButton } from '../../../components/IconButton';
-import { useProfile } from '../../profile/api/useProfile';
 import type { MapSelection } from '../core/mapRequest';
 import type { Scope } from '../hooks/useScopes';
 
@@ -20,11 +19,9 @@ interface MapButtonsProps extends Pick<MapSelection, 'mode' | 'areTargetsShown'>
 export function MapButtons({ scope, mode, areTargetsShown = false, onChange, onLocate }: MapButtonsProps) {
   const { t } = useTranslation();
   const router = useRouter();
-  const rideCount = useProfile().data?.stats.rides ?? 0;
-  const canHaveCells = scope.isPack || rideCount > 0;
   return (
     <>
-      {canHaveCells && mode === 'week' && (
+      {scope.canHaveCells && mode === 'week' && (
         <MapButton
           icon={Flag}
           label={t('map.actions.highlightTargets')}
@@ -32,7 +29,7 @@ export function MapButtons({ scope, mode, areTargetsShown = false, onChange, onL
           onPress={() => onChange({ areTargetsShown: !areTargetsShown })}
         />
       )}
-      {canHaveCells && (
+      {scope.canHaveCells && (
         <MapButton
           icon={Share}
           label={t('map.actions.export')}

@@ -7,7 +7,6 @@ import { Card } from '../../../components/Card';
 import { ListGroup } from '../../../components/ListGroup';
 import { Text } from '../../../components/Text';
 import { useIsOffline } from '../../../hooks/useIsOffline';
-import { useProfile } from '../../profile/api/useProfile';
 import { useCellMap } from '../api/useCellMap';
 import type { MapSelection } from '../core/mapRequest';
 import type { Scope } from '../hooks/useScopes';
@@ -26,7 +25,6 @@ export function MapCard({ scope, mode, areTargetsShown }: MapCardProps) {
   const { t } = useTranslation();
   const router = useRouter();
   const isOffline = useIsOffline();
-  const rideCount = useProfile().data?.stats.rides;
   const { data: cellMap, error, refetch } = useCellMap(scope.value, mode);
   // The offline bar already explains cached cells.
   const isErrorShown = error !== null && !(isOffline && cellMap);
@@ -40,7 +38,7 @@ export function MapCard({ scope, mode, areTargetsShown }: MapCardProps) {
   }
 
   if (mode === 'week' && areTargetsShown) return <TargetLegend scope={scope} />;
-  if (isEmpty && !isErrorShown && !scope.isPack && rideCount === 0) {
+  if (isEmpty && !isErrorShown && !scope.canHaveCells) {
     return (
       <Card>
         <Prompt name="noRides" />

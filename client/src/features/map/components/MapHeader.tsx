@@ -26,7 +26,7 @@ export function MapHeader({ scope, scopes, mode, isLocating, onChange }: MapHead
     <View pointerEvents="box-none" className="gap-2 pt-3">
       <View className="flex-row gap-2">
         <ModeSwitch
-          className="flex-1 shadow-md"
+          className="min-w-48 flex-1 shadow-md"
           isPack={scope.isPack}
           value={mode}
           onChange={(value) => onChange({ mode: value })}
@@ -38,8 +38,11 @@ export function MapHeader({ scope, scopes, mode, isLocating, onChange }: MapHead
         />
       </View>
       <ReconnectBanner />
-      <View pointerEvents="none" className="items-center gap-2">
+      <View pointerEvents="none" className="items-center">
         {mode === 'week' && <ResetCountdown />}
+      </View>
+      {/* Out of the layout, so that a passing status does not shift the map's padding. */}
+      <View pointerEvents="none" className="absolute inset-x-0 top-full items-center gap-2 pt-2">
         {isSyncing && <ProgressPill label={t('map.syncing')} />}
         {isLocating && <ProgressPill label={t('map.location.searching')} />}
       </View>

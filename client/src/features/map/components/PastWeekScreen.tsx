@@ -1,5 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -9,9 +10,9 @@ import { useGoBack } from '../../../components/useGoBack';
 import { NotFoundScreen } from '../../errors/components/NotFoundScreen';
 import { useProfile } from '../../profile/api/useProfile';
 import { usePastCellMap } from '../api/useCellMap';
+import { createVisitedLayer, createWeekLayers } from '../core/layers';
 import { ME_SCOPE } from '../core/mapRequest';
 import { isWeekKey } from '../core/weekKey';
-import { useMapLayers } from '../hooks/useMapLayers';
 import { useMapPadding } from '../hooks/useMapPadding';
 import { useScopes } from '../hooks/useScopes';
 import { useTerritoryBounds } from '../hooks/useTerritoryBounds';
@@ -35,9 +36,12 @@ interface WeekMapProps {
 function WeekMap({ weekKey, homeCity, hasNextWeek }: WeekMapProps) {
   const { t } = useTranslation();
   const goBack = useGoBack('/profile');
-  const { scope } = useScopes(ME_SCOPE);
+  const { id, color } = useScopes(ME_SCOPE).scope;
   const { data: cellMap } = usePastCellMap(weekKey);
-  const layers = useMapLayers({ scope, cellMap, mode: 'week' });
+  const layers = useMemo(
+    () => (cellMap ? [createVisitedLayer(cellMap, color), ...createWeekLayers(cellMap, { id, color })] : []),
+    [cellMap, id, color],
+  );
   const cameraBounds = useTerritoryBounds(cellMap?.visitedCellIds, homeCity);
   const { padding, onHeaderLayout, onCardLayout } = useMapPadding();
 
@@ -58,7 +62,7 @@ function WeekMap({ weekKey, homeCity, hasNextWeek }: WeekMapProps) {
             <IconButton isFloating icon={ChevronLeft} label={t('common.back')} onPress={goBack} />
           </View>
         }
-        card={<PastWeekCard weekKey={weekKey} viewerId={scope.id} hasNextWeek={hasNextWeek} />}
+        card={<PastWeekCard weekKey={weekKey} viewerId={id} hasNextWeek={hasNextWeek} />}
         onHeaderLayout={onHeaderLayout}
         onCardLayout={onCardLayout}
       />

@@ -35,7 +35,7 @@ export function ScopeSwitch({ scope, scopes, onChange }: ScopeSwitchProps) {
         aria-label={t('map.scope.switchLabel', { name: scope.label })}
         onPress={() => setIsOpen(true)}
         className={clsx(
-          'min-h-touch max-w-[38%] flex-row items-center rounded-control border border-border bg-surface shadow-md active:opacity-70',
+          'min-h-touch shrink flex-row items-center rounded-control border border-border bg-surface shadow-md active:opacity-70',
           isNarrow ? 'gap-0.5 pl-2 pr-1' : 'gap-1.5 pl-2.5 pr-2',
         )}
       >

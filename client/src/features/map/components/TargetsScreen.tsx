@@ -49,7 +49,7 @@ export function TargetsScreen() {
     <Screen
       isScrollable={false}
       header={<ScreenHeader isModal title={t('map.targets.title')} />}
-      footer={<ExportButtons scope={scope} />}
+      footer={scope.canHaveCells && <ExportButtons scope={scope} />}
     >
       <OfflineBar />
       {renderContent()}

@@ -15,7 +15,7 @@ function createLayer(key: string, cellIds: readonly string[], style: CellStyle, 
 }
 
 function createMarkStyle(color: string): CellStyle {
-  return { ...createRegionStyle(color, 1, 0), shape: 'mark' };
+  return { ...createRegionStyle(color, 1, 0.5), shape: 'mark' };
 }
 
 export function excludeCellIds(cellIds: readonly string[], excludedCellIds: readonly string[]): string[] {
@@ -62,6 +62,12 @@ export function createWeekLayers(cellMap: CellMap, { id, color }: Contestant, ri
   ];
 }
 
+/** A ground for the marks of a past week, whose other owners the server does not send. */
+export function createVisitedLayer({ visitedCellIds }: CellMap, color: string): CellLayer {
+  const style = { ...createRegionStyle(color, 0.14, 1), strokeColor: applyOpacity(color, 0.5) };
+  return createLayer('visited', visitedCellIds, style, Z_INDEX.rivals);
+}
+
 /** All explored cells under one outline. A second fill makes crossed cells stronger than enclosed ones. */
 export function createExploredLayers(
   { visitedCellIds, enclosedCellIds }: CellMap,
@@ -99,13 +105,13 @@ export function createTargetLayers(
     strokeWidth: 1,
   };
   return [
+    createLayer('atRisk', atRiskCellIds, createRegionStyle(palette.danger, 0, 2), Z_INDEX.highlights),
     createLayer(
       'withinReach',
       withinReachCellIds,
       createRegionStyle(palette.foreground, 0.14, 2),
       Z_INDEX.highlights,
     ),
-    createLayer('atRisk', atRiskCellIds, createRegionStyle(palette.danger, 0, 2), Z_INDEX.highlights),
     createLayer('riskMark', atRiskCellIds, riskMarkStyle, Z_INDEX.marks),
   ];
 }

@@ -12,6 +12,8 @@ export interface Scope {
   /** What a picker calls it. */
   label: string;
   isPack: boolean;
+  /** False for a rider who has no rides yet. */
+  canHaveCells: boolean;
   /** The rider's or pack's id, as a cell's owner has it. */
   id: string;
   name: string;
@@ -23,12 +25,13 @@ export interface Scope {
 /** Lists the viewer's scopes. The selected one falls back to the viewer, as after leaving a pack. */
 export function useScopes(selectedValue: string): { scopes: Scope[]; scope: Scope } {
   const { t } = useTranslation();
-  const { id = '', displayName = '', color = presetColors.green } = useProfile().data ?? {};
+  const { id = '', displayName = '', color = presetColors.green, stats } = useProfile().data ?? {};
   const { data: packs = [] } = usePacks();
   const viewerScope = {
     value: ME_SCOPE,
     label: t('map.scope.me'),
     isPack: false,
+    canHaveCells: Boolean(stats?.rides),
     id,
     name: displayName,
     color,
@@ -42,6 +45,7 @@ export function useScopes(selectedValue: string): { scopes: Scope[]; scope: Scop
       value: pack.id,
       label: pack.name,
       isPack: true,
+      canHaveCells: true,
       anonymizedName: t('map.hiddenPack'),
     }));
   return {
