@@ -113,6 +113,7 @@ describe('after an import', () => {
     const ride = buildRide({ crossedCellIds: [MAJORCA_CELL_ID], ...overrides });
     const counts = { rideCount: 1, distanceM: 900, newCellCount: 1, takenCellCount: 1, ringCellCount: 0 };
     backend.setRoute('GET /me/unseen-rides', { ...counts, lastRideId: ride.id, latestRides: [ride] });
+    backend.setRoute('GET /rides/{rideId}', { ride, polylines: [], visits: [], ringAreasKm2: [] });
     backend.emitLiveEvent('rides');
     await advanceTime(5000);
   }
