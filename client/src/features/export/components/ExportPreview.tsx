@@ -41,7 +41,13 @@ export function ExportPreview({
       const message = t(captionProps.weekKey ? 'export.empty.week' : 'export.empty.explored');
       return <EmptyState illustration="route" title={t('export.empty.title')} message={message} />;
     }
-    if (error) return <LoadError error={error} onRetry={onRetry} />;
+    if (error) {
+      return (
+        <View className="grow justify-center p-4">
+          <LoadError isInline error={error} onRetry={onRetry} />
+        </View>
+      );
+    }
     return (
       <SkeletonGroup className="aspect-square gap-2 p-4">
         <Skeleton className="h-8 w-48" />
