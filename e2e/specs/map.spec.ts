@@ -118,9 +118,9 @@ test('a past ride imported while the Map is covered is in view on return', async
   const page = await openApp(rider);
   await page.getByRole('button', { name: 'Link a source' }).click();
   await rider.uploadRide(cellIds, { startedAt: new Date('2025-04-20T10:00:00Z'), isUnseen: true });
-  await page.getByRole('dialog').getByRole('button', { name: 'Done' }).click();
 
   await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Done' }).click();
 
   await expect.poll(() => listPaintedCellIds(page, rider.color)).toEqual(cellIds);
 });
