@@ -10,6 +10,16 @@ interface DeviceOptions {
   settings: Partial<DeviceSettings>;
 }
 
+/**
+ * Chromium drops a media query's change event when its `matches` is read first, as any render does, and icons
+ * then keep the old colour scheme. This reads `matches` from a separate query.
+ */
+function preserveMediaQueryEvents(): void {
+  const matchMedia = window.matchMedia.bind(window);
+  window.matchMedia = (query) =>
+    Object.defineProperty(matchMedia(query), 'matches', { get: () => matchMedia(query).matches });
+}
+
 /** Opens a blank page with its own storage, as on a phone of its own, pointed at `server`. */
 export async function createDevicePage(
   browser: Browser,
@@ -28,6 +38,7 @@ export async function createDevicePage(
     storageState: { cookies: [], origins: [{ origin, localStorage }] },
   });
   await context.addInitScript((port) => (window.spokelandApiPort = port), server.process.port);
+  await context.addInitScript(preserveMediaQueryEvents);
   return context.newPage();
 }
 
