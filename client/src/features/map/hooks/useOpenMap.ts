@@ -12,7 +12,8 @@ export function useOpenMap(): (request?: MapRequest) => void {
       if (router.canDismiss()) router.dismissAll();
       // `requestId` makes the Map apply a request that equals the previous one.
       const params = request && { ...formatMapParams(request), requestId: randomUUID() };
-      router.navigate({ pathname: '/', params });
+      // Replacing leaves no onboarding step under the tabs.
+      router.replace({ pathname: '/', params });
     },
     [router],
   );
