@@ -35,12 +35,20 @@ func (s *Service) updateExploredCells(ctx context.Context, diffs map[owner]rideD
 		if len(diff.removed) == 0 {
 			continue
 		}
-		removed := db.SubtractExploredCellsParams{Scope: owner.scope, OwnerID: owner.id, RideIds: diff.removed.listIDs()}
-		if err := s.Database.SubtractExploredCells(ctx, removed); err != nil {
+		if err := s.subtractExploredCells(ctx, owner, diff.removed.listIDs()); err != nil {
 			return 0, err
 		}
 	}
 	return newCellCount, nil
+}
+
+// subtractExploredCells reads no visits if rideIDs are all of the owner's rides, as when an account or a pack is deleted.
+func (s *Service) subtractExploredCells(ctx context.Context, owner owner, rideIDs []db.ID) error {
+	rowCount, err := s.Database.ClearExploredCells(ctx, db.ClearExploredCellsParams{Scope: owner.scope, OwnerID: owner.id, RemovedRideCount: len(rideIDs)})
+	if err != nil || rowCount > 0 {
+		return err
+	}
+	return s.Database.SubtractExploredCells(ctx, db.SubtractExploredCellsParams{Scope: owner.scope, OwnerID: owner.id, RideIds: rideIDs})
 }
 
 // updateTotals returns the cells in which a total changed.
@@ -58,9 +66,7 @@ func (s *Service) updateTotals(ctx context.Context, diffs map[owner]rideDiff) (m
 			touchedCellIDs[key] = append(touchedCellIDs[key], cellIDs...)
 		}
 		for weekKey, rideIDs := range diff.removed {
-			cellIDs, err := s.Database.SubtractCellTotals(ctx, db.SubtractCellTotalsParams{
-				Scope: owner.scope, OwnerID: owner.id, WeekKey: weekKey, RideIds: rideIDs,
-			})
+			cellIDs, err := s.subtractTotals(ctx, owner, weekKey, rideIDs)
 			if err != nil {
 				return nil, err
 			}
@@ -69,6 +75,15 @@ func (s *Service) updateTotals(ctx context.Context, diffs map[owner]rideDiff) (m
 		}
 	}
 	return touchedCellIDs, nil
+}
+
+// subtractTotals returns the cells of rideIDs. It reads no visits if they are all of the owner's rides in the week.
+func (s *Service) subtractTotals(ctx context.Context, owner owner, weekKey week.Key, rideIDs []db.ID) ([]grid.CellID, error) {
+	cellIDs, err := s.Database.ClearCellTotals(ctx, db.ClearCellTotalsParams{Scope: owner.scope, OwnerID: owner.id, WeekKey: weekKey})
+	if err != nil || len(cellIDs) > 0 {
+		return cellIDs, err
+	}
+	return s.Database.SubtractCellTotals(ctx, db.SubtractCellTotalsParams{Scope: owner.scope, OwnerID: owner.id, WeekKey: weekKey, RideIds: rideIDs})
 }
 
 // updateOwners also updates the standings.

@@ -21,8 +21,18 @@ WITH upserted AS (
 )
 SELECT cell_count FROM new_cells;
 
+-- name: ClearExploredCells :execrows
+-- Deletes the explored cells and statistics of an owner, but only if all of its counted rides are being removed.
+WITH deleted_stats AS (
+  DELETE FROM owner_stats AS stats
+  WHERE stats.scope = @scope AND stats.owner_id = @owner_id AND stats.ride_count = @removed_ride_count
+  RETURNING stats.owner_id
+)
+DELETE FROM explored_cells AS explored
+WHERE explored.scope = @scope AND explored.owner_id = @owner_id AND EXISTS (SELECT FROM deleted_stats);
+
 -- name: SubtractExploredCells :exec
--- Subtracts rides from an owner's explored cells and statistics.
+-- Subtracts some, but not all, of an owner's rides from its explored cells and statistics.
 --
 -- This query and those below reach a stored row only by its whole key: through a subquery, ANY or ON CONFLICT. As joins
 -- they would be planned for an average owner and for last week's statistics, and can then take quadratic time.
@@ -47,9 +57,6 @@ WITH remaining AS (
   SELECT @scope, @owner_id, remaining.cell_id, remaining.ride_count, remaining.crossing_ride_count
   FROM remaining WHERE remaining.ride_count > 0
   ON CONFLICT (owner_id, scope, cell_id) DO UPDATE SET ride_count = excluded.ride_count, crossing_ride_count = excluded.crossing_ride_count
-), deleted_stats AS (
-  DELETE FROM owner_stats AS stats
-  WHERE stats.scope = @scope AND stats.owner_id = @owner_id AND stats.ride_count = cardinality(@ride_ids::bigint[])
 )
 UPDATE owner_stats AS stats
 SET explored_cell_count = stats.explored_cell_count - (SELECT count(*) FROM deleted),
@@ -59,7 +66,7 @@ SET explored_cell_count = stats.explored_cell_count - (SELECT count(*) FROM dele
 FROM (
   SELECT sum(rides.distance_m) AS distance_m, sum(rides.ring_count) AS ring_count FROM rides WHERE id = ANY(@ride_ids::bigint[])
 ) AS removed
-WHERE stats.scope = @scope AND stats.owner_id = @owner_id AND stats.ride_count > cardinality(@ride_ids::bigint[]);
+WHERE stats.scope = @scope AND stats.owner_id = @owner_id;
 
 -- name: AddCellTotals :many
 -- Adds rides of one week to an owner's totals, and returns their cells.
@@ -71,9 +78,18 @@ SET traversal_count = total.traversal_count + excluded.traversal_count,
     reached_at = greatest(total.reached_at, excluded.reached_at)
 RETURNING total.cell_id;
 
+-- name: ClearCellTotals :many
+-- Deletes an owner's totals of one week and returns their cells, but only if it has no eligible ride left in that week.
+DELETE FROM cell_totals AS total
+WHERE total.week_key = @week_key AND total.scope = @scope AND total.owner_id = @owner_id AND NOT EXISTS (
+  SELECT FROM owner_rides AS ride
+  WHERE ride.week_key = @week_key AND ride.scope = @scope AND ride.owner_id = @owner_id AND ride.is_ownership_eligible
+)
+RETURNING total.cell_id;
+
 -- name: SubtractCellTotals :many
 -- Subtracts rides of one week from an owner's totals, and returns their cells. Where one of them made the last
--- traversal, the owner's other rides of that week supply the new reached_at.
+-- traversal, one pass over the owner's other rides of that week supplies the new reached_at.
 WITH remaining AS (
   SELECT removed.cell_id::int4 AS cell_id, stored.traversal_count - removed.traversal_count AS traversal_count,
          nullif(stored.reached_at, removed.last_traversal_at) AS reached_at
@@ -94,11 +110,15 @@ WITH remaining AS (
     AND total.cell_id = ANY(ARRAY(SELECT remaining.cell_id FROM remaining WHERE remaining.traversal_count = 0))
 ), updated AS (
   INSERT INTO cell_totals (week_key, scope, owner_id, cell_id, traversal_count, reached_at)
-  SELECT @week_key, @scope, @owner_id, remaining.cell_id, remaining.traversal_count, coalesce(remaining.reached_at, (
-    SELECT max(visit.last_traversal_at) FROM cell_visits AS visit
-    WHERE visit.ride_id = ANY(ARRAY(SELECT other_rides.ride_id FROM other_rides)) AND visit.cell_id = remaining.cell_id
-  ))
-  FROM remaining WHERE remaining.traversal_count > 0
+  SELECT @week_key, @scope, @owner_id, merged.cell_id, sum(merged.traversal_count), max(merged.reached_at)
+  FROM (
+    SELECT remaining.cell_id, remaining.traversal_count, remaining.reached_at FROM remaining
+    UNION ALL
+    SELECT visit.cell_id, 0, visit.last_traversal_at FROM cell_visits AS visit
+    WHERE visit.ride_id = ANY(ARRAY(SELECT other_rides.ride_id FROM other_rides))
+      AND EXISTS (SELECT FROM remaining WHERE remaining.traversal_count > 0 AND remaining.reached_at IS NULL)
+  ) AS merged
+  GROUP BY merged.cell_id HAVING sum(merged.traversal_count) > 0
   ON CONFLICT (owner_id, scope, week_key, cell_id) DO UPDATE SET traversal_count = excluded.traversal_count, reached_at = excluded.reached_at
 )
 SELECT cell_id FROM remaining;
