@@ -96,6 +96,14 @@ func (id CellID) Outline() orb.MultiPolygon {
 
 // Center returns the centroid of the cell's outline.
 func (id CellID) Center() (lat, lon float64) {
+	// A square reaches less than this from its centre, even in longitude at MaxLatitude.
+	const maxRadiusDeg = 0.1
+	lat, lon = id.findPosition(0.5, 0.5)
+	for _, extent := range id.Zone().listExtents() {
+		if isUnclipped := extent.Pad(-maxRadiusDeg).Contains(orb.Point{lon, lat}); isUnclipped {
+			return lat, lon
+		}
+	}
 	centroid, _ := planar.CentroidArea(id.Outline())
 	return centroid.Lat(), centroid.Lon()
 }

@@ -1,7 +1,10 @@
 package territory
 
 import (
+	"cmp"
 	"context"
+	"maps"
+	"slices"
 
 	"spokeland/internal/db"
 	"spokeland/internal/grid"
@@ -95,8 +98,10 @@ func (s *Service) updateOwners(ctx context.Context, touchedCellIDs map[contest][
 	if err := s.Database.AcquireAdvisoryLock(ctx, ownershipLockName); err != nil {
 		return nil, err
 	}
-	for key, cellIDs := range touchedCellIDs {
-		rows, err := s.Database.UpdateWeeklyOwners(ctx, db.UpdateWeeklyOwnersParams{Scope: key.scope, WeekKey: key.weekKey, CellIds: sortDistinct(cellIDs)})
+	// The two contests of a week read the same index pages, so the second finds them cached.
+	for _, key := range slices.SortedFunc(maps.Keys(touchedCellIDs), func(a, b contest) int { return cmp.Compare(a.weekKey, b.weekKey) }) {
+		cellIDs := sortDistinct(touchedCellIDs[key])
+		rows, err := s.Database.UpdateWeeklyOwners(ctx, db.UpdateWeeklyOwnersParams{Scope: key.scope, WeekKey: key.weekKey, CellIds: cellIDs})
 		if err != nil {
 			return nil, err
 		}
