@@ -1,12 +1,13 @@
 import { getAdapter } from 'axios';
 
 import type { Transport } from '../ports/transport';
+import { uploadAdapter } from './uploadAdapter';
 
 export function createTransport(apiUrl: string): Transport {
+  const xhrAdapter = getAdapter('xhr');
   return {
     apiUrl,
-    // Unlike fetch, React Native's XMLHttpRequest streams a multipart file from disk and reports progress.
-    httpAdapter: getAdapter('xhr'),
+    httpAdapter: (config) => (config.data instanceof FormData ? uploadAdapter(config) : xhrAdapter(config)),
     openSocket(path, handlers) {
       const socket = new WebSocket(apiUrl.replace(/^http/, 'ws') + path);
       socket.onopen = () => handlers.onOpen();
