@@ -31,6 +31,8 @@ module.exports = {
         display: ['BarlowCondensed_600SemiBold'],
       },
       borderRadius: { control: '12px', card: '16px', sheet: '24px' },
+      // NativeWind's defaults for phones are 35% black, where Tailwind's are 10%.
+      boxShadow: { md: '0px 2px 4px rgba(0, 0, 0, 0.14)', lg: '0px 6px 10px rgba(0, 0, 0, 0.14)' },
       spacing: { touch: '44px', control: '52px' },
     },
   },

@@ -5,12 +5,14 @@ import {
   BottomSheetModal,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
-import { type ReactNode, useEffect, useRef } from 'react';
+import { type ReactNode, useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Platform, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useHideScreensFromTalkBack } from './SheetProvider';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 /** Keeps a strip of the screen behind a tall sheet visible, to tap for closing. */
 const TOP_CLEARANCE = 44;
@@ -43,6 +45,8 @@ function OpenSheet({
   const sheetRef = useRef<BottomSheetModal>(null);
   useEffect(() => sheetRef.current?.present(), []);
   useAndroidBack(onClose);
+  useHideScreensFromTalkBack(hasBackdrop);
+  useAnnouncement(title);
 
   // An unmounted BottomSheetModal slides out and then reports a dismissal that its owner already knows of.
   const handleDismiss = () => sheetRef.current && onClose();
@@ -65,6 +69,8 @@ function OpenSheet({
         <View
           role="dialog"
           aria-label={title}
+          // Without a native view, nothing would receive VoiceOver's escape gesture.
+          collapsable={false}
           onAccessibilityEscape={onClose}
           className="gap-3 px-5 pb-5 pt-1"
         >
@@ -80,15 +86,17 @@ function OpenSheet({
   );
 }
 
+/** Subscribes once: the latest subscription gets the press first, and must be that of the top sheet. */
 function useAndroidBack(onBack: () => void) {
+  const handleBack = useEffectEvent(onBack);
   useEffect(() => {
     if (Platform.OS !== 'android') return;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onBack();
+      handleBack();
       return true;
     });
     return () => subscription.remove();
-  }, [onBack]);
+  }, []);
 }
 
 function ModalContainer({ children }: { children?: ReactNode }) {

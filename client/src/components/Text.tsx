@@ -3,17 +3,17 @@ import { Text as NativeText, type TextProps as NativeTextProps } from 'react-nat
 
 // Large type scales less than body text, as it does in both systems' own text styles.
 const variants = {
-  hero: { className: 'font-display text-[46px] leading-[50px]', maxScale: 1.2 },
-  headline: { className: 'font-display text-[32px] leading-[38px]', maxScale: 1.3 },
-  number: { className: 'font-display text-[24px] leading-[29px]', maxScale: 1.5 },
-  title: { className: 'font-bold text-[28px] leading-[34px] tracking-[-0.6px]', maxScale: 1.4 },
-  heading: { className: 'font-bold text-[21px] leading-[27px] tracking-[-0.3px]', maxScale: 1.6 },
-  subheading: { className: 'font-bold text-[16px] leading-[22px]', maxScale: 1.8 },
-  strong: { className: 'font-semibold text-[15px] leading-[21px]', maxScale: 2 },
-  body: { className: 'font-regular text-[15px] leading-[21px]', maxScale: 2 },
-  label: { className: 'font-semibold text-[13px] leading-[18px]', maxScale: 2 },
-  caption: { className: 'font-regular text-[13px] leading-[18px]', maxScale: 2 },
-  tag: { className: 'font-semibold text-[11px] leading-[15px]', maxScale: 2 },
+  hero: { className: 'font-display text-[46px]', leading: 'leading-[50px]', maxScale: 1.2 },
+  headline: { className: 'font-display text-[32px]', leading: 'leading-[38px]', maxScale: 1.3 },
+  number: { className: 'font-display text-[24px]', leading: 'leading-[29px]', maxScale: 1.5 },
+  title: { className: 'font-bold text-[28px] tracking-[-0.6px]', leading: 'leading-[34px]', maxScale: 1.4 },
+  heading: { className: 'font-bold text-[21px] tracking-[-0.3px]', leading: 'leading-[27px]', maxScale: 1.6 },
+  subheading: { className: 'font-bold text-[16px]', leading: 'leading-[22px]', maxScale: 1.8 },
+  strong: { className: 'font-semibold text-[15px]', leading: 'leading-[21px]', maxScale: 2 },
+  body: { className: 'font-regular text-[15px]', leading: 'leading-[21px]', maxScale: 2 },
+  label: { className: 'font-semibold text-[13px]', leading: 'leading-[18px]', maxScale: 2 },
+  caption: { className: 'font-regular text-[13px]', leading: 'leading-[18px]', maxScale: 2 },
+  tag: { className: 'font-semibold text-[11px]', leading: 'leading-[15px]', maxScale: 2 },
 };
 
 const toneClassNames = {
@@ -35,10 +35,13 @@ interface TextProps extends NativeTextProps {
 }
 
 export function Text({ variant = 'body', tone = 'foreground', className, ...textProps }: TextProps) {
+  const { className: fontClassName, leading, maxScale } = variants[variant];
+  // iOS shrinks fitted text to 4 pt when pixel rounding makes its frame shorter than a fixed line height.
+  const lineHeightClassName = !textProps.adjustsFontSizeToFit && leading;
   return (
     <NativeText
-      maxFontSizeMultiplier={variants[variant].maxScale}
-      className={clsx(variants[variant].className, toneClassNames[tone], className)}
+      maxFontSizeMultiplier={maxScale}
+      className={clsx(fontClassName, lineHeightClassName, toneClassNames[tone], className)}
       {...textProps}
     />
   );

@@ -1,4 +1,3 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DarkTheme, DefaultTheme, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
@@ -9,6 +8,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { i18n } from '../i18n';
 import { useTheme } from '../theme/useTheme';
 import { ModalQueueProvider } from './ModalQueue';
+import { SheetProvider } from './SheetProvider';
 import { ToastProvider } from './Toast';
 
 /** Provides everything that the design system's components need. */
@@ -23,7 +23,7 @@ export function UiProvider({ children }: { children: ReactNode }) {
           <KeyboardProvider>
             <ModalQueueProvider>
               <ToastProvider>
-                <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+                <SheetProvider>{children}</SheetProvider>
               </ToastProvider>
             </ModalQueueProvider>
           </KeyboardProvider>

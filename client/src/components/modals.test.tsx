@@ -5,6 +5,7 @@ import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { Dialog } from './Dialog';
 import { Sheet } from './Sheet';
 import { SpinnerOverlay } from './SpinnerOverlay';
+import { Text } from './Text';
 import { UiProvider } from './UiProvider';
 
 function Wrapper({ children }) {
@@ -20,6 +21,15 @@ function TwoDialogs({ isFirstOpen }) {
     <>
       <Dialog isOpen={isFirstOpen} title="First" footer={null} onClose={jest.fn()} />
       <Dialog isOpen title="Second" footer={null} onClose={jest.fn()} />
+    </>
+  );
+}
+
+function ScreenWithSheet(sheetProps) {
+  return (
+    <>
+      <Text>Screen content</Text>
+      <Sheet title="Options" onClose={jest.fn()} {...sheetProps} />
     </>
   );
 }
@@ -65,4 +75,18 @@ test("Android's back button closes a sheet instead of the screen", () => {
 
   expect(handleBackPress()).toBe(true);
   expect(onClose).toHaveBeenCalledTimes(1);
+});
+
+test('a sheet with a backdrop hides the screen from screen readers until it closes', () => {
+  render(<ScreenWithSheet isOpen />, { wrapper: Wrapper });
+  expect(screen.queryByText('Screen content')).toBeNull();
+
+  screen.rerender(<ScreenWithSheet isOpen={false} />);
+  expect(screen.getByText('Screen content')).toBeOnTheScreen();
+});
+
+test('a sheet without a backdrop leaves the screen readable', () => {
+  render(<ScreenWithSheet isOpen hasBackdrop={false} />, { wrapper: Wrapper });
+
+  expect(screen.getByText('Screen content')).toBeOnTheScreen();
 });

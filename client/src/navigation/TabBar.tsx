@@ -4,7 +4,7 @@ import Trophy from 'lucide-react-native/icons/trophy';
 import User from 'lucide-react-native/icons/user';
 import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { Platform, Pressable, View } from 'react-native';
 
 import { Icon } from '../components/Icon';
 import { Text } from '../components/Text';
@@ -16,6 +16,9 @@ const tabs = [
   { routeName: 'packs', labelKey: 'common.tabs.packs', icon: Users },
   { routeName: 'profile', labelKey: 'common.tabs.profile', icon: User },
 ] as const;
+
+/** React Native gives the `tab` role no trait on iOS, so VoiceOver would read a tab as plain text. */
+export const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
@@ -29,7 +32,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
           return (
             <Pressable
               key={routeName}
-              role="tab"
+              role={TAB_ROLE}
               aria-selected={isSelected}
               onPress={() => navigation.navigate(routeName)}
               className="min-h-14 flex-1 items-center justify-center gap-1 py-1.5 active:opacity-60"

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { TAB_ROLE } from '../../src/navigation/TabBar';
 import { buildFailure, NETWORK_FAILURE } from '../support/FakeBackend';
 import { TEST_SESSION } from '../support/fixtures';
 import { advanceTime, renderApp } from '../support/renderApp';
@@ -53,7 +54,7 @@ describe('code entry', () => {
     expect(backend.listRequests('POST /auth/verify')).toMatchObject([
       { body: { email: 'mara@example.com', code: '482913' } },
     ]);
-    expect(screen.getByRole('tab', { name: 'Map' })).toBeSelected();
+    expect(screen.getByRole(TAB_ROLE, { name: 'Map' })).toBeSelected();
   });
 
   test('asks for the missing digits', async () => {

@@ -2,6 +2,7 @@ import { readdirSync } from 'node:fs';
 
 import { screen } from '@testing-library/react-native';
 
+import { TAB_ROLE } from '../../src/navigation/TabBar';
 import { buildFailure } from '../support/FakeBackend';
 import { buildProfile } from '../support/fixtures';
 import { advanceTime, renderApp } from '../support/renderApp';
@@ -30,7 +31,7 @@ test('an incomplete profile leads to onboarding', async () => {
 test('Welcome leads to the Map when signed in', async () => {
   await renderApp({ url: '/welcome' });
 
-  expect(screen.getByRole('tab', { name: 'Map' })).toBeSelected();
+  expect(screen.getByRole(TAB_ROLE, { name: 'Map' })).toBeSelected();
 });
 
 test('a link opens its screen after a failed profile request is retried', async () => {

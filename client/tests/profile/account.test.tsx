@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { TAB_ROLE } from '../../src/navigation/TabBar';
 import { NETWORK_FAILURE } from '../support/FakeBackend';
 import { TEST_SESSION } from '../support/fixtures';
 import { renderApp } from '../support/renderApp';
@@ -16,7 +17,7 @@ test('signing in after signing out opens the Map', async () => {
   await signOut();
   await signIn(backend, TEST_SESSION);
 
-  expect(screen.getByRole('tab', { name: 'Map' })).toBeSelected();
+  expect(screen.getByRole(TAB_ROLE, { name: 'Map' })).toBeSelected();
 });
 
 test('signing out returns to Welcome', async () => {

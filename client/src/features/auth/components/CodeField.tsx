@@ -40,7 +40,8 @@ export function CodeField({ code, error, onChange }: CodeFieldProps) {
           aria-label={t('auth.code.label')}
           value={code}
           autoFocus
-          caretHidden
+          // `caretHidden` would also remove Android's paste menu.
+          selectionColor="transparent"
           keyboardType="number-pad"
           autoComplete="one-time-code"
           textContentType="oneTimeCode"

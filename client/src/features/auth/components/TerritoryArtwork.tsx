@@ -1,7 +1,8 @@
 import { memo } from 'react';
 import { View } from 'react-native';
-import Svg, { Circle, Defs, G, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
+import Svg, { Circle, G, Path } from 'react-native-svg';
 
+import { VerticalFade } from '../../../components/VerticalFade';
 import { presetColors } from '../../../theme/presetColors';
 import { useTheme } from '../../../theme/useTheme';
 import {
@@ -33,6 +34,12 @@ const STREETS_PATH = createStreetsPath();
 const GRID_PATH = createGridPath();
 // Half a cell is cropped on each side, which hides the corners that the rotation uncovers.
 const VIEW_BOX = `0.5 0.5 ${ARTWORK_COLUMN_COUNT - 1} ${ARTWORK_ROW_COUNT}`;
+const EDGE_FADE_STOPS = [
+  { offset: 0, opacity: 0.55 },
+  { offset: 0.16, opacity: 0 },
+  { offset: 0.74, opacity: 0 },
+  { offset: 0.97, opacity: 1 },
+];
 
 /** Fills its parent with a painted city, fading into the background at the top and bottom. */
 export const TerritoryArtwork = memo(function TerritoryArtwork() {
@@ -64,25 +71,9 @@ export const TerritoryArtwork = memo(function TerritoryArtwork() {
           />
         </G>
       </Svg>
-      <EdgeFade color={colors.background} />
+      <View className="absolute -inset-px">
+        <VerticalFade color={colors.background} stops={EDGE_FADE_STOPS} />
+      </View>
     </View>
   );
 });
-
-function EdgeFade({ color }: { color: string }) {
-  return (
-    <View className="absolute -inset-px">
-      <Svg width="100%" height="100%">
-        <Defs>
-          <LinearGradient id="edgeFade" x1="0" y1="0" x2="0" y2="1">
-            <Stop offset={0} stopColor={color} stopOpacity={0.55} />
-            <Stop offset={0.16} stopColor={color} stopOpacity={0} />
-            <Stop offset={0.74} stopColor={color} stopOpacity={0} />
-            <Stop offset={0.97} stopColor={color} stopOpacity={1} />
-          </LinearGradient>
-        </Defs>
-        <Rect width="100%" height="100%" fill="url(#edgeFade)" />
-      </Svg>
-    </View>
-  );
-}

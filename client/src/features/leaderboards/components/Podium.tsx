@@ -1,19 +1,23 @@
 import { clsx } from 'clsx';
 import Crown from 'lucide-react-native/icons/crown';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
+import { View } from 'react-native';
 
 import type { LeaderboardRow } from '../../../api/schema';
 import { Avatar } from '../../../components/Avatar';
 import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
+import { VerticalFade } from '../../../components/VerticalFade';
 import { formatNumber } from '../../../i18n/format';
 
 /** The leader stands in the middle. */
 const ROW_INDEXES = [1, 0, 2];
 export const PODIUM_SIZE = ROW_INDEXES.length;
+const TINT_STOPS = [
+  { offset: 0, opacity: 0.24 },
+  { offset: 0.8, opacity: 0 },
+];
 
 export function Podium({ rows }: { rows: readonly LeaderboardRow[] }) {
   return (
@@ -38,7 +42,7 @@ function PodiumCard({ row, isLarge }: { row: LeaderboardRow; isLarge: boolean })
       aria-label={t('leaderboards.rowLabel', { rank, name, count: cellCount })}
       className="flex-1"
     >
-      <ColorGradient color={color} />
+      <VerticalFade color={color} stops={TINT_STOPS} />
       <View className={clsx('items-center gap-1 px-1.5', isLarge ? 'py-5' : 'py-3')}>
         {rank === 1 ? <Icon icon={Crown} tone="warning" size={28} /> : <Text variant="number">{rank}</Text>}
         <Avatar name={name} color={color} size={isLarge ? 54 : 44} />
@@ -50,21 +54,6 @@ function PodiumCard({ row, isLarge }: { row: LeaderboardRow; isLarge: boolean })
         </Text>
       </View>
     </Card>
-  );
-}
-
-function ColorGradient({ color }: { color: string }) {
-  const gradientId = `podium-${color.slice(1)}`;
-  return (
-    <Svg aria-hidden width="100%" height="100%" style={StyleSheet.absoluteFill}>
-      <Defs>
-        <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
-          <Stop offset="0" stopColor={color} stopOpacity={0.24} />
-          <Stop offset="0.8" stopColor={color} stopOpacity={0} />
-        </LinearGradient>
-      </Defs>
-      <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
-    </Svg>
   );
 }
 

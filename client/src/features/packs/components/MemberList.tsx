@@ -45,6 +45,8 @@ export function MemberList({ pack, children }: { pack: Pack; children: ReactNode
           </QueryFallback>
         }
         ListFooterComponent={<NextPageIndicator query={members} />}
+        // Android would detach the header's map once it scrolls out of view, which resets its overlays.
+        removeClippedSubviews={false}
         contentContainerClassName="px-4 pb-4"
         refreshControl={refreshControl}
         onEndReached={members.loadMore}

@@ -62,7 +62,7 @@ function WeekBar({ week: { weekKey, ownedCellCount }, heightRatio, isCurrent, co
     tone: isCurrent ? 'foreground' : 'muted',
     numberOfLines: 1,
     adjustsFontSizeToFit: true,
-    className: 'text-center',
+    className: 'min-h-[15px] text-center',
   } as const;
   return (
     <Pressable
