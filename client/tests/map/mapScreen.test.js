@@ -135,7 +135,8 @@ describe('after an import', () => {
   test('a ride of a past week switches to My explored', async () => {
     const { backend } = await renderContest();
     await importRide(backend, { weekKey: '2025-W17' });
-    expect(screen.getByRole('radio', { name: 'My explored', includeHiddenElements: true })).toBeChecked();
+    await pressControl('Done');
+    expect(screen.getByRole('radio', { name: 'My explored' })).toBeChecked();
   });
 });
 

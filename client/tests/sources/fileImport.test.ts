@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import type { ArchiveImport, ImportResult } from '../../src/api/schema';
 import { NETWORK_FAILURE, respondNever, type Routes } from '../support/FakeBackend';
@@ -90,6 +91,16 @@ describe('ride files', () => {
     await importFiles(['a.fit', 'b.fit'], [buildReport('imported')]);
     await pressButton('Back');
     expect(screen.getByRole('button', { name: /Uploading 2 of 2/ })).toBeVisible();
+  });
+
+  test('Show on map leaves no onboarding step to go back to', async () => {
+    const routes = { [UPLOAD_ROUTE]: buildReport('imported') };
+    const { ports } = await renderApp({ url: '/onboarding/sources', routes });
+    ports.filePicker.files = [{ name: 'a.fit', sizeBytes: 1000 }];
+    await pressButton(/Import files/);
+    await pressButton('Choose files');
+    await pressButton('Show on map');
+    expect(router.canGoBack()).toBe(false);
   });
 
   test('files cannot be chosen offline', async () => {

@@ -1,5 +1,4 @@
 import { Fragment, memo } from 'react';
-import { Platform } from 'react-native';
 import { Polygon, Polyline } from 'react-native-maps';
 
 import type { MapOverlay } from '../../ports/mapView';
@@ -22,8 +21,9 @@ function renderOverlay(overlay: MapOverlay) {
 export function NativeOverlays({ overlays }: { overlays: readonly MapOverlay[] }) {
   const territory = overlays.filter((overlay) => overlay.zIndex <= 0);
   const foreground = overlays.filter((overlay) => overlay.zIndex > 0);
-  // Apple Maps ignores `zIndex` and puts each new overlay on top, so new territory remounts the foreground.
-  const foregroundKey = Platform.OS === 'ios' ? territory.map((overlay) => overlay.key).join() : undefined;
+  // Neither platform applies a polygon's `zIndex`. A new overlay goes on top, on iOS also a recoloured one, so
+  // either change of the territory remounts the foreground.
+  const foregroundKey = JSON.stringify(territory, ['key', 'fillColor', 'strokeColor']);
   return (
     <>
       {territory.map(renderOverlay)}

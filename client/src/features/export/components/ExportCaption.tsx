@@ -1,9 +1,9 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
+import { View } from 'react-native';
 
 import { Text } from '../../../components/Text';
+import { VerticalFade } from '../../../components/VerticalFade';
 import type { MapStyle } from '../../../ports/mapView';
 import { getMapPalette } from '../../map/core/palette';
 import { parseWeekKey } from '../../map/core/weekKey';
@@ -12,6 +12,12 @@ import { useProfile } from '../../profile/api/useProfile';
 import { useSourceLinks } from '../../sources/api/useSourceLinks';
 import { formatPlatformCredit } from '../../sources/core/sourceNames';
 import { isTerritoryInCity } from '../core/homeTerritory';
+
+const SCRIM_STOPS = [
+  { offset: 0, opacity: 1 },
+  { offset: 0.65, opacity: 0.88 },
+  { offset: 1, opacity: 0 },
+];
 
 export interface ExportCaptionProps {
   mapStyle: MapStyle;
@@ -36,7 +42,7 @@ export function ExportCaption({ mapStyle, scope: { name }, cellIds, weekKey }: E
 
   return (
     <View>
-      <Scrim color={palette.background} />
+      <VerticalFade color={palette.background} stops={SCRIM_STOPS} />
       <View className="px-4 pb-8 pt-3">
         <View className="flex-row gap-3">
           <Text {...textProps} variant="headline" numberOfLines={2} className="flex-1">
@@ -60,20 +66,5 @@ export function ExportCaption({ mapStyle, scope: { name }, cellIds, weekKey }: E
         ) : null}
       </View>
     </View>
-  );
-}
-
-function Scrim({ color }: { color: string }) {
-  return (
-    <Svg aria-hidden width="100%" height="100%" style={StyleSheet.absoluteFill}>
-      <Defs>
-        <LinearGradient id="captionScrim" x1="0" y1="0" x2="0" y2="1">
-          <Stop offset="0" stopColor={color} stopOpacity={1} />
-          <Stop offset="0.65" stopColor={color} stopOpacity={0.88} />
-          <Stop offset="1" stopColor={color} stopOpacity={0} />
-        </LinearGradient>
-      </Defs>
-      <Rect width="100%" height="100%" fill="url(#captionScrim)" />
-    </Svg>
   );
 }

@@ -54,6 +54,8 @@ export function CellList({ scope, homeCity, cellMap, targets, error, onRefresh }
       sections={sections}
       keyExtractor={(cell) => cell.cellId}
       refreshControl={refreshControl}
+      // Android would detach the header's map once it scrolls out of view, which resets its overlays.
+      removeClippedSubviews={false}
       stickySectionHeadersEnabled={false}
       ListHeaderComponent={
         <View className="gap-3 px-4 pt-2">

@@ -23,7 +23,8 @@ export function MapHeader({ scope, scopes, mode, isLocating, onChange }: MapHead
   const { t } = useTranslation();
   const isSyncing = useSourceLinks().data?.some((link) => link.isSyncing && !link.retryAt);
   return (
-    <View pointerEvents="box-none" className="gap-2 pt-3">
+    // A margin, because phones resolve the `top-full` below against the height without padding.
+    <View pointerEvents="box-none" className="mt-3 gap-2">
       <View className="flex-row gap-2">
         <ModeSwitch
           className="min-w-48 flex-1 shadow-md"

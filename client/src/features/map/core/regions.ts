@@ -25,7 +25,8 @@ export function decodeLatticeKey(key: number): { column: number; row: number } {
 }
 
 function sortKeys(keys: Iterable<number>): Int32Array {
-  return Int32Array.from(keys).sort();
+  // Given a Set, Hermes's `Int32Array.from` can return an empty array.
+  return Int32Array.from([...keys]).sort();
 }
 
 /** Groups squares into edge-connected regions. The result does not depend on the order of `squares`. */
