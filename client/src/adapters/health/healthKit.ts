@@ -1,4 +1,4 @@
-import { parseISO } from 'date-fns';
+import { parseISO } from 'date-fns/parseISO';
 import { Linking, NativeModules } from 'react-native';
 import type {
   AnchoredQueryResults,

@@ -1,4 +1,6 @@
-import { differenceInDays, differenceInHours, subDays } from 'date-fns';
+import { differenceInDays } from 'date-fns/differenceInDays';
+import { differenceInHours } from 'date-fns/differenceInHours';
+import { subDays } from 'date-fns/subDays';
 
 import type { HealthWorkout, RouteAbsence, WorkoutChanges } from '../../../ports/healthStore';
 

@@ -1,5 +1,5 @@
 import type { MutationStatus } from '@tanstack/react-query';
-import { isAfter } from 'date-fns';
+import { isAfter } from 'date-fns/isAfter';
 
 import type { SourceLink } from '../../../api/schema';
 import { i18n } from '../../../i18n';
