@@ -22,7 +22,7 @@ func compareScores(a, b Score) int {
 	return cmp.Or(cmp.Compare(b.CellCount, a.CellCount), cmp.Compare(a.OwnerID, b.OwnerID))
 }
 
-// scoreRow is the result of any of the four queries. Two arrays are faster to transfer than one row for each score.
+// scoreRow is the result of any of the four queries. Two arrays of plain integers decode faster than one row a score.
 type scoreRow interface {
 	db.ListWeeklyUserScoresRow | db.ListAllTimeUserScoresRow | db.ListWeeklyPackScoresRow | db.ListAllTimePackScoresRow
 }
@@ -34,7 +34,7 @@ func buildRanking[T scoreRow](row T, queryError error) (Ranking, error) {
 	columns := db.ListWeeklyUserScoresRow(row)
 	ranking := make(Ranking, len(columns.OwnerIds))
 	for index, ownerID := range columns.OwnerIds {
-		ranking[index] = Score{OwnerID: ownerID, CellCount: columns.CellCounts[index]}
+		ranking[index] = Score{OwnerID: db.ID(ownerID), CellCount: int(columns.CellCounts[index])}
 	}
 	return ranking, nil
 }
