@@ -26,7 +26,11 @@ CROSS JOIN LATERAL (
   -- This keeps one index scan a range even while the statistics do not know the new week.
   OFFSET 0
 ) AS owned
-JOIN viewed_users AS owner ON owner.id = owned.owner_id AND owner.viewer_id = @viewer_id
+CROSS JOIN LATERAL (
+  SELECT id, display_name, color, is_visible FROM viewed_users WHERE id = owned.owner_id AND viewer_id = @viewer_id
+  -- As a join, this would hash every user, which takes longer than looking up the owners of a map.
+  OFFSET 0
+) AS owner
 ORDER BY owner.id;
 
 -- name: ListOwningPacks :many
