@@ -17,14 +17,18 @@ WHERE ride.scope = @scope AND ride.owner_id = @owner_id AND ride.week_key = @wee
   AND (ride.is_ownership_eligible OR NOT ride.is_hidden);
 
 -- name: ListUserOwnedCells :many
--- The owned cells in the given disjoint ranges of cell IDs. Most owners have one, so arrays would only cost time.
-SELECT owned.cell_id, owner.id, owner.display_name, owner.color, owner.is_visible
-FROM (SELECT unnest(@first_cell_ids::int4[]) AS first_cell_id, unnest(@last_cell_ids::int4[]) AS last_cell_id) AS cell_range
-CROSS JOIN LATERAL (
-  SELECT weekly_owners.owner_id, weekly_owners.cell_id FROM weekly_owners
-  WHERE week_key = @week_key AND scope = 'individual' AND cell_id BETWEEN cell_range.first_cell_id AND cell_range.last_cell_id
-  -- This keeps one index scan a range even while the statistics do not know the new week.
-  OFFSET 0
+-- The owned cells in the given disjoint ranges of cell IDs. Most owners have one, and rows decode faster than arrays.
+SELECT unnest(owned.cell_ids)::int4 AS cell_id, owner.id, owner.display_name, owner.color, owner.is_visible
+FROM (
+  SELECT cell.owner_id, array_agg(cell.cell_id) AS cell_ids
+  FROM (SELECT unnest(@first_cell_ids::int4[]) AS first_cell_id, unnest(@last_cell_ids::int4[]) AS last_cell_id) AS cell_range,
+  LATERAL (
+    SELECT weekly_owners.owner_id, weekly_owners.cell_id FROM weekly_owners
+    WHERE week_key = @week_key AND scope = 'individual' AND cell_id BETWEEN cell_range.first_cell_id AND cell_range.last_cell_id
+    -- This keeps one index scan a range even while the statistics do not know the new week.
+    OFFSET 0
+  ) AS cell
+  GROUP BY cell.owner_id
 ) AS owned
 CROSS JOIN LATERAL (
   SELECT id, display_name, color, is_visible FROM viewed_users WHERE id = owned.owner_id AND viewer_id = @viewer_id
