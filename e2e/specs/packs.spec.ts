@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { createPack } from '../support/packs';
-import { createEmail, enterCode, pickCity, requestCode } from '../support/signIn';
+import { signUp } from '../support/signIn';
 import { expect, test } from '../support/test';
 
 async function confirmPackAction(page: Page, actionName: string, dialogTitle: string) {
@@ -45,12 +45,7 @@ test('an invite link survives sign-in and onboarding', async ({ openApp, rider, 
   const pack = await createPack(rider);
   const page = await openApp(null, `/join/${pack.inviteCode}`);
 
-  await enterCode(page, await requestCode(page, server, createEmail()));
-  await page.getByLabel('Display name').fill('Newcomer');
-  await pickCity(page, 'Berlin', /Berlin/);
-  await page.getByRole('button', { name: 'Continue' }).click();
-  await page.getByRole('radio', { name: 'My packs' }).click();
-  await page.getByRole('button', { name: 'Continue' }).click();
+  await signUp(page, server, 'Newcomer');
   await page.getByRole('button', { name: 'Skip for now' }).click();
   await page.getByRole('button', { name: 'Join pack' }).click();
 

@@ -37,3 +37,19 @@ export async function pickCity(page: Page, query: string, resultName: RegExp): P
   await page.getByPlaceholder('Search for a city').fill(query);
   await page.getByRole('button', { name: resultName }).first().click();
 }
+
+/** Takes a new rider from Welcome to the last onboarding step, Connect Sources. */
+export async function signUp(
+  page: Page,
+  server: DevServer,
+  displayName: string,
+  colorName = 'Green',
+): Promise<void> {
+  await enterCode(page, await requestCode(page, server, createEmail()));
+  await page.getByLabel('Display name').fill(displayName);
+  await page.getByRole('radio', { name: colorName }).click();
+  await pickCity(page, 'Berlin', /Berlin/);
+  await page.getByRole('button', { name: 'Continue' }).click();
+  await page.getByRole('radio', { name: 'My packs' }).click();
+  await page.getByRole('button', { name: 'Continue' }).click();
+}

@@ -4,7 +4,11 @@ import type { Page } from '@playwright/test';
  * Answers the page's API requests to `pathname` with a JSON body, with status 500 (`failure`) or never
  * (`pending`). The latest stub of a path applies.
  */
-export async function stubApiResponse(page: Page, pathname: string, response: object | 'failure' | 'pending') {
+export async function stubApiResponse(
+  page: Page,
+  pathname: string,
+  response: object | 'failure' | 'pending',
+) {
   await page.route(
     (url) => url.pathname === pathname,
     async (route) => {
