@@ -128,22 +128,22 @@ SELECT cell_id FROM remaining;
 -- An owner ID of 0 stands for nobody.
 WITH compared AS MATERIALIZED (
   SELECT touched.cell_id::int4 AS cell_id,
-    coalesce((
-      SELECT owner.owner_id FROM weekly_owners AS owner
-      WHERE owner.week_key = @week_key AND owner.scope = @scope AND owner.cell_id = touched.cell_id
-    ), 0)::bigint AS former_owner_id,
+    stored.row_address, coalesce(stored.owner_id, 0)::bigint AS former_owner_id,
     coalesce((
       SELECT total.owner_id FROM cell_totals AS total
       WHERE total.week_key = @week_key AND total.scope = @scope AND total.cell_id = touched.cell_id
       ORDER BY total.traversal_count DESC, total.reached_at, total.owner_id LIMIT 1
     ), 0)::bigint AS new_owner_id
   FROM (SELECT unnest(@cell_ids::int4[]) AS cell_id) AS touched
+  LEFT JOIN LATERAL (
+    SELECT owner.ctid::tid AS row_address, owner.owner_id FROM weekly_owners AS owner
+    WHERE owner.week_key = @week_key AND owner.scope = @scope AND owner.cell_id = touched.cell_id LIMIT 1
+  ) AS stored ON true
 ), transfers AS (
   SELECT * FROM compared WHERE former_owner_id <> new_owner_id
 ), deleted_owners AS (
-  DELETE FROM weekly_owners AS owner
-  WHERE owner.week_key = @week_key AND owner.scope = @scope
-    AND owner.cell_id = ANY(ARRAY(SELECT transfers.cell_id FROM transfers WHERE transfers.new_owner_id = 0))
+  -- The address spares a second index lookup. It stays valid because the caller holds the ownership lock.
+  DELETE FROM weekly_owners WHERE ctid = ANY(ARRAY(SELECT transfers.row_address FROM transfers WHERE transfers.new_owner_id = 0))
 ), upserted_owners AS (
   INSERT INTO weekly_owners (week_key, scope, cell_id, owner_id)
   SELECT @week_key, @scope, transfers.cell_id, transfers.new_owner_id FROM transfers WHERE transfers.new_owner_id <> 0
