@@ -19,10 +19,10 @@ const maxNameLength = 200
 var gzipMagic = []byte{0x1f, 0x8b}
 
 // Decode reads a FIT, GPX or TCX file, plain or gzipped, and returns at least one activity. A file that
-// was cut short yields its whole points. The error wraps ErrInvalidFormat, ErrLimitExceeded or the error
+// was truncated yields its whole points. The error wraps ErrInvalidFormat, ErrLimitExceeded or the error
 // of r. The file is streamed, so memory is proportional to its points.
 func Decode(r io.Reader) ([]Activity, error) {
-	file := &limitedReader{source: r, quantity: "bytes", limit: MaxFileBytes}
+	file := &limitedReader{reader: r, quantity: "bytes", limit: MaxFileBytes}
 	activities, err := decodeFile(file)
 	if file.err != nil {
 		return nil, fmt.Errorf("read activity file: %w", file.err)
@@ -49,7 +49,7 @@ func decodeFile(file *limitedReader) ([]Activity, error) {
 	if err != nil {
 		return nil, fmt.Errorf("%w: %w", ErrInvalidFormat, err)
 	}
-	content := &limitedReader{source: &gzipContent{file: file, archive: archive}, quantity: "decompressed bytes", limit: MaxFileBytes}
+	content := &limitedReader{reader: &gzipContent{file: file, archive: archive}, quantity: "decompressed bytes", limit: MaxFileBytes}
 	activities, err := decodeContent(bufio.NewReader(content))
 	if err == nil {
 		// The checksum follows the content, and only reading to the end verifies it.
@@ -61,7 +61,7 @@ func decodeFile(file *limitedReader) ([]Activity, error) {
 	return activities, err
 }
 
-// gzipContent reads a gzip stream. One that was cut short just ends; a corrupt one is ErrInvalidFormat.
+// gzipContent reads a gzip stream. One that was truncated just ends; a corrupt one is ErrInvalidFormat.
 type gzipContent struct {
 	file      *limitedReader
 	archive   *gzip.Reader

@@ -42,7 +42,7 @@ type fitFile struct {
 	productName string
 	title       string
 	points      []scoring.Point
-	// A session is written after its leg and a sport message before it, so a file that was cut short has
+	// A session is written after its leg and a sport message before it, so a file that was truncated has
 	// more of the latter.
 	sessionLegs, sportLegs []fitLeg
 
@@ -63,7 +63,7 @@ func decodeFIT(content io.Reader) ([]Activity, error) {
 		binary.LittleEndian.PutUint32(dataSize, math.MaxUint32)
 	}
 
-	input := &limitedReader{source: io.MultiReader(bytes.NewReader(header), content), quantity: "bytes of FIT", limit: maxFITBytes}
+	input := &limitedReader{reader: io.MultiReader(bytes.NewReader(header), content), quantity: "bytes of FIT", limit: maxFITBytes}
 	file := &fitFile{input: input}
 	fitDecoder := decoder.New(input,
 		// Decode returns no messages on an error, whereas a listener has those before it.
@@ -145,7 +145,7 @@ func readFITPoint(record *proto.Message) scoring.Point {
 	return point
 }
 
-func (f *fitFile) listActivities(isCutShort bool) []Activity {
+func (f *fitFile) listActivities(isTruncated bool) []Activity {
 	fileID := cmp.Or(f.fileID, mesgdef.NewFileId(nil))
 	deviceName := formatFITDevice(fileID, f.productName)
 	fileKind := classifyCreator(deviceName)
@@ -153,7 +153,7 @@ func (f *fitFile) listActivities(isCutShort bool) []Activity {
 		fileKind = max(fileKind, KindCourse)
 	}
 
-	legs := f.listLegs(isCutShort)
+	legs := f.listLegs(isTruncated)
 	// The first leg takes the records before its stated start.
 	legs[0].firstPoint = 0
 	activities := make([]Activity, len(legs))
@@ -173,9 +173,9 @@ func (f *fitFile) listActivities(isCutShort bool) []Activity {
 
 // listLegs returns at least one leg. A session lasts until the next one starts, because its own end time
 // and duration often fall short of its records.
-func (f *fitFile) listLegs(isCutShort bool) []fitLeg {
+func (f *fitFile) listLegs(isTruncated bool) []fitLeg {
 	switch {
-	case len(f.sportLegs) > len(f.sessionLegs) && (isCutShort || len(f.sessionLegs) == 0):
+	case len(f.sportLegs) > len(f.sessionLegs) && (isTruncated || len(f.sessionLegs) == 0):
 		return f.sportLegs
 	case len(f.sessionLegs) == 0:
 		return []fitLeg{{kind: KindCycling}}

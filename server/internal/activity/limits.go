@@ -11,7 +11,7 @@ import (
 const (
 	// MaxFileBytes limits a file, both before and after decompression.
 	MaxFileBytes = 256 << 20
-	// MaxPointCount limits the points of one file, and of one activity from any source.
+	// MaxPointCount limits the points of one file, and of one activity from any reader.
 	MaxPointCount = 1_000_000
 
 	maxDistanceM     = 5_000_000
@@ -38,13 +38,13 @@ func newLimitError(quantity string, limit int) error {
 }
 
 // limitedReader fails once more than limit bytes were read. It keeps its error, because the decoders
-// cannot tell a failed read from a file that was cut short.
+// cannot tell a failed read from a file that was truncated.
 type limitedReader struct {
-	source    io.Reader
+	reader    io.Reader
 	quantity  string
 	limit     int
 	byteCount int
-	// isDrained is set once the consumer has asked for bytes beyond the end of source.
+	// isDrained is set once the consumer has asked for bytes beyond the end of reader.
 	isDrained bool
 	err       error
 }
@@ -53,7 +53,7 @@ func (r *limitedReader) Read(buffer []byte) (int, error) {
 	if r.err != nil {
 		return 0, r.err
 	}
-	count, err := r.source.Read(buffer)
+	count, err := r.reader.Read(buffer)
 	r.byteCount += count
 	switch {
 	case r.byteCount > r.limit:

@@ -45,7 +45,7 @@ func decodeXML(content io.Reader) ([]Activity, error) {
 	default:
 		return nil, fmt.Errorf("%w: root element %.40q is neither GPX nor TCX", ErrInvalidFormat, root.Name.Local)
 	}
-	// An error at the end of the input means that the file was cut short.
+	// An error at the end of the input means that the file was truncated.
 	if err := reader.readElements(root, format); err != nil && !reader.input.isDrained {
 		return nil, err
 	}
@@ -54,7 +54,7 @@ func decodeXML(content io.Reader) ([]Activity, error) {
 
 func newXMLReader(content io.Reader) xmlReader {
 	input := &limitedReader{
-		source:   transform.NewReader(content, unicode.BOMOverride(transform.Nop)),
+		reader:   transform.NewReader(content, unicode.BOMOverride(transform.Nop)),
 		quantity: "bytes in one XML token",
 		limit:    maxXMLTokenBytes,
 	}

@@ -26,7 +26,7 @@ type batch struct {
 	rideCount int
 }
 
-func (b *batch) run(ctx context.Context) error {
+func (b *batch) processSections(ctx context.Context) error {
 	root, err := b.openStoredZip(ctx, b.state.ID)
 	if err != nil {
 		return err
@@ -61,13 +61,13 @@ func (b *batch) processSection(ctx context.Context, root directory) error {
 	if b.state.Status == db.ArchiveStatusImporting {
 		return b.importSection(ctx, current)
 	}
-	next := moveTo(b.state, current.end)
+	next := setPosition(b.state, current.end)
 	next.FileCount += len(current.files)
 	return b.saveProgress(ctx, &b.state, next)
 }
 
 func (b *batch) finishPass(ctx context.Context) error {
-	next := moveTo(b.state, position{})
+	next := setPosition(b.state, position{})
 	next.Status = db.ArchiveStatusCompleted
 	if b.state.Status == db.ArchiveStatusCounting {
 		next.Status = db.ArchiveStatusImporting
@@ -81,7 +81,7 @@ func (b *batch) importSection(ctx context.Context, current section) error {
 			return err
 		}
 	}
-	return b.saveProgress(ctx, &b.state, moveTo(b.state, current.end))
+	return b.saveProgress(ctx, &b.state, setPosition(b.state, current.end))
 }
 
 // importGroup decodes files concurrently and stores them in order, each in a transaction of its own.
@@ -95,7 +95,7 @@ func (b *batch) importGroup(ctx context.Context, files []activityFile) error {
 		if len(candidates) > 0 && b.rideCount >= maxRideCount {
 			return b.refuseRemainingFiles(ctx, next)
 		}
-		next = moveTo(next, files[index].next)
+		next = setPosition(next, files[index].next)
 		next.ProcessedFileCount++
 		// A file without activities needs no transaction: the next one saves its progress too.
 		if len(candidates) == 0 && index < len(files)-1 {

@@ -16,14 +16,14 @@ const groupFileCount = 8
 
 var fitNamePattern = regexp.MustCompile(`(?i)\.fit(\.gz)?$`)
 
-// evaluateFiles returns the candidates of each file. A damaged entry gets its reason and does not affect the others.
+// evaluateFiles returns the candidates of each file. A corrupt entry gets its reason and does not affect the others.
 func (s *Service) evaluateFiles(ctx context.Context, files []activityFile) ([][]ride.Candidate, error) {
 	candidatesByFile := make([][]ride.Candidate, len(files))
 	group, ctx := errgroup.WithContext(ctx)
 	for index, file := range files {
 		group.Go(func() error {
 			candidates, err := s.evaluateFile(ctx, file)
-			if result, isRejected := activity.ClassifyError(markDamage(err)); isRejected {
+			if result, isRejected := activity.ClassifyError(classifyZipError(err)); isRejected {
 				candidates, err = []ride.Candidate{ride.RejectFile(file.getName(), result)}, nil
 			}
 			candidatesByFile[index] = candidates

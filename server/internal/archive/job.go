@@ -61,7 +61,7 @@ func (s *Service) RunBatch(ctx context.Context, importID db.ID, duration time.Du
 		return true, nil
 	}
 	if err == nil && !isFinished(current.state) {
-		err = current.run(ctx)
+		err = current.processSections(ctx)
 	}
 	if errors.Is(err, user.ErrDeleted) {
 		return true, nil

@@ -20,8 +20,8 @@ func getPosition(state db.ArchiveImport) position {
 	return position{state.EntryIndex, state.NestedEntryIndex}
 }
 
-// moveTo returns a copy of state at another position.
-func moveTo(state db.ArchiveImport, next position) db.ArchiveImport {
+// setPosition returns a copy of state at another position.
+func setPosition(state db.ArchiveImport, next position) db.ArchiveImport {
 	state.EntryIndex, state.NestedEntryIndex = next.entryIndex, next.nestedEntryIndex
 	return state
 }

@@ -46,15 +46,15 @@ func openZip(content *io.SectionReader) (directory, error) {
 	limiter := &directoryLimiter{content: content}
 	reader, err := zip.NewReader(limiter, content.Size())
 	if err != nil {
-		return directory{}, markDamage(err)
+		return directory{}, classifyZipError(err)
 	}
 	limiter.isDirectoryRead = true
 	if err := checkContentSize(reader.File); err != nil {
 		return directory{}, err
 	}
 	index, err := readStravaIndex(reader.File)
-	// The rides can do without a damaged index.
-	if err != nil && !errors.Is(markDamage(err), activity.ErrInvalidFormat) {
+	// The rides can do without a corrupt index.
+	if err != nil && !errors.Is(classifyZipError(err), activity.ErrInvalidFormat) {
 		return directory{}, err
 	}
 	return directory{entries: reader.File, index: index}, nil
@@ -78,12 +78,12 @@ func extractZip(entry *zip.File) (directory, io.Closer, error) {
 	}
 	content, err := entry.Open()
 	if err != nil {
-		return directory{}, nil, markDamage(err)
+		return directory{}, nil, classifyZipError(err)
 	}
 	defer content.Close()
 	extracted, err := tempfile.CreateFrom(content)
 	if err != nil {
-		return directory{}, nil, markDamage(err)
+		return directory{}, nil, classifyZipError(err)
 	}
 	nested, err := openZip(extracted.SectionReader)
 	if err != nil {
@@ -92,9 +92,9 @@ func extractZip(entry *zip.File) (directory, io.Closer, error) {
 	return nested, extracted, nil
 }
 
-// markDamage makes an error from reading a zip an activity.ErrInvalidFormat, unless the fault lies with this server,
+// classifyZipError makes an error from reading a zip an activity.ErrInvalidFormat, unless the fault lies with this server,
 // where another attempt can succeed.
-func markDamage(err error) error {
+func classifyZipError(err error) error {
 	_, isClassified := activity.ClassifyError(err)
 	_, isDiskError := errors.AsType[*fs.PathError](err)
 	isCancelled := errors.Is(err, context.Canceled) || errors.Is(err, context.DeadlineExceeded)

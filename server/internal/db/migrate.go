@@ -15,7 +15,7 @@ import (
 )
 
 // Migrate applies the pending migrations of the product and of the job queue.
-// An advisory lock makes instances that start at the same time take turns.
+// An advisory lock serializes instances that start at the same time.
 func (d *Database) Migrate(ctx context.Context) error {
 	return pgx.BeginFunc(ctx, d.Pool, func(lockHolder pgx.Tx) error {
 		if err := New(lockHolder).AcquireAdvisoryLock(ctx, "migrations"); err != nil {

@@ -34,14 +34,14 @@ type Candidate struct {
 	previewPolylines []string
 }
 
-func buildCandidate(source activity.Activity, evaluation activity.Evaluation) Candidate {
+func buildCandidate(delivered activity.Activity, evaluation activity.Evaluation) Candidate {
 	return Candidate{
 		Result:           evaluation.Result,
-		ExternalID:       source.ExternalID,
-		Title:            activity.NormalizeName(source.Title),
+		ExternalID:       delivered.ExternalID,
+		Title:            activity.NormalizeName(delivered.Title),
 		StartedAt:        evaluation.StartedAt,
-		deviceName:       activity.NormalizeName(source.DeviceName),
-		isPrivate:        source.IsPrivate,
+		deviceName:       activity.NormalizeName(delivered.DeviceName),
+		isPrivate:        delivered.IsPrivate,
 		endedAt:          evaluation.EndedAt,
 		distanceM:        int(math.Round(evaluation.DistanceM)),
 		score:            evaluation.Score,

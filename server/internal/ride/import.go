@@ -31,8 +31,8 @@ type Outcome struct {
 }
 
 // Import stores an activity as a ride, or records why it was skipped.
-func (s *Service) Import(ctx context.Context, origin Origin, source activity.Activity) (Outcome, error) {
-	return s.ImportCandidate(ctx, origin, buildCandidate(source, activity.Evaluate(source, s.Now())))
+func (s *Service) Import(ctx context.Context, origin Origin, delivered activity.Activity) (Outcome, error) {
+	return s.ImportCandidate(ctx, origin, buildCandidate(delivered, activity.Evaluate(delivered, s.Now())))
 }
 
 // ImportCandidate is Import for an activity that has been evaluated already.

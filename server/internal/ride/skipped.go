@@ -18,8 +18,8 @@ const skippedRetention = 30 * 24 * time.Hour
 var temporaryResults = []string{string(activity.ResultMissingTrack), string(activity.ResultFutureStartTime)}
 
 // RecordSkipped records an activity that its source could not deliver in a usable form.
-func (s *Service) RecordSkipped(ctx context.Context, origin Origin, source activity.Activity, result activity.Result) error {
-	_, err := s.ImportCandidate(ctx, origin, buildCandidate(source, activity.Evaluation{Result: result, StartedAt: source.StartedAt}))
+func (s *Service) RecordSkipped(ctx context.Context, origin Origin, delivered activity.Activity, result activity.Result) error {
+	_, err := s.ImportCandidate(ctx, origin, buildCandidate(delivered, activity.Evaluation{Result: result, StartedAt: delivered.StartedAt}))
 	return err
 }
 
@@ -40,7 +40,7 @@ func (s *Service) recordSkipped(ctx context.Context, origin Origin, candidate Ca
 	return s.Database.RecordSkippedActivity(ctx, skipped)
 }
 
-// FindKnownExternalIDs returns those of externalIDs that were imported, deleted or skipped for good, so that a sync
+// FindKnownExternalIDs returns those of externalIDs that were imported, deleted or skipped permanently, so that a sync
 // spends no request on them.
 func (s *Service) FindKnownExternalIDs(ctx context.Context, userID db.ID, source db.Source, externalIDs []string) (map[string]bool, error) {
 	knownIDs, err := s.Database.ListKnownExternalIDs(ctx, db.ListKnownExternalIDsParams{

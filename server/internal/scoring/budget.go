@@ -22,8 +22,8 @@ func newWorkBudget(edgeCount int, distanceM float64) *workBudget {
 	return &workBudget{remaining: min(baseUnits+unitsPerEdge*edgeCount+unitsPerMetre*int(distanceM), maxUnits)}
 }
 
-// spend deducts units and reports whether the work may go ahead.
-func (b *workBudget) spend(units int) bool {
+// consumeUnits deducts units and reports whether the work may go ahead.
+func (b *workBudget) consumeUnits(units int) bool {
 	b.remaining -= units
 	return !b.isExhausted()
 }

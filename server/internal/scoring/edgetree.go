@@ -48,7 +48,7 @@ func (t *edgeTree) findLeafRange(leaf int) (start, end int) {
 // intersect query.
 func (t *edgeTree) appendIntersecting(indexes []int, node int, query box) []int {
 	if node < t.leafCount {
-		t.budget.spend(2)
+		t.budget.consumeUnits(2)
 		for child := 2 * node; child <= 2*node+1; child++ {
 			if t.boxes[child].intersects(query) {
 				indexes = t.appendIntersecting(indexes, child, query)
@@ -56,7 +56,7 @@ func (t *edgeTree) appendIntersecting(indexes []int, node int, query box) []int 
 		}
 		return indexes
 	}
-	t.budget.spend(edgesPerLeaf)
+	t.budget.consumeUnits(edgesPerLeaf)
 	for i, end := t.findLeafRange(node); i < end; i++ {
 		if t.edges[i].bounds().intersects(query) {
 			indexes = append(indexes, i)

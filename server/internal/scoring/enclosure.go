@@ -24,7 +24,7 @@ type cellCenter struct {
 // listEnclosedCells returns the cells, of any zone, that are not in visits and whose centre lies in the
 // face. zone is the plane of the face.
 func (f face) listEnclosedCells(zone grid.Zone, visits map[grid.CellID]Visit, budget *workBudget) []grid.CellID {
-	if !budget.spend(unitsPerCell * int(planar.Area(f.shell.bounds.Pad(grid.CellSizeM))/squareMetresPerKm2)) {
+	if !budget.consumeUnits(unitsPerCell * int(planar.Area(f.shell.bounds.Pad(grid.CellSizeM))/squareMetresPerKm2)) {
 		return nil
 	}
 	var centers []cellCenter

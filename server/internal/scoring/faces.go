@@ -99,9 +99,9 @@ func listWesternmostVertices(edges []edge) []vector {
 // surrounds reports whether hole lies strictly inside b. The outline of b's own part of the track reaches
 // at least as far west as b. Any other outline does not touch b, so one of its vertices decides.
 func (b boundary) surrounds(hole boundary, budget *workBudget) bool {
-	budget.spend(1)
+	budget.consumeUnits(1)
 	if hole.bounds.Left() <= b.bounds.Left() || !b.bounds.Contains(hole.ring[0]) {
 		return false
 	}
-	return budget.spend(len(b.ring)) && planar.RingContains(b.ring, hole.ring[0])
+	return budget.consumeUnits(len(b.ring)) && planar.RingContains(b.ring, hole.ring[0])
 }

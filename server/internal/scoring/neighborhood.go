@@ -12,7 +12,7 @@ type neighborhood struct {
 	foreignBounds []box
 }
 
-func (n *neighborhood) load(tree *edgeTree, leaf int) {
+func (n *neighborhood) loadLeaf(tree *edgeTree, leaf int) {
 	n.leaf = leaf
 	n.start, n.end = tree.findLeafRange(leaf)
 	n.isMonotonic = isMonotonicChain(tree.edges[n.start:n.end])

@@ -11,8 +11,8 @@ import (
 )
 
 const (
-	maxClosingEdgeM      = 200
-	maxNearMissDistanceM = 1_000
+	maxClosingEdgeM             = 200
+	maxReportedClosingDistanceM = 1_000
 
 	minRingAreaKm2 = 1
 	maxRingAreaKm2 = 100
@@ -67,7 +67,7 @@ func ScoreTrack(track Track) (Score, error) {
 		return Score{}, ErrTooComplex
 	}
 
-	if len(score.RingAreasKm2) == 0 && closingDistanceM > maxClosingEdgeM && closingDistanceM <= maxNearMissDistanceM {
+	if len(score.RingAreasKm2) == 0 && closingDistanceM > maxClosingEdgeM && closingDistanceM <= maxReportedClosingDistanceM {
 		score.ClosingDistanceM = closingDistanceM
 	}
 	slices.Sort(score.RingAreasKm2)

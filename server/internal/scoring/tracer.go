@@ -93,9 +93,9 @@ func (t *boundaryTracer) orientEdge(c cursor) edge {
 // findNextCorner advances to the next change of direction. Along overlapping edges a position has several
 // cursors, but a corner always gets that of the lowest edge index, so it identifies the boundary.
 func (t *boundaryTracer) findNextCorner(c cursor) cursor {
-	for t.budget.spend(len(t.nearby.edgeIndexes)) {
+	for t.budget.consumeUnits(len(t.nearby.edgeIndexes)) {
 		if leaf := t.findLeaf(c.edgeIndex); leaf != t.nearby.leaf {
-			t.nearby.load(t.edgeTree, leaf)
+			t.nearby.loadLeaf(t.edgeTree, leaf)
 		}
 		current := t.orientEdge(c)
 		if next := c.advanceEdge(); t.nearby.isOnlyBranch(current, next.edgeIndex) {

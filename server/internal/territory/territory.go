@@ -31,7 +31,7 @@ type Effect struct {
 	Transfers []Transfer
 }
 
-// Transfer is a cell that changed hands. An ID of 0 stands for nobody.
+// Transfer is a cell that changed owner. An ID of 0 stands for nobody.
 type Transfer struct {
 	CellID        grid.CellID
 	FormerOwnerID db.ID

@@ -23,14 +23,14 @@ var gpxTypes = map[activity.Kind]string{
 }
 
 // EncodeGPX returns a GPX file with the activity's title, device name, kind and points. A course has no times.
-func EncodeGPX(source activity.Activity) []byte {
+func EncodeGPX(recorded activity.Activity) []byte {
 	file := fmt.Appendf(nil, `<?xml version="1.0" encoding="UTF-8"?>
 <gpx version="1.1" creator="%s" xmlns="http://www.topografix.com/GPX/1/1">
 <trk><name>%s</name><type>%s</type><trkseg>
-`, html.EscapeString(source.DeviceName), html.EscapeString(source.Title), gpxTypes[source.Kind])
-	for _, point := range source.Points {
+`, html.EscapeString(recorded.DeviceName), html.EscapeString(recorded.Title), gpxTypes[recorded.Kind])
+	for _, point := range recorded.Points {
 		file = fmt.Appendf(file, `<trkpt lat="%.7f" lon="%.7f">`, point.Lat, point.Lon)
-		if point.HasTime() && source.Kind != activity.KindCourse {
+		if point.HasTime() && recorded.Kind != activity.KindCourse {
 			file = fmt.Appendf(file, "<time>%s</time>", point.Time().Format(time.RFC3339Nano))
 		}
 		file = append(file, "</trkpt>\n"...)
@@ -40,11 +40,11 @@ func EncodeGPX(source activity.Activity) []byte {
 
 // EncodeFIT returns the FIT file of a Garmin Edge 540 with the activity's kind and points. The format has
 // no title, and its times are whole seconds.
-func EncodeFIT(source activity.Activity) []byte {
+func EncodeFIT(recorded activity.Activity) []byte {
 	fileID := mesgdef.NewFileId(nil).SetType(typedef.FileActivity).
 		SetManufacturer(typedef.ManufacturerGarmin).SetProduct(typedef.GarminProductEdge540.Uint16())
-	session := mesgdef.NewSession(nil).SetSport(typedef.SportCycling).SetStartTime(source.StartedAt)
-	switch source.Kind {
+	session := mesgdef.NewSession(nil).SetSport(typedef.SportCycling).SetStartTime(recorded.StartedAt)
+	switch recorded.Kind {
 	case activity.KindCycling:
 		session.SetSubSport(typedef.SubSportRoad)
 	case activity.KindCourse:
@@ -54,7 +54,7 @@ func EncodeFIT(source activity.Activity) []byte {
 	case activity.KindNotCycling:
 		session.SetSport(typedef.SportRunning)
 	}
-	messages := append([]proto.Message{fileID.ToMesg(nil)}, BuildFITRecords(source.Points)...)
+	messages := append([]proto.Message{fileID.ToMesg(nil)}, BuildFITRecords(recorded.Points)...)
 	return EncodeFITMessages(append(messages, session.ToMesg(nil)))
 }
 

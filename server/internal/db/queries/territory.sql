@@ -124,7 +124,7 @@ WITH remaining AS (
 SELECT cell_id FROM remaining;
 
 -- name: UpdateWeeklyOwners :many
--- Reads the owners of distinct cells from the totals, updates the standings, and returns the cells that changed hands.
+-- Reads the owners of distinct cells from the totals, updates the standings, and returns the cells that changed owner.
 -- An owner ID of 0 stands for nobody.
 WITH compared AS MATERIALIZED (
   SELECT touched.cell_id::int4 AS cell_id,
