@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { useErrorMessage } from '../api/useErrorMessage';
 import { Button } from './Button';
 import { Dialog, type DialogProps } from './Dialog';
 import { FieldError } from './FieldError';
@@ -11,7 +12,7 @@ interface ConfirmDialogProps extends Omit<DialogProps, 'footer'> {
   isDestructive?: boolean;
   isLoading?: boolean;
   /** Why the confirmed action failed. */
-  error?: string;
+  error?: Error | null;
 }
 
 export function ConfirmDialog({
@@ -25,6 +26,7 @@ export function ConfirmDialog({
   ...dialogProps
 }: ConfirmDialogProps) {
   const { t } = useTranslation();
+  const getErrorMessage = useErrorMessage();
   const footer = (
     <>
       <Button
@@ -39,7 +41,7 @@ export function ConfirmDialog({
   return (
     <Dialog {...dialogProps} footer={footer}>
       {children}
-      {error ? <FieldError message={error} /> : null}
+      {error && <FieldError message={getErrorMessage(error)} />}
     </Dialog>
   );
 }

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 
-import { useErrorMessage } from '../api/useErrorMessage';
 import { ErrorState } from './ErrorState';
 import { SkeletonGroup } from './Skeleton';
 
@@ -14,13 +13,12 @@ interface QueryFallbackProps {
 
 /** Stands where a query's data is missing: its error with Retry, or else skeletons. */
 export function QueryFallback({ query, errorTitle, isInline, children }: QueryFallbackProps) {
-  const getErrorMessage = useErrorMessage();
   if (!query.error) return <SkeletonGroup>{children}</SkeletonGroup>;
 
   return (
     <ErrorState
       title={errorTitle}
-      message={getErrorMessage(query.error)}
+      error={query.error}
       isInline={isInline}
       isRetrying={query.isFetching}
       onRetry={query.refetch}

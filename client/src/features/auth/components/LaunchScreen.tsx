@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useErrorMessage } from '../../../api/useErrorMessage';
 import { Button } from '../../../components/Button';
 import { ErrorState } from '../../../components/ErrorState';
 import { Logo } from '../../../components/Logo';
@@ -13,14 +12,13 @@ import { useProfile } from '../../profile/api/useProfile';
 /** Shown between sign-in and the first profile response, which decides between onboarding and the map. */
 export function LaunchScreen() {
   const { t } = useTranslation();
-  const getErrorMessage = useErrorMessage();
   const { signOut } = useSessionActions();
   const { error, refetch } = useProfile();
 
   if (error) {
     return (
       <Screen footer={<Button variant="ghost" label={t('profile.signOut.action')} onPress={signOut} />}>
-        <ErrorState title={t('profile.loadFailed')} message={getErrorMessage(error)} onRetry={refetch} />
+        <ErrorState title={t('profile.loadFailed')} error={error} onRetry={refetch} />
       </Screen>
     );
   }

@@ -2,11 +2,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Visibility } from '../../../api/schema';
-import { useErrorMessage } from '../../../api/useErrorMessage';
 import { Button } from '../../../components/Button';
 import { Screen } from '../../../components/Screen';
 import { ScreenTitle } from '../../../components/ScreenTitle';
-import { useToast } from '../../../components/Toast';
+import { useErrorToast } from '../../../components/useErrorToast';
 import { useGoBack } from '../../../components/useGoBack';
 import { VisibilityOptions } from '../../profile/components/VisibilityOptions';
 import { useSaveOnboardingStep } from '../api/useSaveOnboardingStep';
@@ -14,8 +13,7 @@ import { OnboardingHeader } from './OnboardingHeader';
 
 export function VisibilityStepScreen() {
   const { t } = useTranslation();
-  const getErrorMessage = useErrorMessage();
-  const showToast = useToast();
+  const showErrorToast = useErrorToast();
   const goBack = useGoBack('/onboarding/profile');
   const saveStep = useSaveOnboardingStep();
   const [visibility, setVisibility] = useState<Visibility>();
@@ -26,7 +24,7 @@ export function VisibilityStepScreen() {
       {
         // The profile stays incomplete when a link skipped the first step.
         onSuccess: (profile) => !profile.isOnboarded && goBack(),
-        onError: (error) => showToast({ tone: 'danger', message: getErrorMessage(error) }),
+        onError: showErrorToast,
       },
     );
   }

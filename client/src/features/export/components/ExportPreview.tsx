@@ -4,9 +4,9 @@ import { ScrollView, View } from 'react-native';
 
 import { Card } from '../../../components/Card';
 import { EmptyState } from '../../../components/EmptyState';
+import { ErrorState } from '../../../components/ErrorState';
 import { Skeleton, SkeletonGroup } from '../../../components/Skeleton';
 import type { MapViewHandle } from '../../../ports/mapView';
-import { LoadError } from '../../map/components/LoadError';
 import { TerritoryMap } from '../../map/components/TerritoryMap';
 import { ExportCaption, type ExportCaptionProps } from './ExportCaption';
 
@@ -44,7 +44,7 @@ export function ExportPreview({
     if (error) {
       return (
         <View className="grow justify-center p-4">
-          <LoadError isInline error={error} onRetry={onRetry} />
+          <ErrorState isInline title={t('map.loadFailed')} error={error} onRetry={onRetry} />
         </View>
       );
     }

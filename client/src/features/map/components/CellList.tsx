@@ -8,8 +8,8 @@ import { Card } from '../../../components/Card';
 import { EmptyState } from '../../../components/EmptyState';
 import { ListGroupItem } from '../../../components/ListGroupItem';
 import { ListRow } from '../../../components/ListRow';
+import { RefetchError } from '../../../components/RefetchError';
 import { useRefreshControl } from '../../../components/useRefreshControl';
-import { useIsOffline } from '../../../hooks/useIsOffline';
 import { listCellSections, type ListedCell } from '../core/cellList';
 import { getCityCenter } from '../core/framing';
 import { useMapLayers } from '../hooks/useMapLayers';
@@ -18,23 +18,19 @@ import type { Scope } from '../hooks/useScopes';
 import { useTerritoryBounds } from '../hooks/useTerritoryBounds';
 import { CellMapView } from './CellMapView';
 import { CellSectionTitle } from './CellSectionTitle';
-import { LoadError } from './LoadError';
 
 interface CellListProps {
   scope: Scope;
   homeCity: City;
   cellMap: CellMap;
   targets: Targets;
-  /** Why the last refresh failed. */
-  error: Error | null;
-  onRefresh: () => Promise<unknown>;
+  query: { error: Error | null; refetch: () => Promise<unknown> };
 }
 
 /** This week's cells in words, so that the territory can be read without seeing the map. */
-export function CellList({ scope, homeCity, cellMap, targets, error, onRefresh }: CellListProps) {
+export function CellList({ scope, homeCity, cellMap, targets, query }: CellListProps) {
   const { t } = useTranslation();
-  const isOffline = useIsOffline();
-  const refreshControl = useRefreshControl(onRefresh);
+  const refreshControl = useRefreshControl(query.refetch);
   const sections = useMemo(
     () => listCellSections(cellMap, targets, scope.id, getCityCenter(homeCity)),
     [cellMap, targets, scope.id, homeCity],
@@ -59,7 +55,7 @@ export function CellList({ scope, homeCity, cellMap, targets, error, onRefresh }
       stickySectionHeadersEnabled={false}
       ListHeaderComponent={
         <View className="gap-3 px-4 pt-2">
-          {error && !isOffline && <LoadError isInline error={error} onRetry={onRefresh} />}
+          <RefetchError query={query} title={t('map.loadFailed')} />
           <TargetMap scope={scope} homeCity={homeCity} cellMap={cellMap} />
         </View>
       }

@@ -5,11 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { View, type ViewProps } from 'react-native';
 
 import type { CellEntry } from '../../../api/schema';
-import { useErrorMessage } from '../../../api/useErrorMessage';
 import { Avatar } from '../../../components/Avatar';
-import { ErrorState } from '../../../components/ErrorState';
 import { IconButton } from '../../../components/IconButton';
 import { IconTile } from '../../../components/IconTile';
+import { QueryFallback } from '../../../components/QueryFallback';
 import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
 import { useCellMap } from '../api/useCellMap';
@@ -45,8 +44,7 @@ export function CellSheet({ cellId, ...props }: CellSheetProps) {
 
 function CellDetails({ cellId, scope, onLayout, onClose }: CellSheetProps & { cellId: string }) {
   const { t } = useTranslation();
-  const getErrorMessage = useErrorMessage();
-  const { data: ranking, error, refetch } = useCellRanking(cellId, scope.value);
+  const { data: ranking, ...query } = useCellRanking(cellId, scope.value);
   // The map's own data names the owner at once, and also offline.
   const mapOwner = useCellMap(scope.value, 'week').data?.owners.find((owner) =>
     owner.cellIds.includes(cellId),
@@ -58,16 +56,7 @@ function CellDetails({ cellId, scope, onLayout, onClose }: CellSheetProps & { ce
         <CellTitle cellId={cellId} scope={scope} owner={ranking ? ranking.owner : mapOwner} />
         <IconButton icon={X} tone="muted" label={t('common.close')} onPress={onClose} />
       </View>
-      {ranking && <CellStandings ranking={ranking} scope={scope} />}
-      {!ranking && !error && <CellStandingsSkeleton />}
-      {!ranking && error && (
-        <ErrorState
-          isInline
-          title={t('map.cell.loadFailed')}
-          message={getErrorMessage(error)}
-          onRetry={refetch}
-        />
-      )}
+      {ranking ? <CellStandings ranking={ranking} scope={scope} /> : <QueryFallback isInline query={query} errorTitle={t('map.cell.loadFailed')}><CellStandingsSkeleton /></QueryFallback>}
     </View>
   );
 }

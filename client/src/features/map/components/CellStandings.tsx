@@ -8,7 +8,7 @@ import type { CellEntry, CellRanking } from '../../../api/schema';
 import { Notice } from '../../../components/Notice';
 import { ProgressBar } from '../../../components/ProgressBar';
 import { SectionHeader } from '../../../components/SectionHeader';
-import { Skeleton, SkeletonGroup } from '../../../components/Skeleton';
+import { Skeleton } from '../../../components/Skeleton';
 import { Text } from '../../../components/Text';
 import { formatNumber } from '../../../i18n/format';
 import { HIDDEN_RIDER_COLOR } from '../../../theme/presetColors';
@@ -127,12 +127,12 @@ function Outlook({ ranking }: { ranking: CellRanking }) {
 
 export function CellStandingsSkeleton() {
   return (
-    <SkeletonGroup>
+    <>
       <Skeleton className="mt-2 h-4 w-28" />
       <Skeleton className="h-8" />
       <Skeleton className="h-8" />
       <Skeleton className="h-8" />
       <Skeleton className="h-control" />
-    </SkeletonGroup>
+    </>
   );
 }

@@ -5,12 +5,12 @@ import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { ListGroup } from '../../../components/ListGroup';
+import { QueryFallback } from '../../../components/QueryFallback';
 import { Text } from '../../../components/Text';
 import { useIsOffline } from '../../../hooks/useIsOffline';
 import { useCellMap } from '../api/useCellMap';
 import type { MapSelection } from '../core/mapRequest';
 import type { Scope } from '../hooks/useScopes';
-import { LoadError } from './LoadError';
 import { MapStats } from './MapStats';
 import { RidesRow } from './RidesRow';
 import { StatsSkeleton } from './StatsSkeleton';
@@ -25,14 +25,13 @@ export function MapCard({ scope, mode, areTargetsShown }: MapCardProps) {
   const { t } = useTranslation();
   const router = useRouter();
   const isOffline = useIsOffline();
-  const { data: cellMap, error, refetch } = useCellMap(scope.value, mode);
+  const { data: cellMap, ...query } = useCellMap(scope.value, mode);
   // The offline bar already explains cached cells.
-  const isErrorShown = error !== null && !(isOffline && cellMap);
+  const isErrorShown = query.isError && !(isOffline && cellMap);
   const isEmpty = cellMap?.visitedCellIds.length === 0;
 
   function renderSummary() {
-    if (isErrorShown) return <LoadError isInline error={error} onRetry={refetch} />;
-    if (!cellMap) return <StatsSkeleton />;
+    if (!cellMap || isErrorShown) { return <QueryFallback isInline query={query} errorTitle={t('map.loadFailed')}><StatsSkeleton /></QueryFallback>; }
     if (isEmpty) return <Prompt name={scope.isPack ? 'noPackRides' : 'noRidesThisWeek'} />;
     return <MapStats scope={scope} mode={mode} cellMap={cellMap} />;
   }

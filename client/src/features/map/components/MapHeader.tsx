@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, View } from 'react-native';
+import { View } from 'react-native';
 
-import { useTheme } from '../../../theme/useTheme';
+import { InlineSpinner } from '../../../components/InlineSpinner';
 import { useSourceLinks } from '../../sources/api/useSourceLinks';
 import { ReconnectBanner } from '../../sources/components/ReconnectBanner';
 import type { MapMode, MapSelection } from '../core/mapRequest';
@@ -44,14 +44,11 @@ export function MapHeader({ scope, scopes, mode, isLocating, onChange }: MapHead
       </View>
       {/* Out of the layout, so that a passing status does not shift the map's padding. */}
       <View pointerEvents="none" className="absolute inset-x-0 top-full items-center gap-2 pt-2">
-        {isSyncing && <ProgressPill label={t('map.syncing')} />}
-        {isLocating && <ProgressPill label={t('map.location.searching')} />}
+        {isSyncing && <MapPill leading={<InlineSpinner />} label={t('map.syncing')} />}
+        {isLocating && <MapPill leading={<InlineSpinner />} label={t('map.location.searching')} />}
       </View>
     </View>
   );
 }
 
-function ProgressPill({ label }: { label: string }) {
-  const { colors } = useTheme();
-  return <MapPill label={label} leading={<ActivityIndicator aria-hidden color={colors.accent} />} />;
-}
+

@@ -8,6 +8,7 @@ import { View } from 'react-native';
 import { Card } from '../../../components/Card';
 import { Divider } from '../../../components/Divider';
 import { IconButton } from '../../../components/IconButton';
+import { QueryFallback } from '../../../components/QueryFallback';
 import { Stat, StatRow } from '../../../components/Stat';
 import { Text } from '../../../components/Text';
 import { formatDayAndMonth } from '../../../i18n/format';
@@ -15,7 +16,6 @@ import { OfflineBar } from '../../offline/components/OfflineBar';
 import { usePastCellMap } from '../api/useCellMap';
 import { getOwnedCellIds } from '../core/layers';
 import { parseWeekKey, shiftWeekKey } from '../core/weekKey';
-import { LoadError } from './LoadError';
 import { StatsSkeleton } from './StatsSkeleton';
 
 interface WeekStatsProps {
@@ -62,8 +62,8 @@ export function PastWeekCard({ weekKey, viewerId, hasNextWeek }: WeekStatsProps 
 
 function WeekStats({ weekKey, viewerId }: WeekStatsProps) {
   const { t } = useTranslation();
-  const { data: cellMap, error, refetch } = usePastCellMap(weekKey);
-  if (!cellMap) return error ? <LoadError isInline error={error} onRetry={refetch} /> : <StatsSkeleton />;
+  const { data: cellMap, ...query } = usePastCellMap(weekKey);
+  if (!cellMap) { return <QueryFallback isInline query={query} errorTitle={t('map.loadFailed')}><StatsSkeleton /></QueryFallback>; }
 
   const visitedCount = cellMap.visitedCellIds.length;
   const ownedCount = getOwnedCellIds(cellMap, viewerId).length;

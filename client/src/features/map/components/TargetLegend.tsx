@@ -3,12 +3,12 @@ import List from 'lucide-react-native/icons/list';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { ErrorState } from '../../../components/ErrorState';
 import { ListGroup } from '../../../components/ListGroup';
 import { ListRow } from '../../../components/ListRow';
 import { useTargets } from '../api/useTargets';
 import type { Scope } from '../hooks/useScopes';
 import { CellSectionTitle } from './CellSectionTitle';
-import { LoadError } from './LoadError';
 
 export function TargetLegend({ scope }: { scope: Scope }) {
   const { t } = useTranslation();
@@ -18,7 +18,7 @@ export function TargetLegend({ scope }: { scope: Scope }) {
     <ListGroup>
       <View className="gap-2 py-3">
         {error && !targets ? (
-          <LoadError isInline error={error} onRetry={refetch} />
+          <ErrorState isInline title={t('map.loadFailed')} error={error} onRetry={refetch} />
         ) : (
           <>
             <CellSectionTitle

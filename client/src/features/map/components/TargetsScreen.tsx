@@ -5,9 +5,10 @@ import { View } from 'react-native';
 import { targetFormatValues } from '../../../api/schema';
 import { useErrorMessage } from '../../../api/useErrorMessage';
 import { Button } from '../../../components/Button';
+import { QueryFallback } from '../../../components/QueryFallback';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
-import { Skeleton, SkeletonGroup } from '../../../components/Skeleton';
+import { Skeleton } from '../../../components/Skeleton';
 import { Text } from '../../../components/Text';
 import { useToast } from '../../../components/Toast';
 import { OfflineBar } from '../../offline/components/OfflineBar';
@@ -18,7 +19,6 @@ import { useTargets } from '../api/useTargets';
 import { parseMapParams } from '../core/mapRequest';
 import { useScopes, type Scope } from '../hooks/useScopes';
 import { CellList } from './CellList';
-import { LoadError } from './LoadError';
 
 export function TargetsScreen() {
   const { t } = useTranslation();
@@ -26,24 +26,10 @@ export function TargetsScreen() {
   const homeCity = useProfile().data?.homeCity;
   const cellMapQuery = useCellMap(scope.value, 'week');
   const targetsQuery = useTargets(scope.value);
-  const refetch = () => Promise.all([cellMapQuery.refetch(), targetsQuery.refetch()]);
+  const query = {
+error: cellMapQuery.error ?? targetsQuery.error, isFetching: cellMapQuery.isFetching || targetsQuery.isFetching, refetch: () => Promise.all([cellMapQuery.refetch(), targetsQuery.refetch()]) };
 
-  function renderContent() {
-    const error = cellMapQuery.error ?? targetsQuery.error;
-    if (homeCity && cellMapQuery.data && targetsQuery.data) {
-      return (
-        <CellList
-          scope={scope}
-          homeCity={homeCity}
-          cellMap={cellMapQuery.data}
-          targets={targetsQuery.data}
-          error={error}
-          onRefresh={refetch}
-        />
-      );
-    }
-    return error ? <LoadError error={error} onRetry={refetch} /> : <CellListSkeleton />;
-  }
+  
 
   return (
     <Screen
@@ -52,20 +38,12 @@ export function TargetsScreen() {
       footer={scope.canHaveCells && <ExportButtons scope={scope} />}
     >
       <OfflineBar />
-      {renderContent()}
+      {homeCity && cellMapQuery.data && targetsQuery.data ? <CellList scope={scope} homeCity={homeCity} cellMap={cellMapQuery.data} targets={targetsQuery.data} query={query} /> : <View className="flex-1 px-4 pt-2"><QueryFallback query={query} errorTitle={t('map.loadFailed')}><Skeleton className="aspect-[16/10]" /><Skeleton className="h-9 w-48" /><Skeleton className="h-28" /></QueryFallback></View>}
     </Screen>
   );
 }
 
-function CellListSkeleton() {
-  return (
-    <SkeletonGroup className="gap-3 px-4 pt-2">
-      <Skeleton className="aspect-[16/10]" />
-      <Skeleton className="h-9 w-48" />
-      <Skeleton className="h-28" />
-    </SkeletonGroup>
-  );
-}
+
 
 function ExportButtons({ scope }: { scope: Scope }) {
   const { t } = useTranslation();

@@ -4,7 +4,6 @@ import MapIcon from 'lucide-react-native/icons/map';
 import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
 
-import { useErrorMessage } from '../../../api/useErrorMessage';
 import { Avatar } from '../../../components/Avatar';
 import { Bullet } from '../../../components/Bullet';
 import { ConfirmDialog } from '../../../components/ConfirmDialog';
@@ -15,7 +14,6 @@ import { showAddedPack, showPack } from './packNavigation';
 
 export function JoinDialog({ invite, onClose }: { invite: ResolvedInvite; onClose: () => void }) {
   const { t } = useTranslation();
-  const getErrorMessage = useErrorMessage();
   const { submitEdit } = useEditQueue();
   const visibility = useProfile().data?.visibility;
   const { code, pack } = invite;
@@ -52,7 +50,7 @@ export function JoinDialog({ invite, onClose }: { invite: ResolvedInvite; onClos
       confirmLabel={t('packs.join.confirm')}
       cancelLabel={t('common.notNow')}
       isLoading={join.isPending}
-      error={join.error ? getErrorMessage(join.error) : undefined}
+      error={join.error}
       onConfirm={join.mutate}
       onClose={onClose}
     >

@@ -5,7 +5,6 @@ import Unlink from 'lucide-react-native/icons/unlink';
 import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
 
-import { useErrorMessage } from '../../../api/useErrorMessage';
 import { Bullet } from '../../../components/Bullet';
 import { ConfirmDialog } from '../../../components/ConfirmDialog';
 import { IconTile } from '../../../components/IconTile';
@@ -13,7 +12,6 @@ import { useSessionActions } from '../../../store/SessionContext';
 
 export function DeleteAccountDialog({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();
-  const getErrorMessage = useErrorMessage();
   const deletion = useMutation({ mutationFn: useSessionActions().deleteAccount });
   return (
     <ConfirmDialog
@@ -23,7 +21,7 @@ export function DeleteAccountDialog({ onClose }: { onClose: () => void }) {
       title={t('profile.deleteAccount.title')}
       confirmLabel={t('profile.deleteAccount.confirm')}
       isLoading={deletion.isPending}
-      error={deletion.error ? getErrorMessage(deletion.error) : undefined}
+      error={deletion.error}
       onConfirm={deletion.mutate}
       onClose={onClose}
     >

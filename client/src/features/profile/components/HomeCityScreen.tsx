@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { City } from '../../../api/schema';
-import { useErrorMessage } from '../../../api/useErrorMessage';
 import { ConfirmDialog } from '../../../components/ConfirmDialog';
 import { IconTile } from '../../../components/IconTile';
 import { ListGroup } from '../../../components/ListGroup';
@@ -42,7 +41,6 @@ export function HomeCityScreen() {
 
 function MoveDialog({ city, onClose }: { city: City; onClose: () => void }) {
   const { t } = useTranslation();
-  const getErrorMessage = useErrorMessage();
   const goBack = useGoBack('/profile');
   const update = useSubmitProfileUpdate();
   return (
@@ -53,7 +51,7 @@ function MoveDialog({ city, onClose }: { city: City; onClose: () => void }) {
       message={t('profile.city.confirmMessage')}
       confirmLabel={t('profile.city.confirm')}
       isLoading={update.isPending}
-      error={update.error ? getErrorMessage(update.error) : undefined}
+      error={update.error}
       onConfirm={() => update.mutate({ homeCityId: city.id }, { onSuccess: goBack })}
       onClose={onClose}
     />

@@ -2,7 +2,6 @@ import { useMutation } from '@tanstack/react-query';
 import LogOut from 'lucide-react-native/icons/log-out';
 import { useTranslation } from 'react-i18next';
 
-import { useErrorMessage } from '../../../api/useErrorMessage';
 import { ConfirmDialog } from '../../../components/ConfirmDialog';
 import { IconTile } from '../../../components/IconTile';
 import { Notice } from '../../../components/Notice';
@@ -11,7 +10,6 @@ import { usePendingEdits } from '../../offline/hooks/usePendingEdits';
 
 export function SignOutDialog({ email, onClose }: { email: string; onClose: () => void }) {
   const { t } = useTranslation();
-  const getErrorMessage = useErrorMessage();
   const pendingEditCount = usePendingEdits().length;
   const signOut = useMutation({ mutationFn: useSessionActions().signOut });
   return (
@@ -22,7 +20,7 @@ export function SignOutDialog({ email, onClose }: { email: string; onClose: () =
       message={t('profile.signOut.message', { email })}
       confirmLabel={t('profile.signOut.action')}
       isLoading={signOut.isPending}
-      error={signOut.error ? getErrorMessage(signOut.error) : undefined}
+      error={signOut.error}
       onConfirm={signOut.mutate}
       onClose={onClose}
     >

@@ -4,7 +4,6 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useErrorMessage } from '../../../api/useErrorMessage';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { ErrorState } from '../../../components/ErrorState';
@@ -22,7 +21,6 @@ interface WeeksCardProps {
 
 export function WeeksCard({ weekKey, hasWeekEnded, color }: WeeksCardProps) {
   const { t } = useTranslation();
-  const getErrorMessage = useErrorMessage();
   const pager = useWeekPager(weekKey);
   return (
     <Card>
@@ -52,7 +50,7 @@ export function WeeksCard({ weekKey, hasWeekEnded, color }: WeeksCardProps) {
         <ErrorState
           isInline
           title={t('profile.weeks.loadFailed')}
-          message={getErrorMessage(pager.error)}
+          error={pager.error}
           onRetry={pager.retry}
         />
       )}

@@ -5,7 +5,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Ride } from '../../../api/schema';
-import { useErrorMessage } from '../../../api/useErrorMessage';
 import { ActionMenu } from '../../../components/ActionMenu';
 import { ConfirmDialog } from '../../../components/ConfirmDialog';
 import { IconButton } from '../../../components/IconButton';
@@ -56,7 +55,6 @@ export function RideMenu({ ride }: { ride: Ride }) {
 
 function DeleteRideDialog({ rideId, onClose }: { rideId: string; onClose: () => void }) {
   const { t } = useTranslation();
-  const getErrorMessage = useErrorMessage();
   const deletion = useDeleteRide(rideId, useGoBack('/rides'));
 
   return (
@@ -67,7 +65,7 @@ function DeleteRideDialog({ rideId, onClose }: { rideId: string; onClose: () => 
       message={t('rides.deletion.message')}
       confirmLabel={t('rides.deletion.label')}
       isLoading={deletion.isPending}
-      error={deletion.error ? getErrorMessage(deletion.error) : undefined}
+      error={deletion.error}
       onConfirm={deletion.mutate}
       onClose={onClose}
     />

@@ -8,6 +8,7 @@ import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { IconTile } from '../../../components/IconTile';
+import { InlineSpinner } from '../../../components/InlineSpinner';
 import { ListRow } from '../../../components/ListRow';
 import { Notice } from '../../../components/Notice';
 import { ProgressBar } from '../../../components/ProgressBar';
@@ -16,7 +17,6 @@ import { useNow } from '../../../hooks/useNow';
 import { formatNumber, formatTimeAgo } from '../../../i18n/format';
 import { useOpenMap } from '../../map/hooks/useOpenMap';
 import { resultIcons } from './resultIcons';
-import { RowSpinner } from './RowSpinner';
 
 export function ArchiveCard({ archive }: { archive: ArchiveImport }) {
   const { t } = useTranslation();
@@ -44,7 +44,7 @@ export function ArchiveCard({ archive }: { archive: ArchiveImport }) {
               : t('sources.archive.uploaded', { timeAgo: formatTimeAgo(createdAt, now) })
           }
           leading={<IconTile icon={FileArchive} />}
-          trailing={isRunning && <RowSpinner />}
+          trailing={isRunning && <InlineSpinner />}
         />
       </View>
       {isRunning && (

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
+import { RefetchError } from '../../../components/RefetchError';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { useArchiveImports } from '../api/useArchiveImports';
 import { ArchiveCard } from './ArchiveCard';
-import { RefetchError } from './RefetchError';
 
 export function ArchiveList() {
   const { t } = useTranslation();

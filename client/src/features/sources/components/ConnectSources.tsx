@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ListGroup } from '../../../components/ListGroup';
 import { QueryFallback } from '../../../components/QueryFallback';
+import { RefetchError } from '../../../components/RefetchError';
 import { Screen } from '../../../components/Screen';
 import { ScreenTitle } from '../../../components/ScreenTitle';
 import { useRefreshControl } from '../../../components/useRefreshControl';
@@ -10,7 +11,6 @@ import { OfflineBar } from '../../offline/components/OfflineBar';
 import { useSourceLinks } from '../api/useSourceLinks';
 import { useSyncSources } from '../hooks/useSyncSources';
 import { ImportFilesRow } from './ImportFilesRow';
-import { RefetchError } from './RefetchError';
 import { RowsSkeleton } from './RowsSkeleton';
 import { SourceList } from './SourceList';
 

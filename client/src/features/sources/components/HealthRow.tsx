@@ -2,12 +2,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Notice, type NoticeProps } from '../../../components/Notice';
+import { useErrorToast } from '../../../components/useErrorToast';
 import { usePorts } from '../../../ports/PortsContext';
 import { useHealthStatus } from '../api/useHealthStatus';
 import { useHealthSync, useHealthSyncStatus } from '../api/useHealthSync';
 import { findHealthIssue, type HealthStatus } from '../core/healthIssue';
 import { countBlockedWorkouts } from '../core/healthSyncState';
-import { useErrorToast } from '../hooks/useErrorToast';
 import { SourceRow, type SourceRowProps } from './SourceRow';
 
 export function HealthRow({ link, isLinking, onPress }: SourceRowProps) {

@@ -2,11 +2,11 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { IconTile } from '../../../components/IconTile';
+import { InlineSpinner } from '../../../components/InlineSpinner';
 import { ListRow } from '../../../components/ListRow';
 import { useArchiveImports } from '../api/useArchiveImports';
 import { describeUploadProgress } from '../core/uploadText';
 import { useUploads } from '../hooks/useUploads';
-import { RowSpinner } from './RowSpinner';
 import { sourceIcons } from './sourceIcons';
 
 export function ImportFilesRow() {
@@ -26,7 +26,7 @@ export function ImportFilesRow() {
       title={t('sources.files.title')}
       subtitle={getSubtitle()}
       leading={<IconTile icon={sourceIcons.file} />}
-      trailing={summary.activeUpload || isArchiveRunning ? <RowSpinner /> : undefined}
+      trailing={summary.activeUpload || isArchiveRunning ? <InlineSpinner /> : undefined}
       onPress={() => router.push('/sources/import')}
     />
   );

@@ -7,6 +7,7 @@ import { EmptyState } from '../../../components/EmptyState';
 import { ListGroupItem } from '../../../components/ListGroupItem';
 import { NextPageIndicator } from '../../../components/NextPageIndicator';
 import { QueryFallback } from '../../../components/QueryFallback';
+import { RefetchError } from '../../../components/RefetchError';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { Text } from '../../../components/Text';
@@ -14,7 +15,6 @@ import { useRefreshControl } from '../../../components/useRefreshControl';
 import { useNow } from '../../../hooks/useNow';
 import { OfflineBar } from '../../offline/components/OfflineBar';
 import { useSkippedActivities } from '../api/useSkippedActivities';
-import { RefetchError } from './RefetchError';
 import { RowsSkeleton } from './RowsSkeleton';
 import { SkippedActivityRow } from './SkippedActivityRow';
 

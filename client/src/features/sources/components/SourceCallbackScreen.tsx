@@ -3,11 +3,11 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '../../../components/EmptyState';
+import { InlineSpinner } from '../../../components/InlineSpinner';
 import { Screen } from '../../../components/Screen';
 import { useGoBack } from '../../../components/useGoBack';
 import { useFinishAuthorization } from '../api/useFinishAuthorization';
 import { parseConsentRedirect } from '../core/consentRedirect';
-import { RowSpinner } from './RowSpinner';
 
 /** Opens when the consent redirect arrives as a deep link: on Android, and after a cold start. */
 export function SourceCallbackScreen() {
@@ -23,7 +23,7 @@ export function SourceCallbackScreen() {
   return (
     <Screen>
       <EmptyState illustration="route" title={t('sources.link.finishing')}>
-        <RowSpinner />
+        <InlineSpinner />
       </EmptyState>
     </Screen>
   );

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import type { LinkableSource } from '../../../api/schema';
 import { ActionMenu } from '../../../components/ActionMenu';
+import { useErrorToast } from '../../../components/useErrorToast';
 import { getSourceName } from '../core/sourceNames';
-import { useErrorToast } from '../hooks/useErrorToast';
 import { useSyncSource } from '../hooks/useSyncSources';
 
 interface SourceMenuProps {

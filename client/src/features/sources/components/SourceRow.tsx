@@ -2,12 +2,12 @@ import { useTranslation } from 'react-i18next';
 
 import type { SourceLink } from '../../../api/schema';
 import { IconTile } from '../../../components/IconTile';
+import { InlineSpinner } from '../../../components/InlineSpinner';
 import { ListRow } from '../../../components/ListRow';
 import { Pill } from '../../../components/Pill';
 import { useNow } from '../../../hooks/useNow';
 import { describeIdleLink, describeLinkProgress, type LinkActivity } from '../core/linkStatus';
 import { getSourceName } from '../core/sourceNames';
-import { RowSpinner } from './RowSpinner';
 import { sourceIcons } from './sourceIcons';
 
 export interface SourceRowProps extends LinkActivity {
@@ -31,7 +31,7 @@ export function SourceRow({ link, onPress, ...activity }: SourceRowProps) {
       title={getSourceName(link.source)}
       subtitle={progress ?? describeIdleLink(link, activity, now)}
       leading={<IconTile icon={sourceIcons[link.source]} />}
-      trailing={progress ? <RowSpinner /> : link.isAvailable && statusPills[link.status]}
+      trailing={progress ? <InlineSpinner /> : link.isAvailable && statusPills[link.status]}
       onPress={isPressable ? onPress : undefined}
     />
   );

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { LinkableSource } from '../../../api/schema';
-import { useErrorMessage } from '../../../api/useErrorMessage';
 import { ConfirmDialog } from '../../../components/ConfirmDialog';
 import { IconTile } from '../../../components/IconTile';
 import { ListGroup } from '../../../components/ListGroup';
@@ -18,7 +17,6 @@ const CHOICES = ['keep', 'delete'] as const;
 export function UnlinkDialog({ source, onClose }: { source: LinkableSource; onClose: () => void }) {
   const { t } = useTranslation();
   const showToast = useToast();
-  const getErrorMessage = useErrorMessage();
   const unlinkSource = useUnlinkSource(source);
   const [selectedChoice, setSelectedChoice] = useState<(typeof CHOICES)[number]>('keep');
   const name = getSourceName(source);
@@ -37,7 +35,7 @@ export function UnlinkDialog({ source, onClose }: { source: LinkableSource; onCl
       leading={<IconTile icon={Unlink} tone="danger" />}
       confirmLabel={t(`sources.unlink.${selectedChoice}.confirm`)}
       isLoading={unlinkSource.isPending}
-      error={unlinkSource.error ? getErrorMessage(unlinkSource.error) : undefined}
+      error={unlinkSource.error}
       onConfirm={() =>
         unlinkSource.mutate({ deleteRides: selectedChoice === 'delete' }, { onSuccess: handleSuccess })
       }

@@ -6,11 +6,11 @@ import { useTranslation } from 'react-i18next';
 import type { ImportOutcome } from '../../../api/schema';
 import { useErrorMessage } from '../../../api/useErrorMessage';
 import { IconTile } from '../../../components/IconTile';
+import { InlineSpinner } from '../../../components/InlineSpinner';
 import { ListRow } from '../../../components/ListRow';
 import type { Upload } from '../core/upload';
 import { describeSizeLimit, describeSkippedFile } from '../core/uploadText';
 import { resultIcons } from './resultIcons';
-import { RowSpinner } from './RowSpinner';
 import { sourceIcons } from './sourceIcons';
 
 export const UploadRow = memo(function UploadRow({ upload }: { upload: Upload }) {
@@ -43,7 +43,7 @@ export const UploadRow = memo(function UploadRow({ upload }: { upload: Upload })
           title={title}
           subtitle={t(`sources.files.row.${upload.status}`)}
           leading={<IconTile icon={sourceIcons.file} />}
-          trailing={upload.status === 'uploading' && <RowSpinner />}
+          trailing={upload.status === 'uploading' && <InlineSpinner />}
         />
       );
   }

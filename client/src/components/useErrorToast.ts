@@ -1,5 +1,5 @@
-import { useErrorMessage } from '../../../api/useErrorMessage';
-import { useToast } from '../../../components/Toast';
+import { useErrorMessage } from '../api/useErrorMessage';
+import { useToast } from './Toast';
 
 export function useErrorToast(): (error: unknown) => void {
   const showToast = useToast();

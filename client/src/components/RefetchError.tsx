@@ -1,6 +1,5 @@
-import { useErrorMessage } from '../../../api/useErrorMessage';
-import { ErrorState } from '../../../components/ErrorState';
-import { useIsOffline } from '../../../hooks/useIsOffline';
+import { ErrorState } from './ErrorState';
+import { useIsOffline } from '../hooks/useIsOffline';
 
 interface RefetchErrorProps {
   query: { error: unknown; refetch: () => unknown };
@@ -9,8 +8,7 @@ interface RefetchErrorProps {
 
 /** A query's failure above the content that stays. Offline, the screen already names the cause. */
 export function RefetchError({ query, title }: RefetchErrorProps) {
-  const getErrorMessage = useErrorMessage();
   const isOffline = useIsOffline();
   if (!query.error || isOffline) return null;
-  return <ErrorState isInline title={title} message={getErrorMessage(query.error)} onRetry={query.refetch} />;
+  return <ErrorState isInline title={title} error={query.error} onRetry={query.refetch} />;
 }
