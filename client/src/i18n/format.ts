@@ -1,8 +1,10 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import { endOfISOWeek } from 'date-fns/endOfISOWeek';
 import { format } from 'date-fns/format';
 import { isSameYear } from 'date-fns/isSameYear';
 
+import { parseISO } from 'date-fns/parseISO';
 import { i18n } from '.';
 
 /** A `Date`, an ISO 8601 string or epoch milliseconds. Dates are shown in the phone's time zone. */
@@ -30,6 +32,12 @@ export function formatDistance(distanceM: number): string {
 /** "5 May" */
 export function formatDayAndMonth(date: DateValue): string {
   return format(date, 'd MMM');
+}
+
+/** "28 Apr – 4 May" */
+export function formatWeekDates(weekKey: string): string {
+  const monday = parseISO(weekKey);
+  return i18n.t('common.format.dateRange', { start: formatDayAndMonth(monday), end: formatDayAndMonth(endOfISOWeek(monday)) });
 }
 
 /** "5 May", or in another year "5 May 2024". */

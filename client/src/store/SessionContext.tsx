@@ -44,3 +44,8 @@ export function useSession(): Session | null {
 export function useSessionActions(): SessionActions {
   return useRequiredContext(SessionActionsContext, 'SessionActionsContext');
 }
+
+/** Empty during the one render between signing out and leaving the screen. */
+export function useViewerId(): string {
+  return useSession()?.userId ?? '';
+}

@@ -20,7 +20,7 @@ test("the first open after a reset shows last week's result", async () => {
   await renderAfterReset();
 
   expect(screen.getByLabelText('Your week is in')).toHaveTextContent(
-    /24.*28 Apr to 4 May.*Up 4 on the week before/,
+    /24.*28 Apr – 4 May.*Up 4 on the week before/,
   );
 });
 

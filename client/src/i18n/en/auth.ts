@@ -4,7 +4,6 @@ export const auth = {
     description:
       'Every ride paints the squares it crosses. Close a loop of up to 100\u00a0km² and claim the inside.',
     email: 'E-mail address',
-    invalidEmail: 'Enter an e-mail address like name@example.com.',
     submit: 'Send me a code',
     footnote: 'Free. No password. Nothing to record.',
   },

@@ -4,8 +4,6 @@ export const mapExport = {
   style: { label: 'Style', light: 'Light', dark: 'Dark', satellite: 'Satellite' },
   territory: 'Territory',
   caption: {
-    squares_one: '{{count}} square',
-    squares_other: '{{count, number}} squares',
     squaresOfCity_one: '{{count}} square of {{city}}',
     squaresOfCity_other: '{{count, number}} squares of {{city}}',
     week: '{{name}} · week {{week}}, {{year}}',

@@ -32,14 +32,10 @@ export const map = {
   summary: {
     owned_one: 'square owned',
     owned_other: 'squares owned',
-    rank: '#{{rank, number}}',
-    rankLabel: 'in {{city}}',
     withinReach: 'within reach',
     explored: 'explored',
     maxSquare: 'max square',
-    maxSquareSize: '{{side}}×{{side}}',
     maxCluster: 'max cluster',
-    unknown: '–',
   },
   prompt: {
     noRides: {
@@ -104,7 +100,6 @@ export const map = {
   },
   week: {
     title: 'Week {{week}}, {{year}}',
-    dates: '{{start}} – {{end}}',
     mapLabel: 'Map of your squares in that week',
     previous: 'Previous week',
     next: 'Next week',

@@ -1,8 +1,6 @@
 export const packs = {
   memberCount_one: '{{count}} member',
   memberCount_other: '{{count, number}} members',
-  cellCount_one: '{{count}} square',
-  cellCount_other: '{{count, number}} squares',
   rankInCity: '#{{rank, number}} in {{city}}',
   owner: 'Owner',
   default: 'Default',
@@ -16,9 +14,6 @@ export const packs = {
     emptyMessage: 'Team up with friends, your club or your company. A ride counts for you and for your pack.',
     owned: 'owned this week',
     explored: 'explored',
-    rank: '#{{rank, number}}',
-    unranked: '–',
-    inCity: 'in {{city}}',
     pendingJoin: 'Joining a pack',
   },
   form: {
@@ -27,7 +22,6 @@ export const packs = {
     editTitle: 'Edit pack',
     name: 'Pack name',
     namePlaceholder: 'Your crew, club or company',
-    nameLength: 'Use {{min}} to {{max}} characters.',
     color: 'Pack colour',
   },
   join: {

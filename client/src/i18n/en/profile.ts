@@ -17,7 +17,6 @@ export const profile = {
   },
   explorer: {
     maxSquare: 'Max square',
-    maxSquareValue: '{{side}}×{{side}}',
     maxCluster: 'Max cluster',
     loadFailed: "Your max square and cluster didn't load",
   },
@@ -41,7 +40,6 @@ export const profile = {
     title: 'Edit profile',
     name: 'Display name',
     namePlaceholder: 'How other riders see you',
-    nameLength: 'Use {{min}} to {{max}} characters.',
     nameAvailable: 'This name is available',
     color: 'Your colour',
   },
@@ -93,7 +91,6 @@ export const profile = {
   },
   recap: {
     title: 'Your week is in',
-    dates: '{{start}} to {{end}}',
     owned_one: 'square was yours at the reset',
     owned_other: 'squares were yours at the reset',
     gain: 'Up {{count, number}} on the week before',

@@ -1,6 +1,4 @@
 export const rides = {
-  cellCount_one: '{{count}} square',
-  cellCount_other: '{{count, number}} squares',
   list: {
     title: 'Rides',
     add: 'Add rides',

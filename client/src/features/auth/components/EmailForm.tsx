@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import Mail from 'lucide-react-native/icons/mail';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -13,18 +13,17 @@ import { emailSchema } from '../core/emailSchema';
 
 export function EmailForm() {
   const { t } = useTranslation();
-  const router = useRouter();
   const getErrorMessage = useErrorMessage();
   const requestCode = useRequestCode();
   const form = useForm({
-    resolver: zodResolver(emailSchema, { error: () => t('auth.welcome.invalidEmail') }),
+    resolver: zodResolver(emailSchema, { error: () => t('errors.codes.invalid_email') }),
     defaultValues: { email: '' },
   });
 
   const submitForm = form.handleSubmit(({ email }) => {
     if (requestCode.isPending) return;
     requestCode.mutate(email, {
-      onSuccess: () => router.push({ pathname: '/code', params: { email } }),
+      onSuccess: () => router.navigate({ pathname: '/code', params: { email } }),
       onError: (error) => form.setError('email', { message: getErrorMessage(error) }),
     });
   });

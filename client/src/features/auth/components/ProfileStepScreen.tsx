@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { Controller, FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -21,7 +21,6 @@ import { OnboardingHeader } from './OnboardingHeader';
 
 function useProfileStepForm() {
   const { t } = useTranslation();
-  const router = useRouter();
   const getErrorMessage = useErrorMessage();
   const showToast = useToast();
   const saveStep = useSaveOnboardingStep();
@@ -45,7 +44,7 @@ function useProfileStepForm() {
   const submitForm = form.handleSubmit(({ homeCity, ...identity }) =>
     saveStep.mutate(
       { ...identity, homeCityId: homeCity?.id },
-      { onSuccess: () => router.push('/onboarding/visibility'), onError: handleError },
+      { onSuccess: () => router.navigate('/onboarding/visibility'), onError: handleError },
     ),
   );
   return { form, submitForm, isSaving: saveStep.isPending };

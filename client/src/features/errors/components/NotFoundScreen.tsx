@@ -1,11 +1,10 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 
 import { useSession } from '../../../store/SessionContext';
 import { useProfile } from '../../profile/api/useProfile';
 import { ErrorScreen } from './ErrorScreen';
 
 export function NotFoundScreen() {
-  const router = useRouter();
   const session = useSession();
   const { data: profile } = useProfile();
 

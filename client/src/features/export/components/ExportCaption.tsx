@@ -48,7 +48,7 @@ export function ExportCaption({ mapStyle, scope: { name }, cellIds, weekKey }: E
           <Text {...textProps} variant="headline" numberOfLines={2} className="flex-1">
             {city
               ? t('export.caption.squaresOfCity', { count, city })
-              : t('export.caption.squares', { count })}
+              : t('common.format.cellCount', { count })}
           </Text>
           <Text {...textProps} variant="label" className="pt-3" style={{ color: palette.accent }}>
             {t('common.appName')}

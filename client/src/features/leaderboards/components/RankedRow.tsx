@@ -25,7 +25,7 @@ export function RankedRow({ row, title = row.name, subtitle }: RankedRowProps) {
       className="min-h-14 flex-row items-center gap-3 py-2"
     >
       <Text variant="number" tone={subtitle ? 'accent' : 'muted'} className="min-w-5 text-center">
-        {rank ? formatNumber(rank) : '–'}
+        {rank ? formatNumber(rank) : t('common.format.noValue')}
       </Text>
       <Avatar name={name} color={color} />
       <View className="flex-1">

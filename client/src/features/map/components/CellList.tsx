@@ -13,9 +13,9 @@ import { useRefreshControl } from '../../../components/useRefreshControl';
 import { listCellSections, type ListedCell } from '../core/cellList';
 import { getCityCenter } from '../core/framing';
 import { useMapLayers } from '../hooks/useMapLayers';
-import { useOpenMap } from '../hooks/useOpenMap';
 import type { Scope } from '../hooks/useScopes';
 import { useTerritoryBounds } from '../hooks/useTerritoryBounds';
+import { openMap } from '../openMap';
 import { CellMapView } from './CellMapView';
 import { CellSectionTitle } from './CellSectionTitle';
 
@@ -98,7 +98,6 @@ function CellRow({
   scope: Scope;
 }) {
   const { t } = useTranslation();
-  const openMap = useOpenMap();
   const kilometers = Math.round(distanceKm);
   const isRivalOwned = owner !== undefined && owner.id !== scope.id;
   return (

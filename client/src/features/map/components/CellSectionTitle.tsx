@@ -51,7 +51,7 @@ export function CellSectionTitle({
         </Text>
       </View>
       <Text variant="number">
-        {cellCount === undefined ? t('map.summary.unknown') : formatNumber(cellCount)}
+        {cellCount === undefined ? t('common.format.noValue') : formatNumber(cellCount)}
       </Text>
     </View>
   );

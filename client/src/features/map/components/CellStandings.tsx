@@ -84,7 +84,7 @@ function StandingRow({ rank, name, color, count, maxCount }: StandingRowProps) {
       className="flex-row items-center gap-3"
     >
       <Text variant="label" tone="muted" className="min-w-3">
-        {rank ?? t('map.summary.unknown')}
+        {rank ?? t('common.format.noValue')}
       </Text>
       <View className="flex-1 gap-1">
         <Text variant="strong" numberOfLines={1}>

@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import Flag from 'lucide-react-native/icons/flag';
 import Navigation from 'lucide-react-native/icons/navigation';
 import Share from 'lucide-react-native/icons/share';
@@ -18,7 +18,6 @@ interface MapButtonsProps extends Pick<MapSelection, 'mode' | 'areTargetsShown'>
 
 export function MapButtons({ scope, mode, areTargetsShown = false, onChange, onLocate }: MapButtonsProps) {
   const { t } = useTranslation();
-  const router = useRouter();
   return (
     <>
       {scope.canHaveCells && mode === 'week' && (

@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -23,7 +23,6 @@ interface MapCardProps extends Pick<MapSelection, 'mode' | 'areTargetsShown'> {
 /** The card at the foot of the Map: a summary of the cells, or what to do when there are none. */
 export function MapCard({ scope, mode, areTargetsShown }: MapCardProps) {
   const { t } = useTranslation();
-  const router = useRouter();
   const isOffline = useIsOffline();
   const { data: cellMap, ...query } = useCellMap(scope.value, mode);
   // The offline bar already explains cached cells.

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { InlineSpinner } from '../../../components/InlineSpinner';
-import { useSourceLinks } from '../../sources/api/useSourceLinks';
+import { useIsSyncing } from '../../sources/api/useSourceLinks';
 import { ReconnectBanner } from '../../sources/components/ReconnectBanner';
 import type { MapMode, MapSelection } from '../core/mapRequest';
 import type { Scope } from '../hooks/useScopes';
@@ -21,7 +21,7 @@ interface MapHeaderProps {
 
 export function MapHeader({ scope, scopes, mode, isLocating, onChange }: MapHeaderProps) {
   const { t } = useTranslation();
-  const isSyncing = useSourceLinks().data?.some((link) => link.isSyncing && !link.retryAt);
+  const isSyncing = useIsSyncing();
   return (
     // A margin, because phones resolve the `top-full` below against the height without padding.
     <View pointerEvents="box-none" className="mt-3 gap-2">

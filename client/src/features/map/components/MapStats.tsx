@@ -34,7 +34,7 @@ export function MapStats({ scope, mode, cellMap }: MapStatsProps) {
       <Stat tone="accent" value={ownedCount} label={t('map.summary.owned', { count: ownedCount })} />
       <RankStat scope={scope} period="week" />
       <Stat
-        value={targets?.withinReachCellIds.length ?? t('map.summary.unknown')}
+        value={targets?.withinReachCellIds.length ?? t('common.format.noValue')}
         label={t('map.summary.withinReach')}
       />
     </StatRow>
@@ -48,8 +48,8 @@ function RankStat({ scope, period }: { scope: Scope; period: LeaderboardPeriod }
   const rank = pinnedRows.find((row) => row.id === scope.id)?.rank;
   return (
     <Stat
-      value={rank ? t('map.summary.rank', { rank }) : t('map.summary.unknown')}
-      label={t('map.summary.rankLabel', { city })}
+      value={rank ? t('common.format.rank', { rank }) : t('common.format.noValue')}
+      label={t('common.format.inCity', { city })}
     />
   );
 }
@@ -61,12 +61,12 @@ function ExplorerStats() {
     <>
       <Stat
         value={
-          stats ? t('map.summary.maxSquareSize', { side: stats.maxSquareSide }) : t('map.summary.unknown')
+          stats ? t('common.format.blockSize', { side: stats.maxSquareSide }) : t('common.format.noValue')
         }
         label={t('map.summary.maxSquare')}
       />
       <Stat
-        value={stats?.maxClusterCellIds.length ?? t('map.summary.unknown')}
+        value={stats?.maxClusterCellIds.length ?? t('common.format.noValue')}
         label={t('map.summary.maxCluster')}
       />
     </>

@@ -1,5 +1,4 @@
-import { endOfISOWeek } from 'date-fns/endOfISOWeek';
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
@@ -11,22 +10,17 @@ import { IconButton } from '../../../components/IconButton';
 import { QueryFallback } from '../../../components/QueryFallback';
 import { Stat, StatRow } from '../../../components/Stat';
 import { Text } from '../../../components/Text';
-import { formatDayAndMonth } from '../../../i18n/format';
+import { formatWeekDates } from '../../../i18n/format';
+import { useViewerId } from '../../../store/SessionContext';
 import { OfflineBar } from '../../offline/components/OfflineBar';
 import { usePastCellMap } from '../api/useCellMap';
 import { getOwnedCellIds } from '../core/layers';
 import { parseWeekKey, shiftWeekKey } from '../core/weekKey';
 import { StatsSkeleton } from './StatsSkeleton';
 
-interface WeekStatsProps {
-  weekKey: string;
-  viewerId: string;
-}
-
-export function PastWeekCard({ weekKey, viewerId, hasNextWeek }: WeekStatsProps & { hasNextWeek: boolean }) {
+export function PastWeekCard({ weekKey, hasNextWeek }: { weekKey: string; hasNextWeek: boolean }) {
   const { t } = useTranslation();
-  const router = useRouter();
-  const { week, year, monday } = parseWeekKey(weekKey);
+  const { week, year } = parseWeekKey(weekKey);
   const shiftWeek = (weekCount: number) => router.setParams({ weekKey: shiftWeekKey(weekKey, weekCount) });
 
   return (
@@ -38,10 +32,7 @@ export function PastWeekCard({ weekKey, viewerId, hasNextWeek }: WeekStatsProps 
               {t('map.week.title', { week, year })}
             </Text>
             <Text variant="caption" tone="muted">
-              {t('map.week.dates', {
-                start: formatDayAndMonth(monday),
-                end: formatDayAndMonth(endOfISOWeek(monday)),
-              })}
+              {formatWeekDates(weekKey)}
             </Text>
           </View>
           <IconButton icon={ChevronLeft} label={t('map.week.previous')} onPress={() => shiftWeek(-1)} />
@@ -53,15 +44,16 @@ export function PastWeekCard({ weekKey, viewerId, hasNextWeek }: WeekStatsProps 
           />
         </View>
         <Divider />
-        <WeekStats weekKey={weekKey} viewerId={viewerId} />
+        <WeekStats weekKey={weekKey}  />
       </View>
       <OfflineBar />
     </Card>
   );
 }
 
-function WeekStats({ weekKey, viewerId }: WeekStatsProps) {
-  const { t } = useTranslation();
+function WeekStats({ weekKey }: { weekKey: string }) {
+const { t } = useTranslation();
+const viewerId = useViewerId();
   const { data: cellMap, ...query } = usePastCellMap(weekKey);
   if (!cellMap) { return <QueryFallback isInline query={query} errorTitle={t('map.loadFailed')}><StatsSkeleton /></QueryFallback>; }
 

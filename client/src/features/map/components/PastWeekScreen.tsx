@@ -7,14 +7,14 @@ import { View } from 'react-native';
 import type { City } from '../../../api/schema';
 import { IconButton } from '../../../components/IconButton';
 import { useGoBack } from '../../../components/useGoBack';
+import { useViewerId } from '../../../store/SessionContext';
 import { NotFoundScreen } from '../../errors/components/NotFoundScreen';
 import { useProfile } from '../../profile/api/useProfile';
+import { useViewerColor } from '../../profile/hooks/useViewerColor';
 import { usePastCellMap } from '../api/useCellMap';
 import { createVisitedLayer, createWeekLayers } from '../core/layers';
-import { ME_SCOPE } from '../core/mapRequest';
 import { isWeekKey } from '../core/weekKey';
 import { useMapPadding } from '../hooks/useMapPadding';
-import { useScopes } from '../hooks/useScopes';
 import { useTerritoryBounds } from '../hooks/useTerritoryBounds';
 import { CellMapView } from './CellMapView';
 import { MapControls } from './MapControls';
@@ -36,7 +36,8 @@ interface WeekMapProps {
 function WeekMap({ weekKey, homeCity, hasNextWeek }: WeekMapProps) {
   const { t } = useTranslation();
   const goBack = useGoBack('/profile');
-  const { id, color } = useScopes(ME_SCOPE).scope;
+  const id = useViewerId();
+const color = useViewerColor();
   const { data: cellMap } = usePastCellMap(weekKey);
   const layers = useMemo(
     () => (cellMap ? [createVisitedLayer(cellMap, color), ...createWeekLayers(cellMap, { id, color })] : []),
@@ -62,7 +63,7 @@ function WeekMap({ weekKey, homeCity, hasNextWeek }: WeekMapProps) {
             <IconButton isFloating icon={ChevronLeft} label={t('common.back')} onPress={goBack} />
           </View>
         }
-        card={<PastWeekCard weekKey={weekKey} viewerId={id} hasNextWeek={hasNextWeek} />}
+        card={<PastWeekCard weekKey={weekKey}  hasNextWeek={hasNextWeek} />}
         onHeaderLayout={onHeaderLayout}
         onCardLayout={onCardLayout}
       />

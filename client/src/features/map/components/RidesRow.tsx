@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import Bike from 'lucide-react-native/icons/bike';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useTranslation } from 'react-i18next';
@@ -14,7 +14,6 @@ import { useSyncSources } from '../../sources/hooks/useSyncSources';
 /** Leads to the ride list. A map cannot be pulled to refresh, so syncing gets a button here. */
 export function RidesRow() {
   const { t } = useTranslation();
-  const router = useRouter();
   const isOffline = useIsOffline();
   const hasLinkedSource = useSourceLinks().data?.some((link) => link.status === 'linked');
   const { mutate: syncSources, isPending } = useMutation({ mutationFn: useSyncSources() });

@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import List from 'lucide-react-native/icons/list';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -12,7 +12,6 @@ import { CellSectionTitle } from './CellSectionTitle';
 
 export function TargetLegend({ scope }: { scope: Scope }) {
   const { t } = useTranslation();
-  const router = useRouter();
   const { data: targets, error, refetch } = useTargets(scope.value);
   return (
     <ListGroup>

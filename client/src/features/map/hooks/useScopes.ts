@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { presetColors } from '../../../theme/presetColors';
+import { useViewerId } from '../../../store/SessionContext';
 import { usePacks } from '../../packs/api/usePacks';
 import { useProfile } from '../../profile/api/useProfile';
+import { useViewerColor } from '../../profile/hooks/useViewerColor';
 import { ME_SCOPE, PACK_ID_PATTERN } from '../core/mapRequest';
 
 /** The viewer or one of their packs, as the subject of a map. */
@@ -25,7 +26,9 @@ export interface Scope {
 /** Lists the viewer's scopes. The selected one falls back to the viewer, as after leaving a pack. */
 export function useScopes(selectedValue: string): { scopes: Scope[]; scope: Scope } {
   const { t } = useTranslation();
-  const { id = '', displayName = '', color = presetColors.green, stats } = useProfile().data ?? {};
+  const id = useViewerId();
+const color = useViewerColor();
+const { displayName = '', stats } = useProfile().data ?? {};
   const { data: packs = [] } = usePacks();
   const viewerScope = {
     value: ME_SCOPE,

@@ -7,9 +7,10 @@ import { TRANSIENT_QUERY_OPTIONS } from '../../../api/queryClient';
 import { useApi } from '../../../api/useApi';
 import { useToast } from '../../../components/Toast';
 import { useIsForeground } from '../../../hooks/useIsForeground';
+import { openMap } from '../../map/openMap';
 
 /** Shows the newest stored notification in the app, then acknowledges all of them. */
-export function useNotificationBanner(openCell: (cellId: string) => void): void {
+export function useNotificationBanner(): void {
   const { t } = useTranslation();
   const api = useApi();
   const showToast = useToast();
@@ -30,7 +31,7 @@ export function useNotificationBanner(openCell: (cellId: string) => void): void 
       icon: Swords,
       title,
       message: count > 0 ? t('notifications.banner.bodyWithEarlier', { body, count }) : body,
-      action: { label: t('notifications.banner.showSquare'), onPress: () => openCell(cellId) },
+      action: { label: t('notifications.banner.showSquare'), onPress: () => openMap({ cellId }) },
     });
     // If this fails, the banner is shown again at the next start.
     api.delete('/notifications', { query: { throughId: id } }).catch(() => undefined);

@@ -4,7 +4,7 @@ import { useCallback, useMemo } from 'react';
 import type { Pack } from '../../../api/schema';
 import { useApi } from '../../../api/useApi';
 import { useHasWeekEnded } from '../../../hooks/useCurrentWeekData';
-import { useSession } from '../../../store/SessionContext';
+import { useViewerId } from '../../../store/SessionContext';
 import type { QueuedEdit } from '../../offline/core/edit';
 import { useEditOverlay } from '../../offline/hooks/useEditOverlay';
 import { applyPackEdit } from '../core/applyPackEdit';
@@ -14,7 +14,7 @@ const clearWeeklyFigures = (pack: Pack): Pack => ({ ...pack, ownedCellCount: 0, 
 /** Returns the viewer's packs with pending edits applied, and without the figures of a week that has ended. */
 export function usePacks() {
   const api = useApi();
-  const viewerId = useSession()?.userId;
+  const viewerId = useViewerId();
   const query = useQuery({ queryKey: ['packs'], queryFn: ({ signal }) => api.get('/packs', { signal }) });
   const hasWeekEnded = useHasWeekEnded(query, query.data?.[0]?.resetsAt);
   const applyEdit = useCallback(

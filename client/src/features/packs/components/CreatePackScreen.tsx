@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { pickRandomColor } from '../../../theme/presetColors';
+import { showAddedPack } from '../packNavigation';
 import { PackForm } from './PackForm';
-import { showAddedPack } from './packNavigation';
 
 export function CreatePackScreen() {
   const { t } = useTranslation();

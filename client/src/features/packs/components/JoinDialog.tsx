@@ -10,7 +10,7 @@ import { ConfirmDialog } from '../../../components/ConfirmDialog';
 import { useEditQueue } from '../../offline/hooks/useEditQueue';
 import { useProfile } from '../../profile/api/useProfile';
 import type { ResolvedInvite } from '../api/lookUpInvite';
-import { showAddedPack, showPack } from './packNavigation';
+import { showAddedPack, showPack } from '../packNavigation';
 
 export function JoinDialog({ invite, onClose }: { invite: ResolvedInvite; onClose: () => void }) {
   const { t } = useTranslation();

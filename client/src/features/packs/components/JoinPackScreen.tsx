@@ -14,7 +14,7 @@ import { ScreenHeader } from '../../../components/ScreenHeader';
 import { ScreenTitle } from '../../../components/ScreenTitle';
 import { TextField } from '../../../components/TextField';
 import { lookUpInvite } from '../api/lookUpInvite';
-import { createInviteSchema } from '../core/packSchema';
+import { createInviteSchema } from '../core/packSchemas';
 import { JoinDialog } from './JoinDialog';
 
 export function JoinPackScreen() {

@@ -8,7 +8,7 @@ import { IconButton } from '../../../components/IconButton';
 import { Pill } from '../../../components/Pill';
 import { Text } from '../../../components/Text';
 import { formatNumber } from '../../../i18n/format';
-import { useSession } from '../../../store/SessionContext';
+import { useViewerId } from '../../../store/SessionContext';
 
 interface MemberRowProps {
   pack: Pack;
@@ -19,7 +19,7 @@ interface MemberRowProps {
 export function MemberRow({ pack, member, onRemove }: MemberRowProps) {
   const { t } = useTranslation();
   const isOwner = member.id === pack.ownerId;
-  const canRemove = useSession()?.userId === pack.ownerId && !isOwner;
+  const canRemove = useViewerId() === pack.ownerId && !isOwner;
 
   return (
     <View className="min-h-14 flex-row items-center gap-3 py-1.5">

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import type { Pack } from '../../../api/schema';
 import { Bullet } from '../../../components/Bullet';
 import { ConfirmDialog } from '../../../components/ConfirmDialog';
-import { useSession } from '../../../store/SessionContext';
+import { useViewerId } from '../../../store/SessionContext';
 import type { Edit } from '../../offline/core/edit';
 import { useEditQueue } from '../../offline/hooks/useEditQueue';
-import { showPackList } from './packNavigation';
+import { showPackList } from '../packNavigation';
 
 export type PackAction = 'regenerate' | 'leave' | 'delete';
 
@@ -20,16 +20,15 @@ interface PackActionDialogProps {
 export function PackActionDialog({ pack, action, onClose }: PackActionDialogProps) {
   const { t } = useTranslation();
   const { enqueueEdit } = useEditQueue();
-  const session = useSession();
-  if (!session) return null;
+  const viewerId = useViewerId();
 
   const edits: Record<PackAction, Edit> = {
     regenerate: { type: 'regenerateInviteCode', packId: pack.id },
-    leave: { type: 'removePackMember', packId: pack.id, userId: session.userId },
+    leave: { type: 'removePackMember', packId: pack.id, userId: viewerId },
     delete: { type: 'deletePack', packId: pack.id },
   };
   const endsMembership = action !== 'regenerate';
-  const isOwnerLeaving = action === 'leave' && pack.ownerId === session.userId;
+  const isOwnerLeaving = action === 'leave' && pack.ownerId === viewerId;
   const isLastMemberLeaving = isOwnerLeaving && pack.memberCount === 1;
 
   function confirmAction() {

@@ -39,8 +39,8 @@ export function PackCard({ pack }: { pack: Pack }) {
       <StatRow>
         <Stat tone="accent" value={pack.ownedCellCount} label={t('packs.list.owned')} />
         <Stat
-          value={pack.rank ? t('packs.list.rank', { rank: pack.rank }) : t('packs.list.unranked')}
-          label={t('packs.list.inCity', { city: profile?.homeCity?.name ?? '' })}
+          value={pack.rank ? t('common.format.rank', { rank: pack.rank }) : t('common.format.noValue')}
+          label={t('common.format.inCity', { city: profile?.homeCity?.name ?? '' })}
         />
         <Stat value={pack.exploredCellCount} label={t('packs.list.explored')} />
       </StatRow>

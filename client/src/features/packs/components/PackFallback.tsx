@@ -7,7 +7,7 @@ import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { Skeleton } from '../../../components/Skeleton';
 import type { usePacks } from '../api/usePacks';
-import { showPackList } from './packNavigation';
+import { showPackList } from '../packNavigation';
 
 /** The screen for a pack that is loading, failed to load or is not among the viewer's packs. */
 export function PackFallback({ query }: { query: ReturnType<typeof usePacks> }) {

@@ -17,7 +17,7 @@ import { TextField } from '../../../components/TextField';
 import type { Edit } from '../../offline/core/edit';
 import type { EditOutcome } from '../../offline/core/EditQueue';
 import { useEditQueue } from '../../offline/hooks/useEditQueue';
-import { createPackSchema } from '../core/packSchema';
+import { createPackSchema } from '../core/packSchemas';
 
 interface PackFormProps {
   title: string;

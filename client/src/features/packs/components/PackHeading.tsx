@@ -15,7 +15,7 @@ export function PackHeading({ pack }: { pack: Pack }) {
   const facts = [
     t('packs.memberCount', { count: pack.memberCount }),
     pack.rank && t('packs.rankInCity', { rank: pack.rank, city }),
-    t('packs.cellCount', { count: pack.ownedCellCount }),
+    t('common.format.cellCount', { count: pack.ownedCellCount }),
   ];
 
   return (

@@ -1,4 +1,5 @@
 import MapIcon from 'lucide-react-native/icons/map';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -7,19 +8,20 @@ import { Card } from '../../../components/Card';
 import { ListRow } from '../../../components/ListRow';
 import { useCellMap } from '../../map/api/useCellMap';
 import { TerritoryMap } from '../../map/components/TerritoryMap';
-import { useOpenMap } from '../../map/hooks/useOpenMap';
+import { getOwnedCellIds } from '../../map/core/layers';
+import { openMap } from '../../map/openMap';
 
 export function PackMapCard({ pack }: { pack: Pack }) {
   const { t } = useTranslation();
-  const openMap = useOpenMap();
   const cellMap = useCellMap(pack.id, 'week').data;
+const cellIds = useMemo(() => cellMap && getOwnedCellIds(cellMap, pack.id), [cellMap, pack.id]);
 
   return (
     <Card isFlush>
       <View className="h-44">
         <TerritoryMap
           accessibilityLabel={t('packs.detail.mapLabel', { name: pack.name })}
-          cellIds={cellMap?.owners.find(({ id }) => id === pack.id)?.cellIds}
+          cellIds={cellIds}
           color={pack.color}
         />
       </View>

@@ -10,14 +10,14 @@ import { useTranslation } from 'react-i18next';
 import type { Pack } from '../../../api/schema';
 import { ActionMenu, type MenuAction } from '../../../components/ActionMenu';
 import { IconButton } from '../../../components/IconButton';
-import { useSession } from '../../../store/SessionContext';
+import { useViewerId } from '../../../store/SessionContext';
 import { type PackAction, PackActionDialog } from './PackActionDialog';
 
 const ACTION_ICONS = { regenerate: RefreshCw, leave: LogOut, delete: Trash };
 
 export function PackMenu({ pack }: { pack: Pack }) {
   const { t } = useTranslation();
-  const isOwner = useSession()?.userId === pack.ownerId;
+  const isOwner = useViewerId() === pack.ownerId;
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const [actionToConfirm, setActionToConfirm] = useState<PackAction>();
 

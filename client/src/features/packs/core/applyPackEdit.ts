@@ -6,7 +6,7 @@ function updatePack(packs: Pack[], packId: string, changes: Partial<Pack>): Pack
 }
 
 /** Returns the viewer's packs as they are after `edit`. A created or joined pack appears once the server has sent it. */
-export function applyPackEdit(packs: Pack[], edit: QueuedEdit, viewerId: string | undefined): Pack[] {
+export function applyPackEdit(packs: Pack[], edit: QueuedEdit, viewerId: string): Pack[] {
   switch (edit.type) {
     case 'createPack':
     case 'joinPack': {

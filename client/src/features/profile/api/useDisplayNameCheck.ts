@@ -1,9 +1,10 @@
 import { useQuery } from '@tanstack/react-query';
 
 import { ApiError } from '../../../api/apiError';
+import { hasValidLength } from '../../../api/nameSchema';
 import { TRANSIENT_QUERY_OPTIONS } from '../../../api/queryClient';
 import { useApi } from '../../../api/useApi';
-import { hasValidNameLength } from '../core/profileSchemas';
+import { DISPLAY_NAME_LENGTH } from '../core/profileSchemas';
 import { useDebouncedValue } from '../hooks/useDebouncedValue';
 
 export function isDisplayNameError(error: unknown): boolean {
@@ -19,7 +20,7 @@ export function useDisplayNameCheck(typedName: string) {
     queryKey: ['displayNameCheck', displayName],
     queryFn: ({ signal }) =>
       api.get('/me/display-name-check', { query: { displayName }, signal }).then(() => true),
-    enabled: hasValidNameLength(displayName),
+    enabled: hasValidLength(displayName, DISPLAY_NAME_LENGTH),
   });
   const isCurrent = displayName === typedName;
   return {

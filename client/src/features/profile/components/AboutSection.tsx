@@ -16,9 +16,9 @@ export function AboutSection() {
         <ListRow
           icon={BookOpen}
           title={t('profile.howItWorks.title')}
-          onPress={() => router.push('/how-it-works')}
+          onPress={() => router.navigate('/how-it-works')}
         />
-        <ListRow icon={Heart} title={t('profile.credits.title')} onPress={() => router.push('/credits')} />
+        <ListRow icon={Heart} title={t('profile.credits.title')} onPress={() => router.navigate('/credits')} />
       </ListGroup>
     </>
   );

@@ -6,8 +6,9 @@ import { QueryFallback } from '../../../components/QueryFallback';
 import { Skeleton } from '../../../components/Skeleton';
 import { Text } from '../../../components/Text';
 import { formatNumber } from '../../../i18n/format';
+import { openMap } from '../../map/openMap';
 import { useExplorerStats } from '../api/useExplorerStats';
-import { useOpenMap } from '../../map/hooks/useOpenMap';
+
 
 // The opacities of a 3 x 3 glyph, row by row.
 const SQUARE_GLYPH = [1, 1, 0.25, 1, 1, 0.25, 0.25, 0.25, 0.25];
@@ -22,7 +23,7 @@ export function ExplorerCards({ color }: { color: string }) {
       <View className="flex-row gap-3">
         <ExplorerCard
           label={t('profile.explorer.maxSquare')}
-          value={t('profile.explorer.maxSquareValue', { side: stats.maxSquareSide })}
+          value={t('common.format.blockSize', { side: stats.maxSquareSide })}
           glyph={SQUARE_GLYPH}
           color={color}
         />
@@ -53,9 +54,8 @@ interface ExplorerCardProps {
 }
 
 function ExplorerCard({ label, value, glyph, color }: ExplorerCardProps) {
-  const openMap = useOpenMap();
   return (
-    <Card isFlush className="flex-1 p-4" onPress={() => openMap({ scope: 'me', mode: 'explored' })}>
+    <Card isFlush className="flex-1 p-4" onPress={() => openMap({  mode: 'explored' })}>
       <View className="flex-row items-center justify-between">
         <Text variant="headline" numberOfLines={1} adjustsFontSizeToFit className="shrink">
           {value}

@@ -34,7 +34,7 @@ export function ProfileHeader({ profile: { displayName = '', color, homeCity } }
         icon={Pencil}
         tone="muted"
         label={t('profile.identity.title')}
-        onPress={() => router.push('/edit-profile')}
+        onPress={() => router.navigate('/edit-profile')}
       />
     </View>
   );

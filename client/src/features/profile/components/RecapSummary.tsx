@@ -1,5 +1,3 @@
-import { endOfISOWeek } from 'date-fns/endOfISOWeek';
-import { parseISO } from 'date-fns/parseISO';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -9,15 +7,15 @@ import { Divider } from '../../../components/Divider';
 import { Pill } from '../../../components/Pill';
 import { StatRow } from '../../../components/Stat';
 import { Text } from '../../../components/Text';
-import { formatDayAndMonth, formatNumber } from '../../../i18n/format';
+import { formatNumber, formatWeekDates } from '../../../i18n/format';
 import { getContrastingColor } from '../../../theme/contrast';
 import type { Recap } from '../core/recap';
+import { useViewerColor } from '../hooks/useViewerColor';
 import { RideStats } from './RideStats';
 
-export function RecapSummary({ recap: { week, gainedCellCount }, color }: { recap: Recap; color: string }) {
+export function RecapSummary({ recap: { week, gainedCellCount } }: { recap: Recap }) {
   const { t } = useTranslation();
-  const monday = parseISO(week.weekKey);
-  const sunday = endOfISOWeek(monday);
+  const color = useViewerColor();
   return (
     <View className="gap-3 overflow-hidden rounded-card border border-border bg-background p-4">
       <View className="flex-row items-center gap-3">
@@ -34,7 +32,7 @@ export function RecapSummary({ recap: { week, gainedCellCount }, color }: { reca
         <View className="flex-1">
           <Text variant="subheading">{t('profile.recap.owned', { count: week.ownedCellCount })}</Text>
           <Text variant="caption" tone="muted">
-            {t('profile.recap.dates', { start: formatDayAndMonth(monday), end: formatDayAndMonth(sunday) })}
+            {formatWeekDates(week.weekKey)}
           </Text>
         </View>
       </View>

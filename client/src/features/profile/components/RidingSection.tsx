@@ -17,21 +17,21 @@ export function RidingSection({ profile }: { profile: Profile }) {
     <>
       <SectionHeader title={t('profile.sections.riding')} />
       <ListGroup>
-        <ListRow icon={Bike} title={t('profile.rides')} onPress={() => router.push('/rides')} />
+        <ListRow icon={Bike} title={t('profile.rides')} onPress={() => router.navigate('/rides')} />
         <SourcesRow />
         <ListRow
           icon={Shield}
           title={t('profile.visibility.title')}
           subtitle={t(`profile.visibility.${profile.visibility}.title`)}
           badge={<ProfileSyncPill fields={['visibility']} />}
-          onPress={() => router.push('/visibility')}
+          onPress={() => router.navigate('/visibility')}
         />
         <ListRow
           icon={MapPin}
           title={t('profile.city.title')}
           subtitle={profile.homeCity?.name}
           badge={<ProfileSyncPill fields={['homeCityId']} />}
-          onPress={() => router.push('/home-city')}
+          onPress={() => router.navigate('/home-city')}
         />
       </ListGroup>
     </>

@@ -18,7 +18,7 @@ export function SourcesRow() {
       title={t('profile.sources.title')}
       subtitle={names === '' ? t('profile.sources.none') : names}
       trailing={hasError && <Pill tone="warning" label={t('profile.sources.needsAttention')} />}
-      onPress={() => router.push('/sources')}
+      onPress={() => router.navigate('/sources')}
     />
   );
 }

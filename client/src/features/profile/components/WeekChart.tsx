@@ -8,7 +8,7 @@ import { Skeleton, SkeletonGroup } from '../../../components/Skeleton';
 import { Text } from '../../../components/Text';
 import { useNow } from '../../../hooks/useNow';
 import { formatDate, formatDayAndMonth, formatNumber } from '../../../i18n/format';
-import { useOpenMap } from '../../map/hooks/useOpenMap';
+import { openMap } from '../../map/openMap';
 
 const MIN_BAR_HEIGHT = 4;
 const MAX_BAR_HEIGHT = 72;
@@ -56,7 +56,6 @@ interface WeekBarProps {
 function WeekBar({ week: { weekKey, ownedCellCount }, heightRatio, isCurrent, color }: WeekBarProps) {
   const { t } = useTranslation();
   const now = useNow();
-  const openMap = useOpenMap();
   const monday = parseISO(weekKey);
   const textProps = {
     tone: isCurrent ? 'foreground' : 'muted',
@@ -71,7 +70,7 @@ function WeekBar({ week: { weekKey, ownedCellCount }, heightRatio, isCurrent, co
         count: ownedCellCount,
         date: formatDate(monday, now),
       })}
-      onPress={() => (isCurrent ? openMap({ scope: 'me', mode: 'week' }) : router.push(`/week/${weekKey}`))}
+      onPress={() => (isCurrent ? openMap({  mode: 'week' }) : router.navigate(`/week/${weekKey}`))}
       className="flex-1 justify-end gap-1 active:opacity-60"
     >
       <Text variant="label" {...textProps}>

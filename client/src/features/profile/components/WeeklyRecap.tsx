@@ -13,10 +13,10 @@ import { RecapSummary } from './RecapSummary';
 /** Shows last week's result once, on the first open after a reset. */
 export function WeeklyRecap() {
   const { data: profile, hasWeekEnded } = useProfile();
-  return profile?.color && !hasWeekEnded ? <RecapDialog profile={profile} color={profile.color} /> : null;
+  return profile && !hasWeekEnded ? <RecapDialog profile={profile}  /> : null;
 }
 
-function RecapDialog({ profile, color }: { profile: Profile; color: string }) {
+function RecapDialog({ profile }: { profile: Profile }) {
   const { t } = useTranslation();
   const updateProfile = useEnqueueProfileUpdate();
   const weeks = useRecapWeeks(profile.weekKey).data?.items ?? [];
@@ -28,13 +28,13 @@ function RecapDialog({ profile, color }: { profile: Profile; color: string }) {
 
   function openWeek() {
     markSeen();
-    router.push(`/week/${weekKey}`);
+    router.navigate(`/week/${weekKey}`);
   }
 
   return (
     <Dialog
       isOpen
-      leading={<RecapSummary recap={recap} color={color} />}
+      leading={<RecapSummary recap={recap}  />}
       title={t('profile.recap.title')}
       message={t('profile.recap.message')}
       onClose={markSeen}

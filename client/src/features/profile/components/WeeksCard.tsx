@@ -76,7 +76,7 @@ function EmptyChart() {
         <Text variant="caption" tone="muted">
           {t('profile.weeks.empty')}
         </Text>
-        <Button isCompact label={t('profile.weeks.addRides')} onPress={() => router.push('/sources')} />
+        <Button isCompact label={t('profile.weeks.addRides')} onPress={() => router.navigate('/sources')} />
       </View>
     </View>
   );

@@ -1,19 +1,16 @@
 import type { TFunction } from 'i18next';
 import { z } from 'zod';
 
+import { createNameSchema } from '../../../api/nameSchema';
 import { type City, colorValues } from '../../../api/schema';
 
-const NAME_LENGTH = { min: 3, max: 24 };
+export const DISPLAY_NAME_LENGTH = { min: 3, max: 24 };
 
-/** Counts code points after normalization, as the server does, so an emoji or an accented letter is one. */
-export function hasValidNameLength(displayName: string): boolean {
-  const characterCount = Array.from(displayName.trim().normalize()).length;
-  return characterCount >= NAME_LENGTH.min && characterCount <= NAME_LENGTH.max;
-}
+
 
 export function createIdentitySchema(t: TFunction) {
   return z.object({
-    displayName: z.string().trim().refine(hasValidNameLength, t('profile.identity.nameLength', NAME_LENGTH)),
+    displayName: createNameSchema(t, DISPLAY_NAME_LENGTH),
     color: z.enum(colorValues),
   });
 }

@@ -37,7 +37,7 @@ export const RideCard = memo(function RideCard({ ride, color, pack }: RideCardPr
         </Text>
         <RideOrigin ride={ride} />
         <Text variant="label" className="pt-1">
-          {formatDistance(ride.distanceM)} · {t('rides.cellCount', { count: cellCount })}
+          {formatDistance(ride.distanceM)} · {t('common.format.cellCount', { count: cellCount })}
         </Text>
         <View className="flex-row flex-wrap gap-1.5 pt-1.5">
           <OutcomePill ride={ride} />

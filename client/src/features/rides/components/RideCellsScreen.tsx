@@ -7,13 +7,12 @@ import { ListRow } from '../../../components/ListRow';
 import { Pill } from '../../../components/Pill';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
-import { useOpenMap } from '../../map/hooks/useOpenMap';
+import { openMap } from '../../map/openMap';
 import { useRideDetail } from '../api/useRideDetail';
 import { RideFallback } from './RideFallback';
 
 export function RideCellsScreen() {
   const { t } = useTranslation();
-  const openMap = useOpenMap();
   const query = useRideDetail(useLocalSearchParams<{ rideId: string }>().rideId);
   if (!query.data) return <RideFallback query={query} />;
   const { visits } = query.data;
@@ -22,7 +21,7 @@ export function RideCellsScreen() {
     <Screen
       isScrollable={false}
       header={
-        <ScreenHeader isModal title={t('rides.cellCount', { count: visits.length })} fallbackHref="/rides" />
+        <ScreenHeader isModal title={t('common.format.cellCount', { count: visits.length })} fallbackHref="/rides" />
       }
     >
       <FlatList

@@ -10,12 +10,11 @@ import { ConfirmDialog } from '../../../components/ConfirmDialog';
 import { IconButton } from '../../../components/IconButton';
 import { useGoBack } from '../../../components/useGoBack';
 import { useHasPassed } from '../../../hooks/useHasPassed';
-import { useOpenMap } from '../../map/hooks/useOpenMap';
+import { openMap } from '../../map/openMap';
 import { useDeleteRide } from '../api/useDeleteRide';
 
 export function RideMenu({ ride }: { ride: Ride }) {
   const { t } = useTranslation();
-  const openMap = useOpenMap();
   const mode = useHasPassed(ride.weekEndsAt) ? 'explored' : 'week';
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);

@@ -19,7 +19,7 @@ export function RideSettings({ detail: { ride, visits } }: { detail: RideDetail 
       <PackRow ride={ride} />
       <ListRow
         icon={Grid}
-        title={t('rides.cellCount', { count: visits.length })}
+        title={t('common.format.cellCount', { count: visits.length })}
         onPress={() => router.navigate({ pathname: '/ride-cells', params: { rideId: ride.id } })}
       />
       <HideRow ride={ride} />

@@ -9,3 +9,7 @@ export function useArchiveImports() {
     queryFn: ({ signal }) => api.get('/archive-imports', { signal }),
   });
 }
+
+export function useIsImportingArchive(): boolean {
+  return useArchiveImports().data?.some((archive) => archive.status === 'running') ?? false;
+}

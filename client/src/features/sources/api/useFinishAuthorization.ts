@@ -5,8 +5,8 @@ import type { AuthorizationGrant } from '../../../api/schema';
 import { useApi } from '../../../api/useApi';
 import { useToast } from '../../../components/Toast';
 import { useErrorToast } from '../../../components/useErrorToast';
+import { useViewerId } from '../../../store/SessionContext';
 import { getSourceName } from '../core/sourceNames';
-import { useUserId } from '../hooks/useUserId';
 import { createAuthorizationStorage } from './authorizationStorage';
 import { invalidateImports } from './invalidateImports';
 
@@ -20,7 +20,7 @@ const LINK_TIMEOUT_MS = 60_000;
 export function useFinishAuthorization() {
   const { t } = useTranslation();
   const api = useApi();
-  const userId = useUserId();
+  const userId = useViewerId();
   const queryClient = useQueryClient();
   const showToast = useToast();
 

@@ -2,8 +2,8 @@ import { useQuery } from '@tanstack/react-query';
 
 import { TRANSIENT_QUERY_OPTIONS } from '../../../api/queryClient';
 import { usePorts } from '../../../ports/PortsContext';
+import { useViewerId } from '../../../store/SessionContext';
 import type { HealthStatus } from '../core/healthIssue';
-import { useUserId } from '../hooks/useUserId';
 import { createHealthSyncStorage } from './healthSyncStorage';
 
 export const HEALTH_QUERY_KEY = ['health'] as const;
@@ -14,7 +14,7 @@ const DEVICE_QUERY_OPTIONS = { ...TRANSIENT_QUERY_OPTIONS, staleTime: 0 };
 
 export function useHealthStatus(): HealthStatus {
   const { healthStore } = usePorts();
-  const userId = useUserId();
+  const userId = useViewerId();
   const access = useQuery({
     ...DEVICE_QUERY_OPTIONS,
     queryKey: [...HEALTH_QUERY_KEY, 'access'],

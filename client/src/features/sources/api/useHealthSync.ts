@@ -2,7 +2,7 @@ import { useMutation, useMutationState, useQueryClient } from '@tanstack/react-q
 
 import { useApi } from '../../../api/useApi';
 import { usePorts } from '../../../ports/PortsContext';
-import { useUserId } from '../hooks/useUserId';
+import { useViewerId } from '../../../store/SessionContext';
 import { invalidateImports } from './invalidateImports';
 import { syncHealthStore } from './syncHealthStore';
 import { HEALTH_QUERY_KEY, HEALTH_SYNC_STATE_QUERY_KEY } from './useHealthStatus';
@@ -12,7 +12,7 @@ const MUTATION_KEY = ['health-sync'];
 export function useHealthSync() {
   const api = useApi();
   const ports = usePorts();
-  const userId = useUserId();
+  const userId = useViewerId();
   const queryClient = useQueryClient();
   return useMutation({
     mutationKey: MUTATION_KEY,

@@ -6,10 +6,10 @@ import { useApi } from '../../../api/useApi';
 import { waitForModalDismissal } from '../../../components/ModalQueue';
 import { useErrorToast } from '../../../components/useErrorToast';
 import { usePorts } from '../../../ports/PortsContext';
+import { useViewerId } from '../../../store/SessionContext';
 import { parseConsentRedirect } from '../core/consentRedirect';
 import { canReadHealthStore } from '../core/healthIssue';
 import { createHealthSyncState } from '../core/healthSyncState';
-import { useUserId } from '../hooks/useUserId';
 import { createAuthorizationStorage } from './authorizationStorage';
 import { createHealthSyncStorage } from './healthSyncStorage';
 import { useFinishAuthorization } from './useFinishAuthorization';
@@ -18,7 +18,7 @@ import { useHealthSync } from './useHealthSync';
 
 function useLinkPlatform() {
   const api = useApi();
-  const userId = useUserId();
+  const userId = useViewerId();
   const { consentBrowser } = usePorts();
   const finishAuthorization = useFinishAuthorization().mutateAsync;
 
@@ -37,7 +37,7 @@ function useLinkPlatform() {
 
 function useLinkHealthStore() {
   const api = useApi();
-  const userId = useUserId();
+  const userId = useViewerId();
   const queryClient = useQueryClient();
   const { clock, healthStore } = usePorts();
   const syncHealth = useHealthSync().mutate;

@@ -14,3 +14,8 @@ export function useSourceLinks() {
     select: (links) => links.map((link) => applyHealthStatus(link, healthStatus)),
   });
 }
+
+/** A sync that waits for its retry does not count. */
+export function useIsSyncing(): boolean {
+  return useSourceLinks().data?.some((link) => link.isSyncing && !link.retryAt) ?? false;
+}

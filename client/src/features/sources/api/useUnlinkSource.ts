@@ -2,7 +2,7 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 
 import type { LinkableSource } from '../../../api/schema';
 import { useApi } from '../../../api/useApi';
-import { useUserId } from '../hooks/useUserId';
+import { useViewerId } from '../../../store/SessionContext';
 import { createHealthSyncStorage } from './healthSyncStorage';
 import { invalidateImports } from './invalidateImports';
 import { HEALTH_QUERY_KEY } from './useHealthStatus';
@@ -12,7 +12,7 @@ const UNLINK_TIMEOUT_MS = 120_000;
 
 export function useUnlinkSource(source: LinkableSource) {
   const api = useApi();
-  const userId = useUserId();
+  const userId = useViewerId();
   const queryClient = useQueryClient();
   return useMutation({
     async mutationFn(query: { deleteRides: boolean }) {

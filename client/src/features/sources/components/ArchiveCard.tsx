@@ -15,13 +15,12 @@ import { ProgressBar } from '../../../components/ProgressBar';
 import { Text } from '../../../components/Text';
 import { useNow } from '../../../hooks/useNow';
 import { formatNumber, formatTimeAgo } from '../../../i18n/format';
-import { useOpenMap } from '../../map/hooks/useOpenMap';
+import { openMap } from '../../map/openMap';
 import { resultIcons } from './resultIcons';
 
 export function ArchiveCard({ archive }: { archive: ArchiveImport }) {
   const { t } = useTranslation();
   const now = useNow();
-  const openMap = useOpenMap();
   const { status, fileName, fileCount, processedFileCount, createdAt } = archive;
   const isRunning = status === 'running';
   const resultCounts = importResultValues.flatMap((result) =>

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { IconTile } from '../../../components/IconTile';
 import { InlineSpinner } from '../../../components/InlineSpinner';
 import { ListRow } from '../../../components/ListRow';
-import { useArchiveImports } from '../api/useArchiveImports';
+import { useIsImportingArchive } from '../api/useArchiveImports';
 import { describeUploadProgress } from '../core/uploadText';
 import { useUploads } from '../hooks/useUploads';
 import { sourceIcons } from './sourceIcons';
@@ -12,11 +12,11 @@ import { sourceIcons } from './sourceIcons';
 export function ImportFilesRow() {
   const { t } = useTranslation();
   const { summary } = useUploads();
-  const isArchiveRunning = useArchiveImports().data?.some((archive) => archive.status === 'running');
+  const isImportingArchive = useIsImportingArchive();
 
   function getSubtitle() {
     if (summary.activeUpload) return describeUploadProgress(summary);
-    if (isArchiveRunning) return t('sources.archive.running');
+    if (isImportingArchive) return t('sources.archive.running');
     if (summary.unsentCount > 0) return t('sources.files.unsentCount', { count: summary.unsentCount });
     return t('sources.files.subtitle');
   }
@@ -26,8 +26,8 @@ export function ImportFilesRow() {
       title={t('sources.files.title')}
       subtitle={getSubtitle()}
       leading={<IconTile icon={sourceIcons.file} />}
-      trailing={summary.activeUpload || isArchiveRunning ? <InlineSpinner /> : undefined}
-      onPress={() => router.push('/sources/import')}
+      trailing={summary.activeUpload || isImportingArchive ? <InlineSpinner /> : undefined}
+      onPress={() => router.navigate('/sources/import')}
     />
   );
 }

@@ -30,7 +30,7 @@ export function LinkDialog({ source, isReconnect, onConfirm, onUnlink, onClose }
 
   function openVisibility() {
     onClose();
-    router.push('/visibility');
+    router.navigate('/visibility');
   }
 
   return (

@@ -38,7 +38,7 @@ function Banner({ title, message }: { title: string; message: string }) {
   return (
     <Pressable
       role="button"
-      onPress={() => router.push('/sources')}
+      onPress={() => router.navigate('/sources')}
       className="min-h-touch flex-row items-center gap-3 rounded-control border border-warning/25 bg-warning-soft px-3.5 py-2 active:opacity-70"
     >
       <Icon icon={TriangleAlert} tone="warning" />

@@ -17,7 +17,7 @@ export function SourcesScreen() {
           title={t('sources.skipped.title')}
           subtitle={t('sources.skipped.subtitle')}
           leading={<IconTile icon={ListX} />}
-          onPress={() => router.push('/sources/skipped')}
+          onPress={() => router.navigate('/sources/skipped')}
         />
       }
     />

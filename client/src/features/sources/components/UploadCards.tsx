@@ -10,7 +10,7 @@ import { ProgressBar } from '../../../components/ProgressBar';
 import { Stat, StatRow } from '../../../components/Stat';
 import { Text } from '../../../components/Text';
 import { useAnnouncement } from '../../../components/useAnnouncement';
-import { useOpenMap } from '../../map/hooks/useOpenMap';
+import { openMap } from '../../map/openMap';
 import { MAX_ARCHIVE_GB, MAX_RIDE_FILE_MB } from '../core/upload';
 import { describeUploadProgress } from '../core/uploadText';
 import { useUploads } from '../hooks/useUploads';
@@ -58,7 +58,6 @@ export function UploadProgressCard() {
 
 export function UploadResultCard() {
   const { t } = useTranslation();
-  const openMap = useOpenMap();
   const { uploadQueue, summary } = useUploads();
   const { importedCount, skippedCount, unsentCount } = summary;
   const hasRides = importedCount > 0;

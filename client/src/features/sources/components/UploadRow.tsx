@@ -59,7 +59,7 @@ function CompletedRow({ title, outcomes }: { title: string; outcomes: ImportOutc
         title={title}
         subtitle={t('sources.files.row.imported', { count: rides.length })}
         leading={<IconTile icon={resultIcons.imported} tone="accent" />}
-        onPress={() => router.push(rides.length === 1 ? `/rides/${ride.rideId}` : '/rides')}
+        onPress={() => router.navigate(rides.length === 1 ? `/rides/${ride.rideId}` : '/rides')}
       />
     );
   }

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 
-import type { EditOutcome } from '../../offline/core/EditQueue';
+import type { EditOutcome } from '../offline/core/EditQueue';
 
 export function showPackList(): void {
   if (router.canDismiss()) router.dismissTo('/packs');
