@@ -21,7 +21,7 @@ test('file import', async ({ openApp, rider }) => {
 
   await page.route('**/rides/upload', (route) => route.abort(), { times: 1 });
   await chooseFiles(page, FILES);
-  await page.getByRole('button', { name: 'Show on map' }).waitFor();
+  await page.getByRole('button', { name: 'Show on the map' }).waitFor();
   await captureScreen(page, 'sources/import-result');
 
   await stubApiResponse(page, '/rides/upload', 'pending');

@@ -14,7 +14,7 @@ const getFigure = (page: Page, name: string) => page.getByRole('group', { name, 
 async function importRide(page: Page, waypoints: Waypoint[], startedAt: string) {
   await clickButton(page, 'Import files');
   await chooseFiles(page, [buildGpxFile(waypoints, { startedAt: new Date(startedAt) })]);
-  await clickButton(page, 'Show on map');
+  await clickButton(page, 'Show on the map');
 }
 
 test('two new riders play a week, from sign-up to the recap', async ({ openApp, server }) => {

@@ -41,7 +41,7 @@ test('the current week has no next one', async () => {
 
 test('a week without rides says so', async () => {
   await renderWeek('2025-W10');
-  expect(screen.getByText('You rode no squares in this week.')).toBeOnTheScreen();
+  expect(screen.getByText('You rode no squares that week.')).toBeOnTheScreen();
 });
 
 test.each(['last', '2024-W53', '2025-W20'])('week "%s" is not requested', async (weekKey) => {

@@ -36,6 +36,6 @@ test('one failing endpoint does not count as offline', async () => {
 
   await advanceTime(MAX_BACKOFF_MS);
 
-  expect(screen.getByText("Your weeks didn't load")).toBeOnTheScreen();
+  expect(screen.getByText("Couldn't load your weeks")).toBeOnTheScreen();
   expect(screen.queryByText(OFFLINE_BAR)).toBeNull();
 });

@@ -93,13 +93,13 @@ describe('ride files', () => {
     expect(screen.getByRole('button', { name: /Uploading 2 of 2/ })).toBeVisible();
   });
 
-  test('Show on map leaves no onboarding step to go back to', async () => {
+  test('Show on the map leaves no onboarding step to go back to', async () => {
     const routes = { [UPLOAD_ROUTE]: buildReport('imported') };
     const { ports } = await renderApp({ url: '/onboarding/sources', routes });
     ports.filePicker.files = [{ name: 'a.fit', sizeBytes: 1000 }];
     await pressButton(/Import files/);
     await pressButton('Choose files');
-    await pressButton('Show on map');
+    await pressButton('Show on the map');
     expect(router.canGoBack()).toBe(false);
   });
 

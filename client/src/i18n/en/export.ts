@@ -12,7 +12,7 @@ export const mapExport = {
   empty: {
     title: 'No squares to show yet',
     week: 'None are owned this week. Try the explored map.',
-    explored: 'The first ride paints this picture.',
+    explored: 'Your first ride paints this image.',
   },
   save: 'Save to photos',
   share: 'Share',

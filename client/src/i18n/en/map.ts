@@ -4,7 +4,7 @@ export const map = {
   resetsIn: 'Resets Monday in {{countdown}}',
   hiddenRider: 'hidden rider',
   hiddenPack: 'Another pack',
-  loadFailed: "The squares didn't load",
+  loadFailed: "Couldn't load the squares",
   mode: { label: 'Period', week: 'This week', explored: 'My explored', packExplored: 'Explored' },
   scope: {
     title: 'Whose map?',
@@ -70,7 +70,7 @@ export const map = {
     tieLead: 'Level on passes, but you got there first',
     uncontested: 'No rival has ridden here this week',
     tieRule: 'First there wins a tie',
-    loadFailed: "The passes didn't load",
+    loadFailed: "Couldn't load the passes",
   },
   targets: {
     title: 'Targets and squares',
@@ -105,6 +105,6 @@ export const map = {
     next: 'Next week',
     ridden_one: 'square ridden',
     ridden_other: 'squares ridden',
-    empty: 'You rode no squares in this week.',
+    empty: 'You rode no squares that week.',
   },
 } as const;

@@ -55,7 +55,7 @@ export const packs = {
     code: 'Invite code',
     share: 'Invite',
     message: 'Ride with {{name}} on Spokeland. Open {{link}} or join with the code {{code}}.',
-    shareFailed: "Couldn't open the share sheet. Try again.",
+    shareFailed: "Couldn't share the invite. Try again.",
   },
   members: {
     title: 'Members',
@@ -67,7 +67,7 @@ export const packs = {
   },
   removal: {
     title: 'Remove {{name}}?',
-    message: "Their rides of this week leave the pack's map. Finished weeks stay.",
+    message: "Their rides from this week leave the pack's map. Finished weeks stay.",
     confirm: 'Remove member',
   },
   actions: {
@@ -80,7 +80,7 @@ export const packs = {
     leave: {
       label: 'Leave pack',
       title: 'Leave {{name}}?',
-      message: "Your rides of this week leave the pack's map. Finished weeks stay.",
+      message: "Your rides from this week leave the pack's map. Finished weeks stay.",
       asOwner: 'Its longest-standing member becomes the owner.',
       asLastMember: "You're the last member, so the pack and its map are deleted.",
     },

@@ -1,5 +1,5 @@
 export const profile = {
-  loadFailed: "Your profile didn't load",
+  loadFailed: "Couldn't load your profile",
   level: {
     title: 'Level {{level}}',
     progress: 'Progress to the next level',
@@ -18,7 +18,7 @@ export const profile = {
   explorer: {
     maxSquare: 'Max square',
     maxCluster: 'Max cluster',
-    loadFailed: "Your max square and cluster didn't load",
+    loadFailed: "Couldn't load your max square and cluster",
   },
   weeks: {
     title: 'Squares owned by week',
@@ -31,7 +31,7 @@ export const profile = {
     pastBar_other: 'Week of {{date}}: {{count, number}} squares',
     empty: 'Your first ride starts this chart.',
     addRides: 'Add rides',
-    loadFailed: "Your weeks didn't load",
+    loadFailed: "Couldn't load your weeks",
   },
   sections: { riding: 'Riding', notifications: 'Notifications', about: 'About', account: 'Account' },
   rides: 'My rides',
@@ -50,7 +50,7 @@ export const profile = {
     placeholder: 'Search for a city',
     required: 'Search for your city and pick it from the list.',
     noResults: 'No city starts with “{{query}}”. Check the spelling, or try the nearest larger town.',
-    searchFailed: "The search didn't go through",
+    searchFailed: "Couldn't search for cities",
     confirmTitle: 'Move to {{city}}?',
     confirmMessage:
       "You'll join its leaderboards, and your weeks will follow its time zone. You keep every ride and square.",
@@ -84,7 +84,7 @@ export const profile = {
   deleteAccount: {
     action: 'Delete account',
     title: 'Delete your account?',
-    rides: "Your rides, squares, level and statistics are erased. This can't be undone.",
+    rides: "Your rides, squares, level and stats are erased. This can't be undone.",
     packs: 'Each pack you own passes to its longest-standing member, or is deleted if it has none.',
     sources: 'Your sources are unlinked. Rides stored there stay.',
     confirm: 'Delete for good',
@@ -94,7 +94,7 @@ export const profile = {
     owned_one: 'square was yours at the reset',
     owned_other: 'squares were yours at the reset',
     gain: 'Up {{count, number}} on the week before',
-    message: 'Ownership has reset. Every square can be won again.',
+    message: 'A new week has begun. Every square can be won again.',
     start: 'Start the new week',
     open: "See last week's squares",
   },

@@ -45,7 +45,7 @@ export const sources = {
     header: 'Connect Sources',
     title: 'Bring in your rides',
     description: 'Link where you already record. We import the last 28 days, then every new ride.',
-    loadError: "Your sources couldn't be loaded",
+    loadFailed: "Couldn't load your sources",
     needsNetwork: "You're offline. Linking and syncing need a connection.",
     goToMap: 'Go to my map',
     skip: 'Skip for now',
@@ -73,7 +73,7 @@ export const sources = {
   link: {
     title: 'Link {{name}}?',
     reconnectTitle: 'Reconnect {{name}}?',
-    platformLost: 'Access has expired or was withdrawn, so new rides are not coming in.',
+    platformLost: "Access has expired or was withdrawn, so new rides aren't coming in.",
     healthLost: "This phone isn't sending your rides to Spokeland.",
     audience: {
       public: 'Any rider will see the squares these rides paint, with your name.',
@@ -131,7 +131,7 @@ export const sources = {
     choose: 'Choose files',
     chooseMore: 'Choose more files',
     needsNetwork: "You're offline. Importing files needs a connection.",
-    pickerError: "Those files couldn't be opened. Try choosing them again.",
+    pickerFailed: "Those files couldn't be opened. Try choosing them again.",
     uploading: 'Uploading',
     uploadingCount: 'Uploading {{position, number}} of {{fileCount, number}}',
     percent: '{{percent}}%',
@@ -146,7 +146,7 @@ export const sources = {
     unsentCount_other: "{{count, number}} files weren't uploaded",
     retry_one: 'Retry {{count}} upload',
     retry_other: 'Retry {{count, number}} uploads',
-    showOnMap: 'Show on map',
+    showOnMap: 'Show on the map',
     row: {
       queued: 'Waiting',
       uploading: 'Uploading…',
@@ -162,7 +162,7 @@ export const sources = {
   archive: {
     listTitle: 'Archives',
     listDetail: 'Last 7 days',
-    loadError: "Your archives couldn't be loaded",
+    loadFailed: "Couldn't load your archives",
     running: 'Importing your archive…',
     progress_one: '{{processedFileCount}} of {{count}} file',
     progress_other: '{{processedFileCount, number}} of {{count, number}} files',
@@ -199,7 +199,7 @@ export const sources = {
     title: 'Skipped activities',
     subtitle: 'Missing a ride? See why',
     description: "These came in during the last 30 days but didn't paint any squares.",
-    loadError: "Skipped activities couldn't be loaded",
+    loadFailed: "Couldn't load your skipped activities",
     showRides: 'See my rides',
     untitled: 'Untitled activity',
     emptyTitle: 'Nothing skipped',

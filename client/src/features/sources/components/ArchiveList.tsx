@@ -14,7 +14,7 @@ export function ArchiveList() {
       {archives.length > 0 && (
         <SectionHeader title={t('sources.archive.listTitle')} detail={t('sources.archive.listDetail')} />
       )}
-      <RefetchError query={query} title={t('sources.archive.loadError')} />
+      <RefetchError query={query} title={t('sources.archive.loadFailed')} />
       {archives.map((archive) => (
         <ArchiveCard key={archive.id} archive={archive} />
       ))}

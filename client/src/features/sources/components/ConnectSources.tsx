@@ -41,11 +41,11 @@ export function ConnectSources({ header, footer, extraRow }: ConnectSourcesProps
       <ScreenTitle title={t('sources.connect.title')} description={t('sources.connect.description')} />
       {links.data ? (
         <>
-          <RefetchError query={links} title={t('sources.connect.loadError')} />
+          <RefetchError query={links} title={t('sources.connect.loadFailed')} />
           <SourceList links={links.data} />
         </>
       ) : (
-        <QueryFallback isInline query={links} errorTitle={t('sources.connect.loadError')}>
+        <QueryFallback isInline query={links} errorTitle={t('sources.connect.loadFailed')}>
           <RowsSkeleton />
         </QueryFallback>
       )}

@@ -58,7 +58,7 @@ function ListHeader({ query }: QueryProps) {
   return (
     <View className="gap-3 pb-3">
       <Text tone="muted">{t('sources.skipped.description')}</Text>
-      <RefetchError query={query} title={t('sources.skipped.loadError')} />
+      <RefetchError query={query} title={t('sources.skipped.loadFailed')} />
     </View>
   );
 }
@@ -67,7 +67,7 @@ function ListPlaceholder({ query }: QueryProps) {
   const { t } = useTranslation();
   if (!query.data) {
     return (
-      <QueryFallback query={query} errorTitle={t('sources.skipped.loadError')}>
+      <QueryFallback query={query} errorTitle={t('sources.skipped.loadFailed')}>
         <RowsSkeleton />
       </QueryFallback>
     );

@@ -13,6 +13,6 @@ export function usePickFiles() {
   const showToast = useToast();
   return useMutation({
     mutationFn: async () => uploadQueue.addFiles(await filePicker.pickFiles()),
-    onError: () => showToast({ tone: 'danger', message: t('sources.files.pickerError') }),
+    onError: () => showToast({ tone: 'danger', message: t('sources.files.pickerFailed') }),
   });
 }
