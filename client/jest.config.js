@@ -15,13 +15,13 @@ module.exports = {
   projects: ['ios', 'android'].map((platform) => ({
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    testMatch: ['<rootDir>/**/*.test.[jt]s?(x)'],
+    testMatch: ['<rootDir>/**/*.test.ts?(x)'],
     // A test of a single-platform library, such as x.ios.test.ts, runs only under that platform's preset.
     testPathIgnorePatterns: ['/node_modules/', `\\.${platform === 'ios' ? 'android' : 'ios'}\\.test\\.`],
-    setupFilesAfterEnv: ['<rootDir>/tests/setup.js'],
+    setupFilesAfterEnv: ['<rootDir>/tests/setup.ts'],
     // lucide-react-native resolves to .mjs files.
     transform: { '\\.mjs$': 'babel-jest' },
-    moduleNameMapper: { '\\.css$': '<rootDir>/tests/emptyModule.js' },
+    moduleNameMapper: { '\\.css$': '<rootDir>/tests/support/emptyModule.ts' },
     transformIgnorePatterns: [
       `/node_modules/(?!${transformedPackages.join('|')})`,
       '/node_modules/@react-native/babel-preset/',

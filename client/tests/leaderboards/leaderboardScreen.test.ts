@@ -69,7 +69,7 @@ test("last week's rows disappear at the reset while offline", async () => {
   const { setDevice, setNow } = await renderLeaderboard();
   await setDevice({ isAirplaneMode: true });
 
-  await setNow(new Date(CURRENT_WEEK.resetsAt));
+  await setNow(CURRENT_WEEK.resetsAt);
 
   expect(screen.queryByText('Rider 1')).toBeNull();
 });

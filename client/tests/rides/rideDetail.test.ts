@@ -59,7 +59,7 @@ test('a pack whose disclosure is accepted is assigned at once', async () => {
 test("the pack cannot be changed after the ride's week", async () => {
   const { setNow } = await renderRide();
 
-  await setNow(new Date(CURRENT_WEEK.resetsAt));
+  await setNow(CURRENT_WEEK.resetsAt);
 
   expect(screen.getByText('Its week has ended, so this is final')).toBeOnTheScreen();
 });

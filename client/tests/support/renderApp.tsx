@@ -18,8 +18,7 @@ export interface RenderAppOptions extends TestPortOptions {
   configurePorts?: (ports: TestPorts) => void;
   /** Route modules by their path under app/, added to the real ones or replacing them. */
   routeOverrides?: Record<string, () => ReactElement | null>;
-  /** Rendered beside the routes, inside the app's providers. */
-  children?: ReactElement;
+  
 }
 
 /** Renders wait for the end of an `act` call, and each render can start further requests. */
@@ -64,7 +63,7 @@ export async function renderApp(options: RenderAppOptions = {}) {
     return (
       <AppProviders ports={ports}>
         {children}
-        {options.children}
+        
       </AppProviders>
     );
   }
