@@ -83,6 +83,7 @@ test('check 9: a private rider’s cell shows "hidden rider" as its owner', asyn
   const privateRider = await createRider({ displayName: 'Anna', color: '#ef4444', visibility: 'private' });
   await privateRider.uploadRide([CELL_ID, EAST_CELL_ID]);
   const page = await openApp(rider);
+  await expect(page.getByText('No rides yet')).toBeVisible();
 
   const sheet = await tapCell(page, CELL_ID);
 

@@ -19,6 +19,7 @@ import {
 import { getCellColors, getMapProps, isCameraOn, panToCell } from './mapDriver';
 
 const MAJORCA_CELL_ID = '31S-470-4380';
+const POTSDAM_CELL_ID = '33U-368-5807';
 
 describe('without rides', () => {
   test('the Map asks for a source', async () => {
@@ -137,6 +138,28 @@ describe('after an import', () => {
     await importRide(backend, { weekKey: '2025-W17' });
     await pressControl('Done');
     expect(screen.getByRole('radio', { name: 'My explored' })).toBeChecked();
+  });
+
+  test("This week returns from a distant ride of a past week to this week's territory", async () => {
+    const { backend } = await renderContest();
+    await importRide(backend, { weekKey: '2025-W17' });
+    await pressControl('Done');
+    await panToCell(MAJORCA_CELL_ID);
+
+    await pressControl('This week', 'radio');
+
+    expect(isCameraOn(getCellCenter(OWN_CELL_ID))).toBe(true);
+  });
+
+  test('This week keeps the camera on a ride of a past week near home', async () => {
+    const { backend } = await renderContest();
+    await importRide(backend, { weekKey: '2025-W17', crossedCellIds: [POTSDAM_CELL_ID] });
+    await pressControl('Done');
+    await panToCell(POTSDAM_CELL_ID);
+
+    await pressControl('This week', 'radio');
+
+    expect(isCameraOn(getCellCenter(POTSDAM_CELL_ID))).toBe(true);
   });
 });
 

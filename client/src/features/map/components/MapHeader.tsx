@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { InlineSpinner } from '../../../components/InlineSpinner';
 import { useIsSyncing } from '../../sources/api/useSourceLinks';
 import { ReconnectBanner } from '../../sources/components/ReconnectBanner';
-import type { MapMode, MapSelection } from '../core/mapRequest';
+import type { MapMode } from '../core/mapRequest';
 import type { Scope } from '../hooks/useScopes';
 import { MapPill } from './MapPill';
 import { ModeSwitch } from './ModeSwitch';
@@ -16,10 +16,11 @@ interface MapHeaderProps {
   scopes: readonly Scope[];
   mode: MapMode;
   isLocating: boolean;
-  onChange: (changes: Partial<MapSelection>) => void;
+  onModeChange: (mode: MapMode) => void;
+onScopeChange: (value: string) => void;
 }
 
-export function MapHeader({ scope, scopes, mode, isLocating, onChange }: MapHeaderProps) {
+export function MapHeader({ scope, scopes, mode, isLocating, onModeChange, onScopeChange }: MapHeaderProps) {
   const { t } = useTranslation();
   const isSyncing = useIsSyncing();
   return (
@@ -30,12 +31,12 @@ export function MapHeader({ scope, scopes, mode, isLocating, onChange }: MapHead
           className="min-w-48 flex-1 shadow-md"
           isPack={scope.isPack}
           value={mode}
-          onChange={(value) => onChange({ mode: value })}
+          onChange={onModeChange}
         />
         <ScopeSwitch
           scope={scope}
           scopes={scopes}
-          onChange={(value) => onChange({ scope: value, cellId: undefined, cameraBounds: undefined })}
+          onChange={onScopeChange}
         />
       </View>
       <ReconnectBanner />

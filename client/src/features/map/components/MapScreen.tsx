@@ -11,6 +11,7 @@ import { useCellMap } from '../api/useCellMap';
 import { getBoundsCenter } from '../core/bounds';
 import { findCellId } from '../core/cells';
 import { frameNeighborhood, frameSelectedCell, getCityCenter } from '../core/framing';
+import type { MapMode, MapSelection } from '../core/mapRequest';
 import { getRemoteBbox } from '../core/remoteArea';
 import { useLocate } from '../hooks/useLocate';
 import { useMapLayers } from '../hooks/useMapLayers';
@@ -25,6 +26,8 @@ import { MapButtons } from './MapButtons';
 import { MapCard } from './MapCard';
 import { MapControls } from './MapControls';
 import { MapHeader } from './MapHeader';
+
+const FOLLOW_TERRITORY: Partial<MapSelection> = { cellId: undefined, cameraBounds: undefined };
 
 export function MapScreen() {
   const { homeCity, weekKey } = useProfile().data ?? {};
@@ -49,6 +52,11 @@ function CityMap({ homeCity, weekKey }: { homeCity: City; weekKey: string }) {
   );
   const center = viewport && getBoundsCenter(viewport);
   useWatchPosition(center && { lat: center.latitude, lon: center.longitude });
+
+  function changeMode(mode: MapMode) {
+    // Far from home, as after importing an old holiday ride, this week's map is usually an empty grid.
+    updateSelection(mode === 'week' && remoteBbox ? { ...FOLLOW_TERRITORY, mode } : { mode });
+  }
 
   function toggleCell(position: Position) {
     const cellId = findCellId(position);
@@ -79,8 +87,7 @@ function CityMap({ homeCity, weekKey }: { homeCity: City; weekKey: string }) {
             scope={scope}
             scopes={scopes}
             mode={selection.mode}
-            isLocating={isLocating}
-            onChange={updateSelection}
+            isLocating={isLocating} onModeChange={changeMode} onScopeChange={(value) => updateSelection({ ...FOLLOW_TERRITORY, scope: value })}
           />
         }
         buttons={

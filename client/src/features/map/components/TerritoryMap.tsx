@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
 
-import { frameMainTerritory } from '../core/framing';
+import { useProfile } from '../../profile/api/useProfile';
+import { frameCity, frameMainTerritory } from '../core/framing';
 import { createTerritoryLayer } from '../core/layers';
-import { useHomeBounds } from '../hooks/useHomeBounds';
 import { CellMapView, type CellMapViewProps } from './CellMapView';
 
 interface TerritoryMapProps extends Omit<CellMapViewProps, 'layers' | 'cameraBounds'> {
@@ -13,10 +13,9 @@ interface TerritoryMapProps extends Omit<CellMapViewProps, 'layers' | 'cameraBou
 
 /** One rider's or pack's cells, cropped to where most of them are. It fills its parent. */
 export function TerritoryMap({ cellIds, color, ...viewProps }: TerritoryMapProps) {
-  const homeBounds = useHomeBounds();
+  const homeCity = useProfile().data?.homeCity;
   const layers = useMemo(() => [createTerritoryLayer(cellIds ?? [], color)], [cellIds, color]);
-  const territoryBounds = useMemo(() => frameMainTerritory(cellIds ?? []), [cellIds]);
-  const cameraBounds = territoryBounds ?? homeBounds;
+  const cameraBounds = useMemo(() => frameMainTerritory(cellIds ?? []) ?? (homeCity && frameCity(homeCity)), [cellIds, homeCity]);
   if (!cameraBounds) return null;
   return <CellMapView {...viewProps} cameraBounds={cameraBounds} layers={layers} />;
 }

@@ -68,6 +68,10 @@ export function frameNeighborhood(center: Position): Bounds {
   return getBoundsAround(center, NEIGHBORHOOD_RADIUS_KM);
 }
 
+export function frameCity(city: City): Bounds {
+  return frameNeighborhood(getCityCenter(city));
+}
+
 /** Centres on a cell. The flat bounds fit by their width, so a map that is close enough keeps its zoom. */
 export function frameSelectedCell(cellId: string, viewport?: Bounds): Bounds {
   const center = getCellCenter(cellId);
