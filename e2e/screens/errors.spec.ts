@@ -1,4 +1,7 @@
 import { captureScreen } from '../support/captureScreen';
+import { createPack } from '../support/packs';
+import { SHORT_ROUTE } from '../support/routes';
+import { stubApiResponse } from '../support/stubApiResponse';
 import { expect, test } from '../support/test';
 
 test.use({ isSeeded: false });
@@ -21,4 +24,24 @@ test('render error', async ({ openApp, rider }) => {
   await page.unrouteAll();
   await page.getByRole('button', { name: 'Back to the map' }).click();
   await expect(page.getByText('No rides yet')).toBeVisible();
+});
+
+test('failed refresh above cached content', async ({ openApp, rider }) => {
+  const pack = await createPack(rider);
+  await rider.uploadRide(SHORT_ROUTE);
+
+  for (const [name, url, apiPath, cachedText] of [
+    ['leaderboards', '/leaderboards', '/leaderboards', 'Top of the board'],
+    ['packs', '/packs', '/packs', pack.name],
+    ['pack', `/pack/${pack.id}`, `/packs/${pack.id}/members`, rider.displayName],
+    ['profile', '/profile', '/me', 'Max cluster'],
+    ['rides', '/rides', '/rides', 'Test ride'],
+  ]) {
+    const page = await openApp(rider, url);
+    await expect(page.getByText(cachedText)).toBeVisible();
+    await stubApiResponse(page, apiPath, 'failure');
+    await page.reload();
+    await expect(page.getByText("Couldn't refresh")).toBeVisible();
+    await captureScreen(page, `errors/refresh-${name}`);
+  }
 });

@@ -5,13 +5,14 @@ import { QueryFallback } from './QueryFallback';
 import { Skeleton } from './Skeleton';
 
 interface NextPageIndicatorProps {
-  query: { hasNextPage: boolean; isFetching: boolean; error: unknown; loadMore: () => void };
+  query: { hasNextPage: boolean; isFetching: boolean; isFetchNextPageError: boolean; error: unknown; loadMore: () => void };
 }
 
 /** The footer of a paged list: a skeleton while more rows exist, or why they did not load. */
 export function NextPageIndicator({ query }: NextPageIndicatorProps) {
   const { t } = useTranslation();
-  if (!query.hasNextPage) return null;
+  const hasRefetchFailed = query.error && !query.isFetchNextPageError;
+  if (!query.hasNextPage || hasRefetchFailed) return null;
 
   return (
     <View className="pt-3">

@@ -1,9 +1,9 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { RefreshControl } from 'react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildFailure, respondNever } from '../support/FakeBackend';
 import { buildSourceLink } from '../support/fixtures';
-import { advanceTime, setAppState } from '../support/renderApp';
+import { setAppState } from '../support/renderApp';
+import { pressControl, pullToRefresh } from '../support/userActions';
 import { pressButton, renderSources, SYNC_ROUTE, UNLINK_ROUTE } from './renderSources';
 
 const LINKED = { status: 'linked' } as const;
@@ -78,8 +78,7 @@ describe('sync', () => {
 
   test('pulling to refresh syncs again', async () => {
     const { backend } = await renderSources({ garmin: LINKED });
-    act(() => void screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
-    await advanceTime();
+    await pullToRefresh();
     expect(backend.listRequests(SYNC_ROUTE)).toHaveLength(2);
   });
 
@@ -119,7 +118,7 @@ describe('unlinking', () => {
 
   test('deletes the rides when the rider chooses to', async () => {
     const { backend } = await openUnlinkDialog();
-    fireEvent.press(screen.getByRole('radio', { name: /Delete its rides/ }));
+    await pressControl(/Delete its rides/, 'radio');
     await pressButton('Unlink and delete rides');
     expect(backend.listRequests(UNLINK_ROUTE)).toMatchObject([{ query: { deleteRides: 'true' } }]);
   });

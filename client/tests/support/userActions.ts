@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
+import { RefreshControl } from 'react-native';
 import type { Session } from '../../src/api/schema';
 import type { FakeBackend } from './FakeBackend';
 import { advanceTime } from './renderApp';
@@ -18,6 +19,11 @@ export async function pressControl(name: string | RegExp, role = 'button'): Prom
 export async function fillField(label: string, text: string): Promise<void> {
   fireEvent.changeText(screen.getByLabelText(label), text);
   await advanceTime(TYPING_PAUSE_MS);
+}
+
+export async function pullToRefresh(): Promise<void> {
+  act(() => void screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
+  await advanceTime();
 }
 
 export async function openRoute(url: string): Promise<void> {

@@ -10,6 +10,7 @@ export const common = {
   nextPageFailed: "Couldn't load more",
   notNow: 'Not now',
   openSettings: 'Open Settings',
+  refreshFailed: "Couldn't refresh",
   retry: 'Retry',
   save: 'Save',
   step: 'Step {{step}} of {{stepCount}}',

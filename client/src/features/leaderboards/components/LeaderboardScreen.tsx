@@ -4,6 +4,7 @@ import { FlatList } from 'react-native';
 import type { LeaderboardKind, LeaderboardPeriod } from '../../../api/schema';
 import { ListGroupItem } from '../../../components/ListGroupItem';
 import { NextPageIndicator } from '../../../components/NextPageIndicator';
+import { RefetchError } from '../../../components/RefetchError';
 import { Screen } from '../../../components/Screen';
 import { useRefreshControl } from '../../../components/useRefreshControl';
 import { useLeaderboard } from '../api/useLeaderboard';
@@ -39,7 +40,8 @@ export function LeaderboardScreen() {
               onKindChange={setKind}
               onPeriodChange={setPeriod}
             />
-            {hasRows && <Podium rows={leaderboard.items} />}
+            {hasRows && <RefetchError query={leaderboard} className="pb-3" />}
+{hasRows && <Podium rows={leaderboard.items} />}
           </>
         }
         ListEmptyComponent={

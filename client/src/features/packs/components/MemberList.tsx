@@ -8,6 +8,7 @@ import { invalidateTopics } from '../../../api/topics';
 import { ListGroupItem } from '../../../components/ListGroupItem';
 import { NextPageIndicator } from '../../../components/NextPageIndicator';
 import { QueryFallback } from '../../../components/QueryFallback';
+import { RefetchError } from '../../../components/RefetchError';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { Skeleton } from '../../../components/Skeleton';
 import { useRefreshControl } from '../../../components/useRefreshControl';
@@ -20,7 +21,8 @@ export function MemberList({ pack, children }: { pack: Pack; children: ReactNode
   const { t } = useTranslation();
   const queryClient = useQueryClient();
   const members = usePackMembers(pack.id);
-  const refreshControl = useRefreshControl(() => invalidateTopics(queryClient, ['packs', 'territory']));
+  const refreshPack = () => invalidateTopics(queryClient, ['packs', 'territory']);
+const refreshControl = useRefreshControl(refreshPack);
   const [memberToRemove, setMemberToRemove] = useState<PackMember>();
 
   return (
@@ -35,8 +37,9 @@ export function MemberList({ pack, children }: { pack: Pack; children: ReactNode
         )}
         ListHeaderComponent={
           <View className="gap-3 pb-2">
-            {children}
-            <SectionHeader title={t('packs.members.title')} detail={t('packs.members.metric')} />
+            {members.data && <RefetchError query={{ ...members, refetch: refreshPack }} />}
+{children}
+<SectionHeader title={t('packs.members.title')} detail={t('packs.members.metric')} />
           </View>
         }
         ListEmptyComponent={

@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { QueryFallback } from '../../../components/QueryFallback';
+import { RefetchError } from '../../../components/RefetchError';
 import { Screen } from '../../../components/Screen';
 import { ScreenTitle } from '../../../components/ScreenTitle';
 import { Skeleton } from '../../../components/Skeleton';
@@ -31,7 +32,8 @@ export function PacksScreen() {
           description={isEmpty ? undefined : t('packs.list.description')}
         />
       </View>
-      {query.data?.map((pack) => <PackCard key={pack.id} pack={pack} />) ?? (
+      {query.data && <RefetchError query={query} />}
+{query.data?.map((pack) => <PackCard key={pack.id} pack={pack} />) ?? (
         <QueryFallback query={query} errorTitle={t('packs.loadFailed')}>
           <Skeleton className="h-40" />
           <Skeleton className="h-40" />

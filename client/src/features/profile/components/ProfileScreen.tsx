@@ -1,6 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 
 import { invalidateTopics } from '../../../api/topics';
+import { RefetchError } from '../../../components/RefetchError';
 import { Screen } from '../../../components/Screen';
 import { useRefreshControl } from '../../../components/useRefreshControl';
 import { useProfile } from '../api/useProfile';
@@ -15,17 +16,17 @@ import { WeeksCard } from './WeeksCard';
 
 export function ProfileScreen() {
   const queryClient = useQueryClient();
-  const refreshControl = useRefreshControl(() =>
-    invalidateTopics(queryClient, ['rides', 'territory', 'imports']),
-  );
-  const { data: profile, hasWeekEnded } = useProfile();
+  const refreshProfile = () => invalidateTopics(queryClient, ['rides', 'territory', 'imports']);
+const refreshControl = useRefreshControl(refreshProfile);
+  const { data: profile, error, hasWeekEnded } = useProfile();
   // The root guard renders the tabs only for a complete profile.
   if (!profile?.color) return null;
 
   return (
     <Screen refreshControl={refreshControl}>
       <ProfileHeader profile={profile} />
-      <LevelCard profile={profile} />
+      <RefetchError query={{ error, refetch: refreshProfile }} />
+<LevelCard profile={profile} />
       <WeeksCard weekKey={profile.weekKey} hasWeekEnded={hasWeekEnded} color={profile.color} />
       <ExplorerCards color={profile.color} />
       <RidingSection profile={profile} />

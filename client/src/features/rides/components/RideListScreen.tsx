@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 
 import { NextPageIndicator } from '../../../components/NextPageIndicator';
+import { RefetchError } from '../../../components/RefetchError';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { useRefreshControl } from '../../../components/useRefreshControl';
@@ -38,7 +39,7 @@ export function RideListScreen() {
             <RideCard ride={ride} color={color} pack={packs?.find(({ id }) => id === ride.packId)} />
           </View>
         )}
-        ListHeaderComponent={ReconnectBanner}
+        ListHeaderComponent={<><ReconnectBanner />{rides.data && <RefetchError query={rides} className="pt-3" />}</>}
         ListEmptyComponent={<RideListFallback query={rides} />}
         ListFooterComponent={<NextPageIndicator query={rides} />}
         contentContainerClassName="grow px-4 pb-4"

@@ -41,7 +41,7 @@ export function ConnectSources({ header, footer, extraRow }: ConnectSourcesProps
       <ScreenTitle title={t('sources.connect.title')} description={t('sources.connect.description')} />
       {links.data ? (
         <>
-          <RefetchError query={links} title={t('sources.connect.loadFailed')} />
+          <RefetchError query={links} />
           <SourceList links={links.data} />
         </>
       ) : (

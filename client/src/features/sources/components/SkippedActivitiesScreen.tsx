@@ -58,7 +58,7 @@ function ListHeader({ query }: QueryProps) {
   return (
     <View className="gap-3 pb-3">
       <Text tone="muted">{t('sources.skipped.description')}</Text>
-      <RefetchError query={query} title={t('sources.skipped.loadFailed')} />
+      <RefetchError query={query} />
     </View>
   );
 }
