@@ -1,5 +1,5 @@
-import { type QueryKey, useInfiniteQuery } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { hashKey, type QueryKey, useInfiniteQuery } from '@tanstack/react-query';
+import { useEffect, useMemo, useState } from 'react';
 
 interface CursorPage {
   items: unknown[];
@@ -10,7 +10,7 @@ interface PagedQueryOptions<Page extends CursorPage> {
   queryKey: QueryKey;
   fetchPage: (cursor: string | undefined, signal: AbortSignal) => Promise<Page>;
   getItemKey: (item: NoInfer<Page>['items'][number]) => string;
-  enabled?: boolean;
+  
 }
 
 /** An item that moved between two requests is on both pages; its first occurrence is kept. */
@@ -25,14 +25,14 @@ function listUniqueItems<Item>(pages: { items: Item[] }[], getItemKey: (item: It
 
 /** `items` keeps its identity between renders when `getItemKey` does. `loadMore` suits `onEndReached`. */
 export function usePagedQuery<Page extends CursorPage>(options: PagedQueryOptions<Page>) {
-  const { queryKey, fetchPage, getItemKey, enabled } = options;
+  const { queryKey, fetchPage, getItemKey } = options;
   const query = useInfiniteQuery({
     queryKey,
     queryFn: ({ pageParam, signal }) => fetchPage(pageParam ?? undefined, signal),
     // Null, because the persisted JSON cannot hold undefined.
     initialPageParam: null as string | null,
     getNextPageParam: (lastPage) => lastPage.nextCursor,
-    enabled,
+    
   });
 
   const pages = query.data?.pages;
@@ -41,8 +41,19 @@ export function usePagedQuery<Page extends CursorPage>(options: PagedQueryOption
     [pages, getItemKey],
   );
 
+  // A refetch, as after a live event, absorbs or cancels the request for a page, and a list asks only once.
+  const { fetchNextPage, hasNextPage, isError, isFetching } = query;
+  const nextPageId = hashKey([queryKey, pages?.length]);
+  const [requestedPageId, setRequestedPageId] = useState<string>();
+  const isPageOutstanding = requestedPageId === nextPageId && hasNextPage && !isFetching && !isError;
+  useEffect(() => {
+    if (isPageOutstanding) void fetchNextPage({ cancelRefetch: false });
+  }, [isPageOutstanding, fetchNextPage]);
+
   function loadMore() {
-    if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage({ cancelRefetch: false });
+    if (!hasNextPage) return;
+    setRequestedPageId(nextPageId);
+    void fetchNextPage({ cancelRefetch: false });
   }
 
   return { ...query, items, loadMore };

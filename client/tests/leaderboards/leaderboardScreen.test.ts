@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { respondNever } from '../support/FakeBackend';
 import { CURRENT_WEEK } from '../support/fixtures';
 import { advanceTime, renderApp } from '../support/renderApp';
 import { pressControl } from '../support/userActions';
@@ -13,17 +14,13 @@ const buildRow = (rank) => ({
 });
 const VIEWER_ROW = { id: '1', name: 'Mara', color: '#22c55e', rank: 412, cellCount: 3 };
 
-function renderLeaderboard(firstPage = {}) {
+function createPageResponder(firstPage) {
   const page = { ...CURRENT_WEEK, items: [1, 2, 3, 4].map(buildRow), pinnedRows: [VIEWER_ROW] };
-  return renderApp({
-    url: '/leaderboards',
-    routes: {
-      'GET /leaderboards': ({ query }) => ({
-        ...page,
-        ...(query.cursor ? { items: [buildRow(5)] } : firstPage),
-      }),
-    },
-  });
+  return ({ query }) => ({ ...page, ...(query.cursor ? { items: [buildRow(5)] } : firstPage) });
+}
+
+function renderLeaderboard(firstPage = {}) {
+  return renderApp({ url: '/leaderboards', routes: { 'GET /leaderboards': createPageResponder(firstPage) } });
 }
 
 test('a board without rows shows the empty state', async () => {
@@ -61,6 +58,19 @@ test('reaching the end loads the next page', async () => {
 
   fireEvent(screen.getByText('Rider 4'), 'endReached');
   await advanceTime();
+
+  expect(screen.getByText('Rider 5')).toBeOnTheScreen();
+});
+
+test('a page whose request a live event cancelled still loads', async () => {
+  const { backend } = await renderLeaderboard({ nextCursor: 'page-2' });
+  backend.setRoute('GET /leaderboards', respondNever);
+  fireEvent(screen.getByText('Rider 4'), 'endReached');
+  await advanceTime();
+
+  backend.setRoute('GET /leaderboards', createPageResponder({ nextCursor: 'page-2' }));
+  backend.emitLiveEvent('territory');
+  await advanceTime(1000);
 
   expect(screen.getByText('Rider 5')).toBeOnTheScreen();
 });
