@@ -23,6 +23,12 @@ async function pickPack() {
   await pressControl('Night Owls', 'radio');
 }
 
+async function deleteRide() {
+await pressControl('Ride options');
+await pressControl('Delete ride');
+await pressControl('Delete ride');
+}
+
 test.each([
   [
     /22\.7 km² enclosed, 1 square claimed/,
@@ -66,10 +72,7 @@ test("the pack cannot be changed after the ride's week", async () => {
 
 test('a deletion that cannot reach the server says so', async () => {
   await renderRide();
-  await pressControl('Ride options');
-  await pressControl('Delete ride');
-
-  await pressControl('Delete ride');
+  await deleteRide();
 
   expect(screen.getByText(/Can't reach Spokeland/)).toBeOnTheScreen();
 });
@@ -78,4 +81,18 @@ test('a ride that no longer exists says so', async () => {
   await renderApp({ url: '/rides/100', routes: { 'GET /rides/{rideId}': buildFailure(404, 'not_found') } });
 
   expect(screen.getByText('This ride is gone')).toBeOnTheScreen();
+});
+
+test.each(['/rides', '/rides/100'])('a deleted ride is not at %s after an offline start', async (url) => {
+  const detail = buildRideDetail();
+  const routes = { 'GET /rides': { items: [detail.ride] }, 'GET /rides/{rideId}': detail };
+  const { backend, restart } = await renderApp({ url: '/rides', routes });
+  await pressControl(/Morning ride/);
+  // The connection drops right after the deletion, before any refetch.
+  backend.setRoute('DELETE /rides/{rideId}', () => void (backend.isDown = true));
+
+  await deleteRide();
+  await restart(url);
+
+  expect(screen.queryByText('Morning ride')).toBeNull();
 });

@@ -7,6 +7,8 @@ import type { QueuedEdit } from '../../offline/core/edit';
 import { useEditOverlay } from '../../offline/hooks/useEditOverlay';
 import { applyRideEdit } from '../core/applyRideEdit';
 
+export const getRideDetailQueryKey = (rideId: string) => ['rides', 'detail', rideId];
+
 function applyEditToDetail(detail: RideDetail, edit: QueuedEdit): RideDetail {
   return { ...detail, ride: applyRideEdit(detail.ride, edit) };
 }
@@ -15,7 +17,7 @@ function applyEditToDetail(detail: RideDetail, edit: QueuedEdit): RideDetail {
 export function useRideDetail(rideId: string) {
   const api = useApi();
   const query = useQuery({
-    queryKey: ['rides', 'detail', rideId],
+    queryKey: getRideDetailQueryKey(rideId),
     queryFn: ({ signal }) => api.get('/rides/{rideId}', { path: { rideId }, signal }),
   });
   const detail = useEditOverlay(query, applyEditToDetail);

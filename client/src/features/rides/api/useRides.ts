@@ -4,12 +4,14 @@ import { usePagedQuery } from '../../../hooks/usePagedQuery';
 import { useEditOverlay } from '../../offline/hooks/useEditOverlay';
 import { applyEditToRides } from '../core/applyRideEdit';
 
+export const RIDE_LIST_QUERY_KEY = ['rides', 'list'];
+
 const getRideKey = (ride: Ride) => ride.id;
 
 export function useRides() {
   const api = useApi();
   const query = usePagedQuery<RidePage>({
-    queryKey: ['rides', 'list'],
+    queryKey: RIDE_LIST_QUERY_KEY,
     fetchPage: (cursor, signal) => api.get('/rides', { query: { cursor }, signal }),
     getItemKey: getRideKey,
   });
