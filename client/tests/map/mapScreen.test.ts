@@ -169,6 +169,24 @@ describe('sources', () => {
     expect(screen.getByText('Reconnect source')).toBeOnTheScreen();
   });
 
+  test('the sync button shows its failure', async () => {
+    await renderContest({ routes: { 'GET /sources': [buildSourceLink({ status: 'linked' })], 'POST /rides/import': buildFailure(503, 'source_unavailable') } });
+
+    await pressControl('Sync rides');
+
+    expect(screen.getByText(/That source isn't available right now/)).toBeOnTheScreen();
+  });
+
+  test('a running sync is not shown offline', async () => {
+    const link = buildSourceLink({ status: 'linked', isSyncing: true });
+    const { setDevice } = await renderContest({ routes: { 'GET /sources': [link] } });
+    expect(screen.getByText('Syncing rides…')).toBeOnTheScreen();
+
+    await setDevice({ isAirplaneMode: true });
+
+    expect(screen.queryByText('Syncing rides…')).toBeNull();
+  });
+
   test('the sync button syncs a linked source again', async () => {
     const link = buildSourceLink({ status: 'linked' });
     const { backend } = await renderContest({

@@ -9,14 +9,14 @@ import { IconButton } from '../../../components/IconButton';
 import { ListRow } from '../../../components/ListRow';
 import { useIsOffline } from '../../../hooks/useIsOffline';
 import { useSourceLinks } from '../../sources/api/useSourceLinks';
-import { useSyncSources } from '../../sources/hooks/useSyncSources';
+import { useManualSync } from '../../sources/hooks/useSyncSources';
 
 /** Leads to the ride list. A map cannot be pulled to refresh, so syncing gets a button here. */
 export function RidesRow() {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
   const hasLinkedSource = useSourceLinks().data?.some((link) => link.status === 'linked');
-  const { mutate: syncSources, isPending } = useMutation({ mutationFn: useSyncSources() });
+  const { mutate: syncSources, isPending } = useMutation({ mutationFn: useManualSync() });
   return (
     <View className="flex-row items-center gap-2">
       <View className="flex-1">

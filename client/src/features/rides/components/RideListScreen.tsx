@@ -10,7 +10,7 @@ import { OfflineBar } from '../../offline/components/OfflineBar';
 import { usePacks } from '../../packs/api/usePacks';
 import { useViewerColor } from '../../profile/hooks/useViewerColor';
 import { ReconnectBanner } from '../../sources/components/ReconnectBanner';
-import { useSyncSources } from '../../sources/hooks/useSyncSources';
+import { useManualSync } from '../../sources/hooks/useSyncSources';
 import { useRides } from '../api/useRides';
 import { AddRidesMenu } from './AddRidesMenu';
 import { RideCard } from './RideCard';
@@ -22,7 +22,7 @@ export function RideListScreen() {
   const rides = useRides();
   const packs = usePacks().data;
   const color = useViewerColor();
-  const syncSources = useSyncSources();
+  const syncSources = useManualSync();
   const refreshControl = useRefreshControl(() => Promise.all([syncSources(), rides.refetch()]));
 
   return (

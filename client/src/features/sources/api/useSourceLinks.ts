@@ -8,10 +8,14 @@ import { useHealthStatus } from './useHealthStatus';
 export function useSourceLinks() {
   const api = useApi();
   const healthStatus = useHealthStatus();
+const isOffline = useIsOffline();
   return useQuery({
     queryKey: ['imports', 'source-links'],
     queryFn: ({ signal }) => api.get('/sources', { signal }),
-    select: (links) => links.map((link) => applyHealthStatus(link, healthStatus)),
+    select: (links) => links.map((link) => ({
+...applyHealthStatus(link, healthStatus),
+// Offline, the end of a cached sync would never arrive.
+isSyncing: link.isSyncing && !isOffline })),
   });
 }
 

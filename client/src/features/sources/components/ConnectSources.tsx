@@ -9,7 +9,7 @@ import { ScreenTitle } from '../../../components/ScreenTitle';
 import { useRefreshControl } from '../../../components/useRefreshControl';
 import { OfflineBar } from '../../offline/components/OfflineBar';
 import { useSourceLinks } from '../api/useSourceLinks';
-import { useSyncSources } from '../hooks/useSyncSources';
+import { useManualSync } from '../hooks/useSyncSources';
 import { ImportFilesRow } from './ImportFilesRow';
 import { RowsSkeleton } from './RowsSkeleton';
 import { SourceList } from './SourceList';
@@ -24,7 +24,7 @@ interface ConnectSourcesProps {
 /** The screen that onboarding and the Profile share. */
 export function ConnectSources({ header, footer, extraRow }: ConnectSourcesProps) {
   const { t } = useTranslation();
-  const syncSources = useSyncSources();
+  const syncSources = useManualSync();
   const links = useSourceLinks();
   const refreshControl = useRefreshControl(() => Promise.all([syncSources(), links.refetch()]));
   return (

@@ -11,6 +11,7 @@ export function useSyncOnOpen(): void {
   const isOffline = useIsOffline();
 
   useEffect(() => {
-    if (isForeground && !isOffline) void syncSources();
+    // The user did not ask for this sync, so its failure is not shown.
+if (isForeground && !isOffline) syncSources().catch(() => undefined);
   }, [isForeground, isOffline, syncSources]);
 }
