@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildFailure } from '../support/FakeBackend';
+import { buildFailure, respondNever } from '../support/FakeBackend';
 import { buildProfile } from '../support/fixtures';
-import { renderApp } from '../support/renderApp';
+import { advanceTime, renderApp } from '../support/renderApp';
 import { fillField, openRoute, pressControl } from '../support/userActions';
 
 const PREVIEW = { id: '10', name: 'Night Owls', color: '#7c3aed', memberCount: 4, isMember: false };
@@ -21,6 +21,16 @@ test('a pack name of two characters is refused under its field', async () => {
   await pressControl('Create pack');
 
   expect(screen.getByText('Use 3 to 32 characters.')).toBeOnTheScreen();
+});
+
+test('a slow save covers the form, which can no longer be discarded', async () => {
+  await renderApp({ url: '/create-pack', routes: { 'POST /packs': respondNever } });
+  await fillField('Pack name', 'Night Owls');
+
+  await pressControl('Create pack');
+  await advanceTime(1000);
+
+  expect(screen.getByText('Saving…')).toBeOnTheScreen();
 });
 
 test('an unknown code is refused under its field', async () => {

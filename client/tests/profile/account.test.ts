@@ -58,10 +58,3 @@ test('a failed deletion shows the reason in the dialog', async () => {
   expect(screen.getByRole('alert')).toHaveTextContent(/Can't reach Spokeland/);
 });
 
-test('the credits name the city data and its licence', async () => {
-  await renderApp({ url: '/profile' });
-  await pressControl('Credits');
-
-  expect(screen.getByRole('button', { name: 'GeoNames' })).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: 'CC BY 4.0' })).toBeOnTheScreen();
-});

@@ -5,6 +5,7 @@ export const common = {
   close: 'Close',
   continue: 'Continue',
   done: 'Done',
+  openUrlFailed: "Couldn't open that page. Check that this phone has a browser.",
   loading: 'Loading',
   nameLength: 'Use {{min}} to {{max}} characters.',
   nextPageFailed: "Couldn't load more",
@@ -13,6 +14,7 @@ export const common = {
   refreshFailed: "Couldn't refresh",
   retry: 'Retry',
   save: 'Save',
+  saving: 'Saving…',
   step: 'Step {{step}} of {{stepCount}}',
   discard: {
     title: 'Discard your changes?',

@@ -13,6 +13,7 @@ import { ColorPicker } from '../../../components/ColorPicker';
 import { DiscardGuard } from '../../../components/DiscardGuard';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
+import { SpinnerOverlay } from '../../../components/SpinnerOverlay';
 import { TextField } from '../../../components/TextField';
 import type { Edit } from '../../offline/core/edit';
 import type { EditOutcome } from '../../offline/core/EditQueue';
@@ -79,7 +80,8 @@ export function PackForm({ title, submitLabel, defaultValues, buildEdit, onSaved
           <ColorPicker label={t('packs.form.color')} value={field.value} onChange={field.onChange} />
         )}
       />
-      <DiscardGuard hasChanges={formState.isDirty && !save.isSuccess} />
+      <SpinnerOverlay isBusy={save.isPending} label={t('common.saving')} />
+<DiscardGuard hasChanges={formState.isDirty && !save.isSuccess} />
     </Screen>
   );
 }

@@ -1,5 +1,4 @@
 import Constants from 'expo-constants';
-import { openURL } from 'expo-linking';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,6 +12,7 @@ import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { Text } from '../../../components/Text';
+import { useOpenUrl } from '../../../components/useOpenUrl';
 
 const sections = [
   {
@@ -34,7 +34,8 @@ const sections = [
 
 export function CreditsScreen() {
   const { t } = useTranslation();
-  const version = Constants.expoConfig?.version;
+  const openUrl = useOpenUrl();
+const version = Constants.expoConfig?.version;
   return (
     <Screen header={<ScreenHeader isModal title={t('profile.credits.title')} fallbackHref="/profile" />}>
       <View className="items-center py-4">
@@ -58,7 +59,7 @@ export function CreditsScreen() {
                 title={t(`profile.credits.${name}.title`)}
                 subtitle={t(`profile.credits.${name}.text`)}
                 trailing={<Icon icon={ExternalLink} size={18} />}
-                onPress={() => openURL(url)}
+                onPress={() => openUrl(url)}
               />
             ))}
           </ListGroup>

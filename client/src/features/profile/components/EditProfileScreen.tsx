@@ -10,6 +10,7 @@ import { Button } from '../../../components/Button';
 import { DiscardGuard } from '../../../components/DiscardGuard';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
+import { SpinnerOverlay } from '../../../components/SpinnerOverlay';
 import { useGoBack } from '../../../components/useGoBack';
 import { useProfile } from '../api/useProfile';
 import { useSubmitProfileUpdate } from '../api/useUpdateProfile';
@@ -50,7 +51,8 @@ export function EditProfileScreen() {
       <FormProvider {...form}>
         <IdentityFields />
       </FormProvider>
-      <DiscardGuard hasChanges={form.formState.isDirty && !update.isSuccess} />
+      <SpinnerOverlay isBusy={update.isPending} label={t('common.saving')} />
+<DiscardGuard hasChanges={form.formState.isDirty && !update.isSuccess} />
     </Screen>
   );
 }

@@ -1,7 +1,7 @@
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Button } from '../../../components/Button';
 import { IconTile } from '../../../components/IconTile';
@@ -10,6 +10,7 @@ import { ListRow } from '../../../components/ListRow';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
+import { useOpenUrl } from '../../../components/useOpenUrl';
 import { getSourceName } from '../core/sourceNames';
 import { sourceIcons } from './sourceIcons';
 
@@ -45,7 +46,8 @@ export function ExportGuides() {
 
 function ExportGuideSheet({ source, onClose }: { source: ExportSource; onClose: () => void }) {
   const { t } = useTranslation();
-  const name = getSourceName(source);
+  const openUrl = useOpenUrl();
+const name = getSourceName(source);
   const steps = [
     t(`sources.exportGuide.${source}.request`),
     t('sources.exportGuide.download', { name }),
@@ -68,7 +70,7 @@ function ExportGuideSheet({ source, onClose }: { source: ExportSource; onClose: 
         icon={ExternalLink}
         label={t('sources.exportGuide.open', { name })}
         className="mt-1"
-        onPress={() => void Linking.openURL(EXPORT_URLS[source])}
+        onPress={() => openUrl(EXPORT_URLS[source])}
       />
     </Sheet>
   );

@@ -1,16 +1,18 @@
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import { useTranslation } from 'react-i18next';
-import { Linking, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { Ride } from '../../../api/schema';
 import { Button } from '../../../components/Button';
 import { Text } from '../../../components/Text';
+import { useOpenUrl } from '../../../components/useOpenUrl';
 import { getSourceName } from '../core/sourceNames';
 
 /** The credit and the link back that Strava and Wahoo require on a ride's page. */
 export function SourceAttribution({ ride }: { ride: Pick<Ride, 'source' | 'sourceUrl'> }) {
   const { t } = useTranslation();
-  const { source, sourceUrl } = ride;
+  const openUrl = useOpenUrl();
+const { source, sourceUrl } = ride;
   if (source !== 'strava' && source !== 'wahoo') return null;
 
   const name = getSourceName(source);
@@ -21,7 +23,7 @@ export function SourceAttribution({ ride }: { ride: Pick<Ride, 'source' | 'sourc
           variant="link"
           icon={ExternalLink}
           label={t('sources.attribution.viewOn', { name })}
-          onPress={() => void Linking.openURL(sourceUrl)}
+          onPress={() => openUrl(sourceUrl)}
         />
       ) : null}
       <Text variant="caption" tone="muted">
