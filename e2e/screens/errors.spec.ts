@@ -1,4 +1,5 @@
 import { captureScreen } from '../support/captureScreen';
+import { clickButton } from '../support/clickButton';
 import { createPack } from '../support/packs';
 import { SHORT_ROUTE } from '../support/routes';
 import { stubApiResponse } from '../support/stubApiResponse';
@@ -22,7 +23,7 @@ test('render error', async ({ openApp, rider }) => {
   await captureScreen(page, 'errors/crash');
 
   await page.unrouteAll();
-  await page.getByRole('button', { name: 'Back to the map' }).click();
+  await clickButton(page, 'Back to the map');
   await expect(page.getByText('No rides yet')).toBeVisible();
 });
 

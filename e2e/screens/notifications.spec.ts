@@ -1,16 +1,16 @@
 import { captureScreen } from '../support/captureScreen';
 import { waitForMap } from '../support/map';
+import { SHORT_ROUTE } from '../support/routes';
 import { expect, test } from '../support/test';
 
-const CELL_IDS = ['33U-391-5820', '33U-392-5820'];
 const BANNER_DURATION_MS = 8000;
 
 test.use({ isSeeded: false });
 
 test('the banner for a taken cell', async ({ createRider, openApp, rider }) => {
   const rival = await createRider({ displayName: 'Wilhelmine von Weißensee', color: '#2563eb' });
-  await rider.uploadRide(CELL_IDS);
-  await rival.uploadRide(CELL_IDS);
+  await rider.uploadRide(SHORT_ROUTE);
+  await rival.uploadRide(SHORT_ROUTE);
   const page = await openApp(rider);
   await waitForMap(page);
   // Four captures take longer than the banner stays.
@@ -21,7 +21,7 @@ test('the banner for a taken cell', async ({ createRider, openApp, rider }) => {
     });
   }, BANNER_DURATION_MS);
 
-  await rival.uploadRide(CELL_IDS);
+  await rival.uploadRide(SHORT_ROUTE);
 
   await expect(page.getByText('Your cell was taken')).toBeVisible();
   await captureScreen(page, 'notifications/banner');

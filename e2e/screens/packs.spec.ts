@@ -1,5 +1,6 @@
 import { captureQueryStates } from '../support/captureQueryStates';
 import { captureScreen } from '../support/captureScreen';
+import { clickButton } from '../support/clickButton';
 import { setDevice } from '../support/device';
 import { createPack } from '../support/packs';
 import { expect, test } from '../support/test';
@@ -11,19 +12,19 @@ test("the demo rider's pack", async ({ openApp, demoRider }) => {
   await expect(page.getByText('Canal Crew')).toBeVisible();
   await captureScreen(page, 'packs/list');
 
-  await page.getByRole('button', { name: 'Canal Crew' }).click();
+  await clickButton(page, 'Canal Crew');
   await expect(page.getByText('Spreeradler')).toBeVisible();
   await captureScreen(page, 'packs/detail');
 
-  await page.getByRole('button', { name: 'Pack options' }).click();
+  await clickButton(page, 'Pack options');
   await captureScreen(page, 'packs/menu');
 
-  await page.getByRole('button', { name: 'Leave pack' }).click();
+  await clickButton(page, 'Leave pack');
   await captureScreen(page, 'packs/leave');
 
-  await page.getByRole('button', { name: 'Cancel' }).click();
-  await page.getByRole('button', { name: 'Pack options' }).click();
-  await page.getByRole('button', { name: 'Delete pack' }).click();
+  await clickButton(page, 'Cancel');
+  await clickButton(page, 'Pack options');
+  await clickButton(page, 'Delete pack');
   await captureScreen(page, 'packs/delete');
 });
 
@@ -35,13 +36,13 @@ test.describe('a new rider', () => {
     await expect(page.getByText('Better in a pack')).toBeVisible();
     await captureScreen(page, 'packs/list-empty');
 
-    await page.getByRole('button', { name: 'Create a pack' }).click();
-    await page.getByRole('button', { name: 'Create pack' }).click();
+    await clickButton(page, 'Create a pack');
+    await clickButton(page, 'Create pack');
     await captureScreen(page, 'packs/create-invalid');
 
     await setDevice(page, { isAirplaneMode: true });
     await page.getByLabel('Pack name').fill(LONGEST_PACK_NAME);
-    await page.getByRole('button', { name: 'Create pack' }).click();
+    await clickButton(page, 'Create pack');
     await expect(page.getByText('Waiting to sync')).toBeVisible();
     await captureScreen(page, 'packs/list-pending');
   });
@@ -50,7 +51,7 @@ test.describe('a new rider', () => {
     const pack = await createPack(rider, [], LONGEST_PACK_NAME);
     const page = await openApp(await createRider({ visibility: 'packs' }), '/join-pack');
     await page.getByLabel('Invite code').fill('AAAA AAAA');
-    await page.getByRole('button', { name: 'Continue' }).click();
+    await clickButton(page, 'Continue');
     await expect(page.getByText('No pack has that code')).toBeVisible();
     await captureScreen(page, 'packs/join-invalid');
 
@@ -71,13 +72,13 @@ test.describe('a new rider', () => {
     await captureScreen(page, 'packs/detail-long-names');
 
     await setDevice(page, { isAirplaneMode: true });
-    await page.getByRole('button', { name: `Remove ${member.displayName}` }).click();
+    await clickButton(page, `Remove ${member.displayName}`);
     await captureScreen(page, 'packs/remove-member');
 
-    await page.getByRole('button', { name: 'Remove member' }).click();
+    await clickButton(page, 'Remove member');
     await captureScreen(page, 'packs/regenerate');
 
-    await page.getByRole('button', { name: 'Get a new invite code' }).click();
+    await clickButton(page, 'Get a new invite code');
     await page.getByRole('heading', { name: pack.name }).scrollIntoViewIfNeeded();
     await captureScreen(page, 'packs/detail-offline');
   });

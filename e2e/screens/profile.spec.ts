@@ -1,14 +1,13 @@
-import type { Page } from '@playwright/test';
 import { addDays } from 'date-fns';
 
 import { captureScreen } from '../support/captureScreen';
+import { clickButton } from '../support/clickButton';
 import { setDevice } from '../support/device';
 import { pickCity } from '../support/signIn';
 import { expect, test } from '../support/test';
 
 const STATISTICS_URL = /\/me\/(weeks|explorer)/;
 
-const clickButton = (page: Page, name: string) => page.getByRole('button', { name }).click();
 
 test('profile', async ({ openApp, demoRider }) => {
   const page = await openApp(demoRider, '/profile', { isNotificationsDenied: true });

@@ -2,6 +2,7 @@ import { subDays } from 'date-fns';
 
 import { captureQueryStates } from '../support/captureQueryStates';
 import { captureScreen } from '../support/captureScreen';
+import { clickButton } from '../support/clickButton';
 import { setDevice } from '../support/device';
 import { createPack } from '../support/packs';
 import { buildLoopRoute } from '../support/routes';
@@ -16,14 +17,14 @@ test("the demo rider's rides", async ({ openApp, demoRider }) => {
   await expect(page.getByText('enclosed')).toBeVisible();
   await captureScreen(page, 'rides/detail');
 
-  await page.getByRole('button', { name: 'Ride options' }).click();
+  await clickButton(page, 'Ride options');
   await captureScreen(page, 'rides/menu');
 
-  await page.getByRole('button', { name: 'Delete ride' }).click();
+  await clickButton(page, 'Delete ride');
   await captureScreen(page, 'rides/delete');
 
-  await page.getByRole('button', { name: 'Cancel' }).click();
-  await page.getByRole('button', { name: /^\d+ squares$/ }).click();
+  await clickButton(page, 'Cancel');
+  await clickButton(page, /^\d+ squares$/);
   await captureScreen(page, 'rides/cells');
 });
 
@@ -38,15 +39,15 @@ test.describe('a new rider', () => {
     await expect(page.getByText('25 squares taken')).toBeVisible();
     await captureScreen(page, 'rides/result');
 
-    await page.getByRole('button', { name: 'See ride' }).click();
-    await page.getByRole('button', { name: 'Add to a pack' }).click();
+    await clickButton(page, 'See ride');
+    await clickButton(page, 'Add to a pack');
     await captureScreen(page, 'rides/pack-picker');
 
     await page.getByRole('radio', { name: 'Canal Crew' }).click();
     await captureScreen(page, 'rides/disclosure');
 
     await setDevice(page, { isAirplaneMode: true });
-    await page.getByRole('button', { name: 'Add to pack map' }).click();
+    await clickButton(page, 'Add to pack map');
     await captureScreen(page, 'rides/detail-offline');
   });
 
@@ -71,11 +72,11 @@ test.describe('a new rider', () => {
     await expect(page.getByText('This ride is gone')).toBeVisible();
     await captureScreen(page, 'rides/detail-missing');
 
-    await page.getByRole('button', { name: 'Back to Rides' }).click();
+    await clickButton(page, 'Back to Rides');
     await expect(page.getByRole('heading', { name: 'No rides yet' })).toBeVisible();
     await captureScreen(page, 'rides/list-empty');
 
-    await page.getByRole('button', { name: 'Add rides' }).click();
+    await clickButton(page, 'Add rides');
     await captureScreen(page, 'rides/add-menu');
   });
 

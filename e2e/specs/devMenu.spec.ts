@@ -1,12 +1,13 @@
 import type { Page } from '@playwright/test';
 
+import { clickButton } from '../support/clickButton';
 import { expect, test } from '../support/test';
 
 const WITH_DEV_MENU = { hasDevMenu: true };
 
 async function pressMenuRow(page: Page, name: string) {
-  await page.getByRole('button', { name: 'Dev menu' }).click();
-  await page.getByRole('button', { name }).click();
+  await clickButton(page, 'Dev menu');
+  await clickButton(page, name);
 }
 
 test('the dev menu shows the last mailed code', async ({ openApp, server }) => {
@@ -14,7 +15,7 @@ test('the dev menu shows the last mailed code', async ({ openApp, server }) => {
   const lastCode = await server.findLastCode('new@example.com');
   const page = await openApp(null, '/', WITH_DEV_MENU);
 
-  await page.getByRole('button', { name: 'Dev menu' }).click();
+  await clickButton(page, 'Dev menu');
 
   await expect(page.getByText(String(lastCode?.code))).toBeVisible();
 });
@@ -45,7 +46,7 @@ test.describe('with the demo city', () => {
   test('one tap signs in as a demo rider, and the menu switches to another', async ({ openApp, server }) => {
     const [firstUser, secondUser] = await server.listDemoUsers();
     const page = await openApp(null, '/', WITH_DEV_MENU);
-    await page.getByRole('button', { name: `Demo: ride as ${firstUser.displayName}` }).click();
+    await clickButton(page, `Demo: ride as ${firstUser.displayName}`);
     await expect(page.getByText('Resets Monday in')).toBeVisible();
 
     const profileResponse = page.waitForResponse('**/auth/verify').then(() => page.waitForResponse('**/me'));

@@ -2,6 +2,7 @@ import { PNG } from 'pngjs';
 
 import { mixColors, parseHexColor } from '../../client/src/theme/contrast';
 import { BASEMAP_COLORS } from '../../client/src/theme/basemapColors';
+import { clickButton } from '../support/clickButton';
 import { expect, test } from '../support/test';
 
 const TERRITORY_OPACITY = 0.6;
@@ -24,10 +25,10 @@ test('check 10: Save with the dark style stores a square, dark image of the terr
   const rider = await createRider({ color: '#d946ef' });
   await rider.uploadRide(['33U-390-5820', '33U-392-5820']);
   const page = await openApp(rider);
-  await page.getByRole('button', { name: 'Share your map' }).click();
+  await clickButton(page, 'Share your map');
 
   await page.getByRole('radio', { name: 'Dark' }).click();
-  await page.getByRole('button', { name: 'Save to photos' }).click();
+  await clickButton(page, 'Save to photos');
 
   await expect(page.getByText('Saved to your photos')).toBeVisible();
   const [uri] = await page.evaluate(() => window.spokeland.ports.photoLibrary.savedImageUris);

@@ -1,3 +1,4 @@
+import { clickButton } from '../support/clickButton';
 import { buildArchiveFile, buildRideFile, chooseFiles, UNREADABLE_FILE } from '../support/sources';
 import { expect, test } from '../support/test';
 
@@ -19,7 +20,7 @@ test('an imported file leads to its ride', async ({ openApp, rider }) => {
   const page = await openApp(rider, '/sources/import');
   await chooseFiles(page, [buildRideFile('tuesday.gpx', 6)]);
 
-  await page.getByRole('button', { name: 'tuesday.gpx' }).click();
+  await clickButton(page, 'tuesday.gpx');
 
   const [ride] = (await rider.api.get('/rides')).items;
   await expect(page).toHaveURL(`/rides/${ride.id}`);
@@ -37,7 +38,7 @@ test('a retry after a lost response imports the ride once', async ({ openApp, ri
   );
   await chooseFiles(page, [buildRideFile('tuesday.gpx', 6)]);
 
-  await page.getByRole('button', { name: 'Retry 1 upload' }).click();
+  await clickButton(page, 'Retry 1 upload');
 
   await expect(page.getByText(/^Already imported/)).toBeVisible();
   expect((await rider.api.get('/rides')).items).toHaveLength(1);

@@ -1,3 +1,4 @@
+import { clickButton } from '../support/clickButton';
 import { listGridZones, listPaintedCellIds, readCellColors, tapCell } from '../support/map';
 import { linkPlatform } from '../support/sources';
 import { expect, test } from '../support/test';
@@ -33,11 +34,11 @@ test('check 3: a synced 12 km ride paints exactly its 5 cells, and its detail li
   await server.queueRide(rider.session, 'strava', 'five_cells');
 
   await page.goto('/');
-  await page.getByRole('dialog').getByRole('button', { name: 'Done' }).click();
+  await clickButton(page.getByRole('dialog'), 'Done');
 
   await expect.poll(() => listPaintedCellIds(page, rider.color)).toEqual(expectedCellIds);
-  await page.getByRole('button', { name: 'My rides' }).click();
-  await page.getByRole('button', { name: /Five squares.*12 km/ }).click();
+  await clickButton(page, 'My rides');
+  await clickButton(page, /Five squares.*12 km/);
   await page.getByRole('button', { name: '5 squares', exact: true }).click();
   await expect(page.getByText(/^33U-/)).toHaveText(expectedCellIds);
 });
@@ -67,7 +68,7 @@ test('check 7: Monday empties the weekly map and leaves the explored one', async
   await expect.poll(() => listPaintedCellIds(page, rider.color)).toEqual([CELL_ID, EAST_CELL_ID]);
 
   await server.setClock(new Date('2025-05-12T00:00:30+02:00'));
-  await page.getByRole('button', { name: 'Start the new week' }).click();
+  await clickButton(page, 'Start the new week');
 
   await expect(page.getByText('Claim your first square this week')).toBeVisible();
   await expect.poll(() => listPaintedCellIds(page, rider.color)).toEqual([]);
@@ -117,11 +118,11 @@ test.describe('in London, where two zones meet', () => {
 test('a past ride imported while the Map is covered is in view on return', async ({ openApp, rider }) => {
   const cellIds = ['31S-470-4380', '31S-471-4380'];
   const page = await openApp(rider);
-  await page.getByRole('button', { name: 'Link a source' }).click();
+  await clickButton(page, 'Link a source');
   await rider.uploadRide(cellIds, { startedAt: new Date('2025-04-20T10:00:00Z'), isUnseen: true });
 
-  await page.getByRole('button', { name: 'Back' }).click();
-  await page.getByRole('dialog').getByRole('button', { name: 'Done' }).click();
+  await clickButton(page, 'Back');
+  await clickButton(page.getByRole('dialog'), 'Done');
 
   await expect.poll(() => listPaintedCellIds(page, rider.color)).toEqual(cellIds);
 });
@@ -130,9 +131,9 @@ test('a cell in the list opens on the Map', async ({ openApp, rider }) => {
   await rider.uploadRide([CELL_ID, EAST_CELL_ID]);
   const page = await openApp(rider);
   await page.getByRole('switch', { name: 'Highlight targets' }).click();
-  await page.getByRole('button', { name: 'List targets and squares' }).click();
+  await clickButton(page, 'List targets and squares');
 
-  await page.getByRole('button', { name: EAST_CELL_ID }).click();
+  await clickButton(page, EAST_CELL_ID);
 
   await expect(page.getByRole('dialog', { name: `Square ${EAST_CELL_ID}` })).toContainText(
     'You own this square',
@@ -143,7 +144,7 @@ test('the targets export as GPX', async ({ openApp, rider }) => {
   await rider.uploadRide([CELL_ID, EAST_CELL_ID]);
   const page = await openApp(rider, '/targets');
 
-  await page.getByRole('button', { name: 'Export GPX' }).click();
+  await clickButton(page, 'Export GPX');
 
   await expect
     .poll(() => page.evaluate(() => window.spokeland.ports.sharing.sharedTextFiles[0]?.content))

@@ -1,36 +1,37 @@
+import { clickButton } from '../support/clickButton';
 import { setDevice } from '../support/device';
 import { readCellColors } from '../support/map';
 import type { Rider } from '../support/riders';
+import { SHORT_ROUTE } from '../support/routes';
 import { expect, test } from '../support/test';
 
 const OFFLINE_BAR = 'Offline, showing last sync';
-const CELL_IDS = ['33U-391-5820', '33U-392-5820'];
 
 async function listPackNames(rider: Rider) {
   return (await rider.api.get('/packs')).map((pack) => pack.name);
 }
 
 test('check 11: airplane mode shows the cached cells and the offline bar', async ({ openApp, rider }) => {
-  await rider.uploadRide(CELL_IDS);
+  await rider.uploadRide(SHORT_ROUTE);
   const page = await openApp(rider);
-  await expect.poll(() => readCellColors(page, CELL_IDS)).toEqual([rider.color, rider.color]);
+  await expect.poll(() => readCellColors(page, SHORT_ROUTE)).toEqual([rider.color, rider.color]);
 
   await setDevice(page, { isAirplaneMode: true });
   await page.reload();
 
   await expect(page.getByText(OFFLINE_BAR)).toBeVisible();
-  await expect.poll(() => readCellColors(page, CELL_IDS)).toEqual([rider.color, rider.color]);
+  await expect.poll(() => readCellColors(page, SHORT_ROUTE)).toEqual([rider.color, rider.color]);
 });
 
 test('check 11: a pack rename is queued, and applies once back online', async ({ openApp, rider }) => {
   const pack = await rider.api.post('/packs', { body: { name: 'Night Owls', color: '#7c3aed' } });
   const page = await openApp(rider, `/pack/${pack.id}`);
-  await page.getByRole('button', { name: 'Pack options' }).click();
+  await clickButton(page, 'Pack options');
   await setDevice(page, { isAirplaneMode: true });
 
-  await page.getByRole('button', { name: 'Rename or change colour' }).click();
+  await clickButton(page, 'Rename or change colour');
   await page.getByRole('textbox', { name: 'Pack name' }).fill('Early Birds');
-  await page.getByRole('button', { name: 'Save' }).click();
+  await clickButton(page, 'Save');
   await expect(page.getByText('Waiting to sync').filter({ visible: true })).toBeVisible();
   await page.reload();
   await expect(page.getByRole('heading', { name: 'Early Birds' })).toBeVisible();
@@ -56,7 +57,7 @@ test('a pack is created once when the response is lost after the server applied 
   });
 
   await page.getByRole('textbox', { name: 'Pack name' }).fill('Night Owls');
-  await page.getByRole('button', { name: 'Create pack' }).click();
+  await clickButton(page, 'Create pack');
 
   await expect.poll(() => attemptCount).toBe(2);
   expect(await listPackNames(rider)).toEqual(['Night Owls']);

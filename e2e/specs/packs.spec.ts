@@ -1,24 +1,25 @@
 import type { Page } from '@playwright/test';
 
+import { clickButton } from '../support/clickButton';
 import { createPack } from '../support/packs';
 import { signUp } from '../support/signIn';
 import { expect, test } from '../support/test';
 
 async function confirmPackAction(page: Page, actionName: string, dialogTitle: string) {
-  await page.getByRole('button', { name: 'Pack options' }).click();
-  await page.getByRole('button', { name: actionName }).click();
-  await page.getByLabel(dialogTitle).getByRole('button', { name: actionName }).click();
+  await clickButton(page, 'Pack options');
+  await clickButton(page, actionName);
+  await clickButton(page.getByLabel(dialogTitle), actionName);
 }
 
 test('a created pack opens, and Back leads to the list', async ({ openApp, rider }) => {
   const page = await openApp(rider, '/packs');
-  await page.getByRole('button', { name: 'Create a pack' }).click();
+  await clickButton(page, 'Create a pack');
   await page.getByLabel('Pack name').fill('Canal Crew');
 
-  await page.getByRole('button', { name: 'Create pack' }).click();
+  await clickButton(page, 'Create pack');
 
   await expect(page.getByRole('heading', { name: 'Canal Crew' })).toBeVisible();
-  await page.getByRole('button', { name: 'Back' }).click();
+  await clickButton(page, 'Back');
   await expect(page.getByRole('button', { name: 'Canal Crew 1 member Owner' })).toBeVisible();
 });
 
@@ -31,11 +32,11 @@ test("a rider who types the code appears on the owner's open member list", async
   const pack = await createPack(owner);
   const ownerPage = await openApp(owner, `/pack/${pack.id}`);
   const page = await openApp(rider, '/packs');
-  await page.getByRole('button', { name: 'Join with a code' }).click();
+  await clickButton(page, 'Join with a code');
   await page.getByLabel('Invite code').fill(pack.inviteCode.toLowerCase());
-  await page.getByRole('button', { name: 'Continue' }).click();
+  await clickButton(page, 'Continue');
 
-  await page.getByRole('button', { name: 'Join pack' }).click();
+  await clickButton(page, 'Join pack');
 
   await expect(page.getByRole('heading', { name: pack.name, exact: true })).toBeVisible();
   await expect(ownerPage.getByText(rider.displayName)).toBeVisible();
@@ -46,8 +47,8 @@ test('an invite link survives sign-in and onboarding', async ({ openApp, rider, 
   const page = await openApp(null, `/join/${pack.inviteCode}`);
 
   await signUp(page, server, 'Newcomer');
-  await page.getByRole('button', { name: 'Skip for now' }).click();
-  await page.getByRole('button', { name: 'Join pack' }).click();
+  await clickButton(page, 'Skip for now');
+  await clickButton(page, 'Join pack');
 
   await expect(page.getByRole('heading', { name: pack.name, exact: true })).toBeVisible();
 });
@@ -63,8 +64,8 @@ test("a removed member's open pack screen says that the pack is gone", async ({
   await expect(memberPage.getByRole('heading', { name: pack.name })).toBeVisible();
   const page = await openApp(rider, `/pack/${pack.id}`);
 
-  await page.getByRole('button', { name: `Remove ${member.displayName}` }).click();
-  await page.getByRole('button', { name: 'Remove member' }).click();
+  await clickButton(page, `Remove ${member.displayName}`);
+  await clickButton(page, 'Remove member');
 
   await expect(memberPage.getByText('This pack is gone')).toBeVisible();
 });

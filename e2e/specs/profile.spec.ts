@@ -1,3 +1,4 @@
+import { clickButton } from '../support/clickButton';
 import { enterCode, pickCity, requestCode } from '../support/signIn';
 import { expect, test } from '../support/test';
 
@@ -15,10 +16,10 @@ test('five explored squares raise the level', async ({ openApp, rider }) => {
 
 test('a new name and colour are saved', async ({ openApp, rider }) => {
   const page = await openApp(rider, '/profile');
-  await page.getByRole('button', { name: 'Edit profile' }).click();
+  await clickButton(page, 'Edit profile');
   await page.getByLabel('Display name').fill('Kettenblatt');
   await page.getByRole('radio', { name: 'Sky' }).click();
-  await page.getByRole('button', { name: 'Save' }).click();
+  await clickButton(page, 'Save');
 
   await expect(page.getByRole('heading', { name: 'Kettenblatt' })).toBeVisible();
   expect(await rider.api.get('/me')).toMatchObject({ displayName: 'Kettenblatt', color: '#38bdf8' });
@@ -26,16 +27,16 @@ test('a new name and colour are saved', async ({ openApp, rider }) => {
 
 test('a new home city is saved', async ({ openApp, rider }) => {
   const page = await openApp(rider, '/profile');
-  await page.getByRole('button', { name: 'Home city' }).click();
+  await clickButton(page, 'Home city');
   await pickCity(page, 'london', /United Kingdom/);
-  await page.getByRole('button', { name: 'Change home city' }).click();
+  await clickButton(page, 'Change home city');
 
   await expect(page.getByRole('button', { name: 'Home city London' })).toBeVisible();
 });
 
 test('a new visibility is saved', async ({ openApp, rider }) => {
   const page = await openApp(rider, '/profile');
-  await page.getByRole('button', { name: 'Who sees my squares' }).click();
+  await clickButton(page, 'Who sees my squares');
   await page.getByRole('radio', { name: 'Only me' }).click();
 
   await expect.poll(() => rider.api.get('/me')).toMatchObject({ visibility: 'private' });
@@ -43,8 +44,8 @@ test('a new visibility is saved', async ({ openApp, rider }) => {
 
 test('signing out revokes the session', async ({ openApp, rider }) => {
   const page = await openApp(rider, '/profile');
-  await page.getByRole('button', { name: 'Sign out' }).click();
-  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+  await clickButton(page, 'Sign out');
+  await clickButton(page.getByRole('dialog'), 'Sign out');
 
   await expect(page.getByRole('button', { name: 'Send me a code' })).toBeVisible();
   await expect(() => expect(rider.api.get('/me')).rejects.toMatchObject({ status: 401 })).toPass();
@@ -52,8 +53,8 @@ test('signing out revokes the session', async ({ openApp, rider }) => {
 
 test('a deleted account starts again from onboarding', async ({ openApp, rider, server }) => {
   const page = await openApp(rider, '/profile');
-  await page.getByRole('button', { name: 'Delete account' }).click();
-  await page.getByRole('button', { name: 'Delete for good' }).click();
+  await clickButton(page, 'Delete account');
+  await clickButton(page, 'Delete for good');
   await enterCode(page, await requestCode(page, server, rider.email));
 
   await expect(page.getByLabel('Display name')).toHaveValue('');
@@ -66,7 +67,7 @@ test('the reset brings a recap of the week, which is marked as seen', async ({ o
 
   await server.setClock(NEXT_MONDAY);
   await expect(page.getByRole('dialog')).toContainText(/5\s*squares were yours/);
-  await page.getByRole('button', { name: 'Start the new week' }).click();
+  await clickButton(page, 'Start the new week');
 
   await expect.poll(() => rider.api.get('/me')).toMatchObject({ lastRecapWeekKey: '2025-W19' });
 });

@@ -1,5 +1,6 @@
 import { subDays } from 'date-fns';
 
+import { clickButton } from '../support/clickButton';
 import { listPaintedCellIds, readCellColors } from '../support/map';
 import { createPack } from '../support/packs';
 import { buildLoopRoute, SHORT_ROUTE } from '../support/routes';
@@ -17,7 +18,7 @@ test('check 6: a 4 km² loop that ends 150 m from its start claims its inside an
   await expect(page.getByRole('group', { name: '1 ring' })).toBeVisible();
   await page.goto(`/rides/${rideId}`);
   await expect(page.getByText('4 km² enclosed, 1 square claimed inside')).toBeVisible();
-  await page.getByRole('button', { name: '9 squares' }).click();
+  await clickButton(page, '9 squares');
   await expect(page.getByRole('button', { name: 'Inside the ring' })).toContainText('33U-390-5818');
 });
 
@@ -29,14 +30,14 @@ test('check 8: the first assignment asks for the disclosure, then paints the pac
   const pack = await createPack(await createRider(), [rider]);
   const page = await openApp(rider, `/rides/${await rider.uploadRide(SHORT_ROUTE)}`);
 
-  await page.getByRole('button', { name: 'Add to a pack' }).click();
+  await clickButton(page, 'Add to a pack');
   await page.getByRole('radio', { name: pack.name }).click();
   await expect(page.getByText("This ride's squares will appear on the pack's map")).toBeVisible();
-  await page.getByRole('button', { name: 'Add to pack map' }).click();
+  await clickButton(page, 'Add to pack map');
 
   await expect(page.getByText(`Counts for ${pack.name}`)).toBeVisible();
   await page.goto(`/pack/${pack.id}`);
-  await page.getByRole('button', { name: 'Open pack map' }).click();
+  await clickButton(page, 'Open pack map');
   await expect(page.getByRole('tab', { name: 'Map' })).toBeVisible();
   await expect.poll(() => listPaintedCellIds(page, pack.color)).toEqual(SHORT_ROUTE);
 });
@@ -45,24 +46,24 @@ test('hiding a ride takes its squares off the map', async ({ openApp, rider }) =
   await rider.uploadRide(SHORT_ROUTE, { title: 'Commute' });
   const page = await openApp(rider);
   await expect.poll(() => readCellColors(page, SHORT_ROUTE)).toEqual([rider.color, rider.color]);
-  await page.getByRole('button', { name: 'My rides' }).click();
-  await page.getByRole('button', { name: 'Commute' }).click();
+  await clickButton(page, 'My rides');
+  await clickButton(page, 'Commute');
 
   await page.getByRole('switch', { name: 'Hide this ride' }).click();
 
-  await page.getByRole('button', { name: 'Ride options' }).click();
-  await page.getByRole('button', { name: 'Show on the map' }).click();
+  await clickButton(page, 'Ride options');
+  await clickButton(page, 'Show on the map');
   await expect.poll(() => readCellColors(page, SHORT_ROUTE)).toEqual([undefined, undefined]);
 });
 
 test('a deleted ride leaves the list', async ({ openApp, rider }) => {
   await rider.uploadRide(SHORT_ROUTE, { title: 'Commute' });
   const page = await openApp(rider, '/rides');
-  await page.getByRole('button', { name: 'Commute' }).click();
-  await page.getByRole('button', { name: 'Ride options' }).click();
-  await page.getByRole('button', { name: 'Delete ride' }).click();
+  await clickButton(page, 'Commute');
+  await clickButton(page, 'Ride options');
+  await clickButton(page, 'Delete ride');
 
-  await page.getByLabel('Delete this ride?').getByRole('button', { name: 'Delete ride' }).click();
+  await clickButton(page.getByLabel('Delete this ride?'), 'Delete ride');
 
   await expect(page.getByRole('heading', { name: 'No rides yet' })).toBeVisible();
 });
@@ -73,8 +74,8 @@ test("the ride result's pack picker assigns the ride", async ({ openApp, rider }
   await rider.uploadRide(SHORT_ROUTE, { title: 'Commute', isUnseen: true });
 
   await page.getByRole('radio', { name: pack.name }).click();
-  await page.getByRole('button', { name: 'Add to pack map' }).click();
-  await page.getByRole('button', { name: 'Done' }).click();
+  await clickButton(page, 'Add to pack map');
+  await clickButton(page, 'Done');
 
   await expect.poll(async () => (await rider.api.get('/rides')).items[0].packId).toBe(pack.id);
 });
@@ -84,7 +85,7 @@ test("a past week's ride opens the explored map on its squares", async ({ openAp
 
   await rider.uploadRide(SHORT_ROUTE, { startedAt: subDays(await server.getClock(), 30), isUnseen: true });
 
-  await page.getByRole('button', { name: 'Done' }).click();
+  await clickButton(page, 'Done');
   await expect(page.getByRole('radio', { name: 'My explored' })).toBeChecked();
   await expect.poll(() => listPaintedCellIds(page, rider.color)).toEqual(SHORT_ROUTE);
 });

@@ -1,5 +1,6 @@
 import { addMinutes } from 'date-fns';
 
+import { clickButton } from '../support/clickButton';
 import { createEmail, enterCode, enterWrongCodes, pickCity, requestCode } from '../support/signIn';
 import { expect, test } from '../support/test';
 
@@ -11,9 +12,9 @@ test('a new rider signs in and completes onboarding', async ({ openApp, server }
   await page.getByLabel('Display name').fill('Nightowl');
   await page.getByRole('radio', { name: 'Violet' }).click();
   await pickCity(page, 'zurich', /Switzerland/);
-  await page.getByRole('button', { name: 'Continue' }).click();
+  await clickButton(page, 'Continue');
   await page.getByRole('radio', { name: 'My packs' }).click();
-  await page.getByRole('button', { name: 'Continue' }).click();
+  await clickButton(page, 'Continue');
 
   await expect(page).toHaveURL('/onboarding/sources');
   const api = server.createApiClient(await server.createSession(email));
@@ -50,7 +51,7 @@ test('a new code replaces an expired one', async ({ openApp, server }) => {
   await enterCode(page, expiredCode);
   await expect(page.getByText('That code has expired.')).toBeVisible();
 
-  await page.getByRole('button', { name: 'Send a new code' }).click();
+  await clickButton(page, 'Send a new code');
   await expect(page.getByText('A new code is on its way.')).toBeVisible();
   await enterCode(page, (await server.findLastCode())!.code);
 

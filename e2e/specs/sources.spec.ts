@@ -1,4 +1,5 @@
 import { buildHealthRecord } from '../../client/dev/fakes/healthRecords';
+import { clickButton } from '../support/clickButton';
 import type { Rider } from '../support/riders';
 import { getSourceRow, linkHealthStore, linkPlatform } from '../support/sources';
 import { expect, test } from '../support/test';
@@ -14,7 +15,7 @@ test('check 2: denied health access shows the denial message and a settings butt
   const page = await openApp(rider, '/sources', { isHealthDenied: true });
 
   await expect(page.getByText("Rides can't be read; enable access in Settings")).toBeVisible();
-  await page.getByRole('button', { name: 'Open Settings' }).click();
+  await clickButton(page, 'Open Settings');
 
   expect(await page.evaluate(() => window.spokeland.ports.systemSettings.openCount)).toBe(1);
 });
@@ -27,7 +28,7 @@ test('check 12: the same ride from two sources is imported once', async ({ openA
   await linkPlatform(page, 'Garmin');
   await linkPlatform(page, 'Strava');
 
-  await page.getByRole('button', { name: 'Skipped activities' }).click();
+  await clickButton(page, 'Skipped activities');
   await expect(page.getByText('Already imported')).toBeVisible();
   expect(await listRideSources(rider)).toEqual(['garmin']);
 });
@@ -56,7 +57,7 @@ test('a revoked link shows the banner, and reconnecting imports the missed ride'
   await server.queueRide(rider.session, 'strava', 'five_cells');
 
   await page.goto('/');
-  await page.getByRole('button', { name: 'Reconnect source' }).click();
+  await clickButton(page, 'Reconnect source');
   await linkPlatform(page, 'Strava');
 
   await expect(page.getByText('Reconnect source')).toHaveCount(0);
@@ -73,7 +74,7 @@ for (const { choice, confirmLabel, expected } of [
     await linkPlatform(page, 'Wahoo');
 
     await getSourceRow(page, 'Wahoo').click();
-    await page.getByRole('button', { name: 'Unlink' }).click();
+    await clickButton(page, 'Unlink');
     await page.getByRole('radio', { name: choice }).click();
     await page.getByRole('button', { name: confirmLabel, exact: true }).click();
 

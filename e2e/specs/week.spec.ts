@@ -1,12 +1,12 @@
 import type { Page } from '@playwright/test';
 
+import { clickButton } from '../support/clickButton';
 import { buildGpxFile, type Waypoint } from '../support/gpx';
 import { buildLoopRoute } from '../support/routes';
 import { signUp } from '../support/signIn';
 import { chooseFiles } from '../support/sources';
 import { expect, test } from '../support/test';
 
-const clickButton = (page: Page, name: string) => page.getByRole('button', { name }).click();
 const openTab = (page: Page, name: string) => page.getByRole('tab', { name }).click();
 const getFigure = (page: Page, name: string) => page.getByRole('group', { name, exact: true });
 

@@ -2,6 +2,7 @@ import { randomBytes } from 'node:crypto';
 
 import { expect, type Page } from '@playwright/test';
 
+import { clickButton } from './clickButton';
 import type { DevServer } from './DevServer';
 
 export function createEmail(): string {
@@ -11,7 +12,7 @@ export function createEmail(): string {
 /** Submits `email` on the Welcome screen and returns the code that the server mailed. */
 export async function requestCode(page: Page, server: DevServer, email: string): Promise<string> {
   await page.getByLabel('E-mail address').fill(email);
-  await page.getByRole('button', { name: 'Send me a code' }).click();
+  await clickButton(page, 'Send me a code');
   await expect(page.getByRole('heading', { name: 'Check your e-mail' })).toBeVisible();
   const mail = await server.findLastCode();
   if (!mail) throw new Error(`request code: the mail sink holds no code for ${email}`);
@@ -49,7 +50,7 @@ export async function signUp(
   await page.getByLabel('Display name').fill(displayName);
   await page.getByRole('radio', { name: colorName }).click();
   await pickCity(page, 'Berlin', /Berlin/);
-  await page.getByRole('button', { name: 'Continue' }).click();
+  await clickButton(page, 'Continue');
   await page.getByRole('radio', { name: 'My packs' }).click();
-  await page.getByRole('button', { name: 'Continue' }).click();
+  await clickButton(page, 'Continue');
 }

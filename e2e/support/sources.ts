@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { gzipSync, zipSync } from 'fflate';
 
+import { clickButton } from './clickButton';
 import { buildGpxFile, type GpxFile } from './gpx';
 
 export const UNREADABLE_FILE = {
@@ -29,7 +30,7 @@ export function buildArchiveFile(): GpxFile {
 /** Starts on the import screen. */
 export async function chooseFiles(page: Page, files: GpxFile[]): Promise<void> {
   const fileChooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: /^Choose (more )?files$/ }).click();
+  await clickButton(page, /^Choose (more )?files$/);
   await (await fileChooser).setFiles(files);
 }
 
@@ -40,7 +41,7 @@ export function getSourceRow(page: Page, sourceName: string) {
 /** Starts on Connect Sources, and allows access on the fake consent page. */
 export async function linkPlatform(page: Page, sourceName: string): Promise<void> {
   await getSourceRow(page, sourceName).click();
-  await page.getByRole('button', { name: `Connect with ${sourceName}` }).click();
+  await clickButton(page, `Connect with ${sourceName}`);
   await page.getByRole('button', { name: 'Allow', exact: true }).click();
   await getSourceRow(page, sourceName).getByText('Linked', { exact: true }).waitFor();
 }
@@ -48,6 +49,6 @@ export async function linkPlatform(page: Page, sourceName: string): Promise<void
 /** Starts on Connect Sources. */
 export async function linkHealthStore(page: Page): Promise<void> {
   await getSourceRow(page, 'Apple Health').click();
-  await page.getByRole('button', { name: 'Connect with Apple Health' }).click();
+  await clickButton(page, 'Connect with Apple Health');
   await getSourceRow(page, 'Apple Health').getByText('Linked', { exact: true }).waitFor();
 }

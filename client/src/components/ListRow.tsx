@@ -1,4 +1,3 @@
-import { clsx } from 'clsx';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Pressable, View } from 'react-native';
 
@@ -9,10 +8,10 @@ interface ListRowProps extends RowContentProps {
   onPress?: () => void;
   /** By default a pressable row without `trailing` has a chevron. */
   hasChevron?: boolean;
-  isDisabled?: boolean;
+  
 }
 
-export function ListRow({ onPress, hasChevron, isDisabled, ...content }: ListRowProps) {
+export function ListRow({ onPress, hasChevron, ...content }: ListRowProps) {
   if (!onPress) {
     return (
       <View accessible={!content.trailing}>
@@ -23,9 +22,9 @@ export function ListRow({ onPress, hasChevron, isDisabled, ...content }: ListRow
   return (
     <Pressable
       role="button"
-      disabled={isDisabled}
+      
       onPress={() => onPress()}
-      className={clsx('active:opacity-60', isDisabled && 'opacity-50')}
+      className="active:opacity-60"
     >
       <RowContent {...content}>
         {(hasChevron ?? !content.trailing) && <Icon icon={ChevronRight} />}

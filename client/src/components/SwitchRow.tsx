@@ -9,11 +9,11 @@ const THUMB_OFFSET = 20;
 interface SwitchRowProps extends RowContentProps {
   value: boolean;
   onChange: (value: boolean) => void;
-  isDisabled?: boolean;
+  
 }
 
 /** The whole row is the switch: one large touch target, and one stop for a screen reader. */
-export function SwitchRow({ value, onChange, isDisabled, ...content }: SwitchRowProps) {
+export function SwitchRow({ value, onChange, ...content }: SwitchRowProps) {
   const thumbStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: withTiming(value ? THUMB_OFFSET : 0, { duration: 150 }) }],
   }));
@@ -21,9 +21,9 @@ export function SwitchRow({ value, onChange, isDisabled, ...content }: SwitchRow
     <Pressable
       role="switch"
       aria-checked={value}
-      disabled={isDisabled}
+      
       onPress={() => onChange(!value)}
-      className={clsx('active:opacity-60', isDisabled && 'opacity-50')}
+      className="active:opacity-60"
     >
       <RowContent {...content}>
         <View className={clsx('w-12 items-start rounded-full p-0.5', value ? 'bg-primary' : 'bg-muted/40')}>
