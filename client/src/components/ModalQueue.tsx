@@ -37,3 +37,17 @@ export function useCanPresentModal(): boolean {
 
   return useStore(queue, (modalIds) => modalIds[0] === modalId);
 }
+
+/** Whether a native modal covers the app, or is about to. */
+export function useHasModal(): boolean {
+  const queue = useRequiredContext(ModalQueueContext, 'ModalQueueContext');
+  return useStore(queue, (modalIds) => modalIds.length > 0);
+}
+
+/** Mounts `children` once no native modal covers the app. They stay when a later one opens. */
+export function AfterModals({ children }: { children: ReactNode }) {
+  const hasModal = useHasModal();
+  const [isMounted, setIsMounted] = useState(false);
+  if (!hasModal && !isMounted) setIsMounted(true);
+  return isMounted ? children : null;
+}

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { getCellCenter } from '../../src/features/map/core/cells';
 import { buildFailure, respondNever } from '../support/FakeBackend';
-import { BERLIN, buildCellMap, buildRide, buildSourceLink, CURRENT_WEEK } from '../support/fixtures';
+import { BERLIN, buildCellMap, buildRideDetail, buildSourceLink, buildUnseenRides, CURRENT_WEEK } from '../support/fixtures';
 import { advanceTime, renderApp } from '../support/renderApp';
 import { openRoute, pressControl } from '../support/userActions';
 import {
@@ -111,10 +111,9 @@ describe('the scope', () => {
 
 describe('after an import', () => {
   async function importRide(backend, overrides) {
-    const ride = buildRide({ crossedCellIds: [MAJORCA_CELL_ID], ...overrides });
-    const counts = { rideCount: 1, distanceM: 900, newCellCount: 1, takenCellCount: 1, ringCellCount: 0 };
-    backend.setRoute('GET /me/unseen-rides', { ...counts, lastRideId: ride.id, latestRides: [ride] });
-    backend.setRoute('GET /rides/{rideId}', { ride, polylines: [], visits: [], ringAreasKm2: [] });
+    const detail = buildRideDetail({ crossedCellIds: [MAJORCA_CELL_ID], ...overrides });
+backend.setRoute('GET /me/unseen-rides', buildUnseenRides(detail.ride));
+backend.setRoute('GET /rides/{rideId}', detail);
     backend.emitLiveEvent('rides');
     await advanceTime(5000);
   }

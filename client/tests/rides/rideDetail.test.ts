@@ -1,10 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildFailure, NETWORK_FAILURE } from '../support/FakeBackend';
-import { buildPack, CURRENT_WEEK } from '../support/fixtures';
+import { buildPack, buildRideDetail, CURRENT_WEEK } from '../support/fixtures';
 import { renderApp } from '../support/renderApp';
 import { pressControl } from '../support/userActions';
-import { buildRideDetail } from './buildRideDetail';
 
 function renderRide(detail = buildRideDetail(), pack = buildPack()) {
   return renderApp({

@@ -3,8 +3,8 @@ import { screen } from '@testing-library/react-native';
 import { buildFailure, respondNever } from '../support/FakeBackend';
 import { buildSourceLink } from '../support/fixtures';
 import { setAppState } from '../support/renderApp';
-import { pressControl, pullToRefresh } from '../support/userActions';
-import { pressButton, renderSources, SYNC_ROUTE, UNLINK_ROUTE } from './renderSources';
+import { pressAndAwaitDialog, pressControl, pullToRefresh } from '../support/userActions';
+import { renderSources, SYNC_ROUTE, UNLINK_ROUTE } from './renderSources';
 
 const LINKED = { status: 'linked' } as const;
 
@@ -38,14 +38,14 @@ describe('rows', () => {
       { routes: { 'GET /sources': buildFailure(429, 'rate_limited') } },
     );
     backend.setRoute('GET /sources', [buildSourceLink()]);
-    await pressButton('Retry');
+    await pressControl('Retry');
     expect(screen.getByText('Strava')).toBeVisible();
   });
 
   test('offline, a press says that linking needs a connection', async () => {
     const { setDevice } = await renderSources();
     await setDevice({ isAirplaneMode: true });
-    await pressButton(/Strava/);
+    await pressControl(/Strava/);
     expect(screen.getByText(/Linking and syncing need a connection/)).toBeVisible();
   });
 });
@@ -53,7 +53,7 @@ describe('rows', () => {
 describe('onboarding', () => {
   test('the step can be skipped', async () => {
     await renderSources({}, { url: '/onboarding/sources' });
-    await pressButton('Skip for now');
+    await pressControl('Skip for now');
     expect(screen.queryByText('Bring in your rides')).toBeNull();
   });
 
@@ -95,8 +95,8 @@ describe('sync', () => {
       { garmin: LINKED },
       { routes: { [SYNC_ROUTE]: buildFailure(503, 'source_unavailable') } },
     );
-    await pressButton(/Garmin/);
-    await pressButton(/Sync now/);
+    await pressControl(/Garmin/);
+    await pressControl(/Sync now/);
     expect(screen.getByText(/That source isn't available right now/)).toBeVisible();
   });
 });
@@ -104,14 +104,14 @@ describe('sync', () => {
 describe('unlinking', () => {
   async function openUnlinkDialog() {
     const app = await renderSources({ strava: LINKED });
-    await pressButton(/Strava/);
-    await pressButton(/Unlink/);
+    await pressControl(/Strava/);
+    await pressAndAwaitDialog(/Unlink/);
     return app;
   }
 
   test('keeps the rides by default', async () => {
     const { backend } = await openUnlinkDialog();
-    await pressButton('Unlink');
+    await pressControl('Unlink');
     expect(backend.listRequests(UNLINK_ROUTE)).toMatchObject([{ query: { deleteRides: 'false' } }]);
     expect(screen.queryByText('Linked')).toBeNull();
   });
@@ -119,14 +119,14 @@ describe('unlinking', () => {
   test('deletes the rides when the rider chooses to', async () => {
     const { backend } = await openUnlinkDialog();
     await pressControl(/Delete its rides/, 'radio');
-    await pressButton('Unlink and delete rides');
+    await pressControl('Unlink and delete rides');
     expect(backend.listRequests(UNLINK_ROUTE)).toMatchObject([{ query: { deleteRides: 'true' } }]);
   });
 
   test('shows a failure in the dialog', async () => {
     const { backend } = await openUnlinkDialog();
     backend.setRoute(UNLINK_ROUTE, buildFailure(500, 'internal'));
-    await pressButton('Unlink');
+    await pressControl('Unlink');
     expect(screen.getByText(/Something went wrong on our side/)).toBeVisible();
   });
 });

@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import type { ArchiveImport, ImportResult } from '../../src/api/schema';
 import { NETWORK_FAILURE, respondNever, type Routes } from '../support/FakeBackend';
 import { advanceTime, renderApp } from '../support/renderApp';
-import { pressButton } from './renderSources';
+import { pressControl } from '../support/userActions';
 
 const UPLOAD_ROUTE = 'POST /rides/upload';
 const ARCHIVES_ROUTE = 'GET /archive-imports';
@@ -34,7 +34,7 @@ function renderImport(routes?: Routes) {
 async function importFiles(names: string[], responses: object[], sizeBytes = 1000) {
   const app = await renderImport({ [UPLOAD_ROUTE]: () => responses.shift() ?? respondNever() });
   app.ports.filePicker.files = names.map((name) => ({ name, sizeBytes }));
-  await pressButton('Choose files');
+  await pressControl('Choose files');
   return app;
 }
 
@@ -60,14 +60,14 @@ describe('ride files', () => {
       ['a.fit', 'b.fit'],
       [NETWORK_FAILURE, buildReport('imported'), buildReport('imported')],
     );
-    await pressButton('Retry 1 upload');
+    await pressControl('Retry 1 upload');
     expect(backend.listRequests(UPLOAD_ROUTE)).toHaveLength(3);
     expect(screen.getByText('2 rides imported')).toBeVisible();
   });
 
   test('cancelling leaves the remaining files to retry', async () => {
     await importFiles(['a.fit', 'b.fit', 'c.fit'], [buildReport('imported')]);
-    await pressButton('Cancel');
+    await pressControl('Cancel');
     expect(screen.getByRole('button', { name: 'Retry 2 uploads' })).toBeVisible();
   });
 
@@ -83,13 +83,13 @@ describe('ride files', () => {
   test('cancelling the picker keeps the last result', async () => {
     const { ports } = await importFiles(['a.fit'], [buildReport('imported')]);
     ports.filePicker.files = [];
-    await pressButton('Choose more files');
+    await pressControl('Choose more files');
     expect(screen.getByText('1 ride imported')).toBeVisible();
   });
 
   test('an upload continues after leaving the screen', async () => {
     await importFiles(['a.fit', 'b.fit'], [buildReport('imported')]);
-    await pressButton('Back');
+    await pressControl('Back');
     expect(screen.getByRole('button', { name: /Uploading 2 of 2/ })).toBeVisible();
   });
 
@@ -97,9 +97,9 @@ describe('ride files', () => {
     const routes = { [UPLOAD_ROUTE]: buildReport('imported') };
     const { ports } = await renderApp({ url: '/onboarding/sources', routes });
     ports.filePicker.files = [{ name: 'a.fit', sizeBytes: 1000 }];
-    await pressButton(/Import files/);
-    await pressButton('Choose files');
-    await pressButton('Show on the map');
+    await pressControl(/Import files/);
+    await pressControl('Choose files');
+    await pressControl('Show on the map');
     expect(router.canGoBack()).toBe(false);
   });
 
@@ -117,7 +117,7 @@ describe('archives', () => {
     });
     backend.setRoute(ARCHIVES_ROUTE, [buildArchive()]);
     ports.filePicker.files = [{ name: 'export.zip', sizeBytes: 1_500_000_000 }];
-    await pressButton('Choose files');
+    await pressControl('Choose files');
     expect(screen.getByText('300 of 1,200 files')).toBeVisible();
   });
 

@@ -5,7 +5,8 @@ import { buildHealthRecord } from '../../dev/fakes/healthRecords';
 import type { SyncRequest } from '../../src/api/schema';
 import { buildFailure, type FakeBackend, respondNever } from '../support/FakeBackend';
 import { setAppState } from '../support/renderApp';
-import { LINK_ROUTE, pressButton, renderSources, SYNC_ROUTE } from './renderSources';
+import { pressAndAwaitDialog, pressControl } from '../support/userActions';
+import { LINK_ROUTE, renderSources, SYNC_ROUTE } from './renderSources';
 
 const STORE_NAME = Platform.OS === 'ios' ? 'Apple Health' : 'Health Connect';
 const DENIAL_MESSAGE = "Rides can't be read; enable access in Settings";
@@ -13,8 +14,8 @@ const FIRST_RECORD = buildHealthRecord({ id: 'A', startedAt: '2025-05-07T06:00:0
 const SECOND_RECORD = buildHealthRecord({ id: 'B', startedAt: '2025-05-08T06:00:00Z' });
 
 async function linkHealthStore() {
-  await pressButton(new RegExp(STORE_NAME));
-  await pressButton(`Connect with ${STORE_NAME}`);
+  await pressControl(new RegExp(STORE_NAME));
+  await pressAndAwaitDialog(`Connect with ${STORE_NAME}`);
 }
 
 async function reopenApp() {
@@ -74,7 +75,7 @@ describe('denial', () => {
 
   test('offers the system settings', async () => {
     const { ports } = await renderSources({}, { device: { isHealthDenied: true } });
-    await pressButton('Open Settings');
+    await pressControl('Open Settings');
     expect(ports.systemSettings.openCount).toBe(1);
   });
 
@@ -145,7 +146,7 @@ describe('route consent', () => {
   test('is asked again by Allow routes', async () => {
     const { backend, ports } = await refuseRoutes();
     ports.healthStore.isConsentRefused = false;
-    await pressButton('Allow routes');
+    await pressControl('Allow routes');
     expect(listSentIds(backend)).toEqual(['A', 'B']);
   });
 

@@ -5,7 +5,8 @@ import type { ConsentDecision } from '../../dev/fakes/FakeConsentBrowser';
 import { buildFailure, type Routes } from '../support/FakeBackend';
 import { buildProfile } from '../support/fixtures';
 import { advanceTime } from '../support/renderApp';
-import { AUTHORIZATION_ROUTE, LINK_ROUTE, pressButton, renderSources } from './renderSources';
+import { pressAndAwaitDialog, pressControl } from '../support/userActions';
+import { AUTHORIZATION_ROUTE, LINK_ROUTE, renderSources } from './renderSources';
 
 const CALLBACK_URL = '/source-callback?code=code-state-1&state=state-1&scope=read%2Cactivity%3Aread_all';
 
@@ -13,8 +14,8 @@ const CALLBACK_URL = '/source-callback?code=code-state-1&state=state-1&scope=rea
 async function startConsent(decision?: ConsentDecision, routes?: Routes) {
   const app = await renderSources({}, { routes });
   app.ports.consentBrowser.decision = decision;
-  await pressButton(/Strava/);
-  await pressButton('Connect with Strava');
+  await pressControl(/Strava/);
+  await pressAndAwaitDialog('Connect with Strava');
   return app;
 }
 
@@ -31,7 +32,7 @@ test.each([
   'before consent, the dialog names the audience of visibility %s',
   async (visibility, expected) => {
     const { backend } = await renderSources({}, { routes: { 'GET /me': buildProfile({ visibility }) } });
-    await pressButton(/Strava/);
+    await pressControl(/Strava/);
     expect(screen.getByText(expected)).toBeVisible();
     expect(backend.listRequests(AUTHORIZATION_ROUTE)).toEqual([]);
   },
@@ -39,7 +40,7 @@ test.each([
 
 test("before consent, the dialog names the default pack's map", async () => {
   await renderSources({}, { routes: { 'GET /me': buildProfile({ defaultPackId: '10' }) } });
-  await pressButton(/Strava/);
+  await pressControl(/Strava/);
   expect(screen.getByText(/your default pack's map/)).toBeVisible();
 });
 
@@ -70,8 +71,8 @@ test('a partial grant says to leave every box ticked', async () => {
 test('a link in error is reconnected through the same flow', async () => {
   const { ports } = await renderSources({ strava: { status: 'error' } });
   ports.consentBrowser.decision = 'allow';
-  await pressButton(/Reconnect/);
-  await pressButton('Connect with Strava');
+  await pressControl(/Reconnect/);
+  await pressAndAwaitDialog('Connect with Strava');
   expect(screen.getByText('Linked')).toBeVisible();
 });
 

@@ -1,16 +1,14 @@
 import { type LinkableSource, linkableSourceValues, type SourceLink } from '../../src/api/schema';
 import type { Routes } from '../support/FakeBackend';
 import { buildSourceLink } from '../support/fixtures';
-import { advanceTime, renderApp, type RenderAppOptions } from '../support/renderApp';
-import { pressControl } from '../support/userActions';
+import { renderApp, type RenderAppOptions } from '../support/renderApp';
 
 export const AUTHORIZATION_ROUTE = 'POST /sources/{source}/authorization';
 export const LINK_ROUTE = 'PUT /sources/{source}/link';
 export const UNLINK_ROUTE = 'DELETE /sources/{source}/link';
 export const SYNC_ROUTE = 'POST /rides/import';
 
-/** Long enough for one dialog to close and the next to open. */
-const TRANSITION_MS = 500;
+
 
 type LinkOverrides = Partial<Record<LinkableSource, Partial<SourceLink>>>;
 
@@ -29,7 +27,4 @@ export function renderSources(overrides: LinkOverrides = {}, options: RenderAppO
   return renderApp({ url: '/sources', ...options, routes });
 }
 
-export async function pressButton(name: string | RegExp): Promise<void> {
-  await pressControl(name);
-  await advanceTime(TRANSITION_MS);
-}
+

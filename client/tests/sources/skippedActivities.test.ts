@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildFailure, type Routes } from '../support/FakeBackend';
 import { advanceTime, renderApp } from '../support/renderApp';
-import { pressButton } from './renderSources';
+import { pressControl } from '../support/userActions';
 
 const ROUTE = 'GET /skipped-activities';
 const TRAIN_JOURNEY = {
@@ -40,6 +40,6 @@ test('the end of the list loads the next page', async () => {
 test('a failed load can be retried', async () => {
   const { backend } = await renderSkippedActivities(buildFailure(429, 'rate_limited'));
   backend.setRoute(ROUTE, { items: [TRAIN_JOURNEY] });
-  await pressButton('Retry');
+  await pressControl('Retry');
   expect(screen.getByText('Train home')).toBeVisible();
 });

@@ -8,11 +8,18 @@ import { advanceTime } from './renderApp';
 
 /** Longer than the debounce of a field that queries the server. */
 const TYPING_PAUSE_MS = 300;
+/** Long enough for one dialog to close and the next to open. */
+const DIALOG_TRANSITION_MS = 500;
 
 /** Presses the last match, which is the one in an open dialog, and waits for the result. */
 export async function pressControl(name: string | RegExp, role = 'button'): Promise<void> {
   fireEvent.press(screen.getAllByRole(role, { name }).at(-1));
   await advanceTime();
+}
+
+export async function pressAndAwaitDialog(name: string | RegExp): Promise<void> {
+await pressControl(name);
+await advanceTime(DIALOG_TRANSITION_MS);
 }
 
 /** Replaces a field's text and waits for the result. */

@@ -1,10 +1,11 @@
 import { useQuery } from '@tanstack/react-query';
 import Swords from 'lucide-react-native/icons/swords';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { TRANSIENT_QUERY_OPTIONS } from '../../../api/queryClient';
 import { useApi } from '../../../api/useApi';
+import { useHasModal } from '../../../components/ModalQueue';
 import { useToast } from '../../../components/Toast';
 import { useIsForeground } from '../../../hooks/useIsForeground';
 import { openMap } from '../../map/openMap';
@@ -14,7 +15,9 @@ export function useNotificationBanner(): void {
   const { t } = useTranslation();
   const api = useApi();
   const showToast = useToast();
-  const { data: notifications = [] } = useQuery({
+  const hasModal = useHasModal();
+const presentedIdRef = useRef<string>(undefined);
+const { data: notifications = [] } = useQuery({
     ...TRANSIENT_QUERY_OPTIONS,
     queryKey: ['notifications'],
     queryFn: ({ signal }) => api.get('/notifications', { signal }),
@@ -23,7 +26,8 @@ export function useNotificationBanner(): void {
   const newest = notifications.at(-1);
 
   const presentNewest = useEffectEvent(() => {
-    if (!newest) return;
+    if (!newest || newest.id === presentedIdRef.current) return;
+presentedIdRef.current = newest.id;
     const { id, title, body, cellId } = newest;
     const count = notifications.length - 1;
     showToast({
@@ -37,5 +41,6 @@ export function useNotificationBanner(): void {
     api.delete('/notifications', { query: { throughId: id } }).catch(() => undefined);
   });
 
-  useEffect(() => presentNewest(), [newest?.id]);
+  // Under a dialog, the banner would time out unread.
+useEffect(() => { if (!hasModal) presentNewest(); }, [hasModal, newest?.id]);
 }

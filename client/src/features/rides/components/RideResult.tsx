@@ -1,5 +1,6 @@
 import { usePathname } from 'expo-router';
 
+import { AfterModals } from '../../../components/ModalQueue';
 import { useIsImportingArchive } from '../../sources/api/useArchiveImports';
 import { useIsSyncing } from '../../sources/api/useSourceLinks';
 import { useUnseenRides } from '../api/useUnseenRides';
@@ -17,5 +18,5 @@ export function RideResult() {
   const latestRide = unseen?.latestRides[0];
   if (!latestRide || !isResultScreen || isSyncing || isImportingArchive) return null;
 
-  return <RideResultSheet unseen={unseen} latestRide={latestRide} />;
+  return <AfterModals><RideResultSheet unseen={unseen} latestRide={latestRide} /></AfterModals>;
 }
