@@ -1,7 +1,7 @@
 import type { ExpoConfig } from 'expo/config';
 import { withEntitlementsPlist } from 'expo/config-plugins';
 
-import { firebaseFiles, hasFirebase } from './firebaseFiles';
+import { FIREBASE_FILES, hasFirebase } from './firebaseFiles';
 
 const APPLICATION_ID = 'com.spokeland.app';
 
@@ -19,7 +19,7 @@ const UNUSED_PERMISSIONS = [
   'READ_MEDIA_VISUAL_USER_SELECTED',
 ];
 
-const plugins: NonNullable<ExpoConfig['plugins']> = [
+const PLUGINS: NonNullable<ExpoConfig['plugins']> = [
   'expo-router',
   'expo-font',
   'expo-web-browser',
@@ -85,20 +85,20 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APPLICATION_ID,
     config: { usesNonExemptEncryption: false },
-    googleServicesFile: hasFirebase ? firebaseFiles.ios : undefined,
+    googleServicesFile: hasFirebase ? FIREBASE_FILES.ios : undefined,
   },
   android: {
     package: APPLICATION_ID,
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: DARK_BACKGROUND },
-    // The cache holds the rider's routes.
+    // The cache holds the user's routes.
     allowBackup: false,
     permissions: HEALTH_PERMISSIONS.map((name) => `android.permission.health.${name}`),
     blockedPermissions: UNUSED_PERMISSIONS.map((name) => `android.permission.${name}`),
-    googleServicesFile: hasFirebase ? firebaseFiles.android : undefined,
+    googleServicesFile: hasFirebase ? FIREBASE_FILES.android : undefined,
   },
   plugins: hasFirebase
-    ? [...plugins, '@react-native-firebase/app', '@react-native-firebase/crashlytics']
-    : plugins,
+    ? [...PLUGINS, '@react-native-firebase/app', '@react-native-firebase/crashlytics']
+    : PLUGINS,
   extra: { apiUrl: process.env.API_URL, hasFirebase },
 };
 

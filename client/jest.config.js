@@ -1,4 +1,4 @@
-const transformedPackages = [
+const TRANSFORMED_PACKAGES = [
   '(jest-)?react-native',
   '@react-native',
   'expo',
@@ -23,7 +23,7 @@ module.exports = {
     transform: { '\\.mjs$': 'babel-jest' },
     moduleNameMapper: { '\\.css$': '<rootDir>/tests/support/emptyModule.ts' },
     transformIgnorePatterns: [
-      `/node_modules/(?!${transformedPackages.join('|')})`,
+      `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
       '/node_modules/@react-native/babel-preset/',
     ],
   })),

@@ -1,15 +1,15 @@
 const plugin = require('tailwindcss/plugin');
 
 const { parseHexColor } = require('./src/theme/contrast');
-const { palettes } = require('./src/theme/palettes');
+const { PALETTES } = require('./src/theme/palettes');
 
 const createColorVariables = (palette) =>
   Object.fromEntries(
     Object.entries(palette).map(([token, color]) => [`--color-${token}`, parseHexColor(color).join(' ')]),
   );
 
-const tokenColors = Object.fromEntries(
-  Object.keys(palettes.light).map((token) => [token, `rgb(var(--color-${token}) / <alpha-value>)`]),
+const TOKEN_COLORS = Object.fromEntries(
+  Object.keys(PALETTES.light).map((token) => [token, `rgb(var(--color-${token}) / <alpha-value>)`]),
 );
 
 /** @type {import('tailwindcss').Config} */
@@ -20,7 +20,7 @@ module.exports = {
   // 'media', NativeWind throws on the browser's dev server.
   darkMode: 'class',
   theme: {
-    colors: { transparent: 'transparent', white: '#ffffff', ...tokenColors },
+    colors: { transparent: 'transparent', white: '#ffffff', ...TOKEN_COLORS },
     // Android selects a custom font by family name alone, so each weight is a family.
     fontWeight: {},
     extend: {
@@ -39,8 +39,8 @@ module.exports = {
   plugins: [
     plugin(({ addBase }) =>
       addBase({
-        ':root': createColorVariables(palettes.light),
-        '@media (prefers-color-scheme: dark)': { ':root': createColorVariables(palettes.dark) },
+        ':root': createColorVariables(PALETTES.light),
+        '@media (prefers-color-scheme: dark)': { ':root': createColorVariables(PALETTES.dark) },
       }),
     ),
   ],

@@ -4,14 +4,14 @@ import { useEffect } from 'react';
 
 import { UiProvider } from '../src/components/UiProvider';
 import { RootStack } from '../src/navigation/RootStack';
-import { fontAssets } from '../src/theme/fonts';
+import { FONT_ASSETS } from '../src/theme/fonts';
 
 export { ErrorBoundary } from '../src/features/errors/components/ErrorBoundary';
 
 void preventAutoHideAsync();
 
 export default function RootLayout() {
-  const [areFontsLoaded, fontError] = useFonts(fontAssets);
+  const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
   // If the fonts fail to load, the system font takes their place.
   const isReady = areFontsLoaded || fontError !== null;
 

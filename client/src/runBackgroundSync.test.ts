@@ -3,10 +3,10 @@ import { buildNotification, TEST_SESSION } from '../tests/support/fixtures';
 import { runBackgroundSync } from './runBackgroundSync';
 import { SESSION_KEY } from './store/sessionStorage';
 
-const notification = buildNotification();
+const NOTIFICATION = buildNotification();
 
 async function createSignedInPorts(device) {
-  const { backend, ports } = createTestPorts({ device, routes: { 'GET /notifications': [notification] } });
+  const { backend, ports } = createTestPorts({ device, routes: { 'GET /notifications': [NOTIFICATION] } });
   await ports.secureStorage.setItem(SESSION_KEY, JSON.stringify(TEST_SESSION));
   return { backend, ports };
 }
@@ -25,10 +25,10 @@ test('raises a stored notification locally and acknowledges it', async () => {
   await runBackgroundSync(ports);
 
   expect(ports.notifications.delivered).toMatchObject([
-    { title: 'Your cell was taken', cellId: notification.cellId },
+    { title: 'Your cell was taken', cellId: NOTIFICATION.cellId },
   ]);
   expect(backend.listRequests('DELETE /notifications')).toMatchObject([
-    { query: { throughId: notification.id } },
+    { query: { throughId: NOTIFICATION.id } },
   ]);
 });
 

@@ -10,7 +10,7 @@ export interface BackgroundContext {
   userId: string;
 }
 
-const backgroundJobs: ((context: BackgroundContext) => Promise<void>)[] = [
+const BACKGROUND_JOBS: ((context: BackgroundContext) => Promise<void>)[] = [
   raiseNotifications,
   syncHealthStoreInBackground,
 ];
@@ -22,7 +22,7 @@ export async function runBackgroundSync(ports: Ports): Promise<void> {
 
   const api = createApiClient({ transport: ports.transport, token: session.token });
   const results = await Promise.allSettled(
-    backgroundJobs.map((runJob) => runJob({ api, ports, userId: session.userId })),
+    BACKGROUND_JOBS.map((runJob) => runJob({ api, ports, userId: session.userId })),
   );
   const failure = results.find((result) => result.status === 'rejected');
   if (failure) throw failure.reason;

@@ -33,14 +33,14 @@ test('code entry', async ({ openApp, server }) => {
   await captureScreen(page, 'auth/code-locked');
 });
 
-test('launch without a cached profile', async ({ openApp, rider }) => {
-  const page = await openApp(rider, '/', { isAirplaneMode: true });
+test('launch without a cached profile', async ({ openApp, user }) => {
+  const page = await openApp(user, '/', { isAirplaneMode: true });
   await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
   await captureScreen(page, 'auth/launch-offline');
 });
 
-test('onboarding', async ({ openApp, server, createRider }) => {
-  await createRider({ displayName: 'Cobbles' });
+test('onboarding', async ({ openApp, server, createUser }) => {
+  await createUser({ displayName: 'Cobbles' });
   const page = await openApp({ session: await server.createSession(createEmail()) });
   const continueButton = page.getByRole('button', { name: 'Continue' });
   await expect(continueButton).toBeVisible();

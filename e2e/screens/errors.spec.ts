@@ -7,15 +7,15 @@ import { expect, test } from '../support/test';
 
 test.use({ isSeeded: false });
 
-test('unknown link', async ({ openApp, rider }) => {
-  const page = await openApp(rider, '/no/such/screen');
+test('unknown link', async ({ openApp, user }) => {
+  const page = await openApp(user, '/no/such/screen');
 
   await expect(page.getByText('Off the map')).toBeVisible();
   await captureScreen(page, 'errors/not-found');
 });
 
-test('render error', async ({ openApp, rider }) => {
-  const page = await openApp(rider, '/credits');
+test('render error', async ({ openApp, user }) => {
+  const page = await openApp(user, '/credits');
   await page.route('**/me/weeks*', (route) => route.fulfill({ json: { items: [null] } }));
   await page.goto('/profile');
 
@@ -27,18 +27,18 @@ test('render error', async ({ openApp, rider }) => {
   await expect(page.getByText('No rides yet')).toBeVisible();
 });
 
-test('failed refresh above cached content', async ({ openApp, rider }) => {
-  const pack = await createPack(rider);
-  await rider.uploadRide(SHORT_ROUTE);
+test('failed refresh above cached content', async ({ openApp, user }) => {
+  const pack = await createPack(user);
+  await user.uploadRide(SHORT_ROUTE);
 
   for (const [name, url, apiPath, cachedText] of [
     ['leaderboards', '/leaderboards', '/leaderboards', 'Top of the board'],
     ['packs', '/packs', '/packs', pack.name],
-    ['pack', `/pack/${pack.id}`, `/packs/${pack.id}/members`, rider.displayName],
+    ['pack', `/pack/${pack.id}`, `/packs/${pack.id}/members`, user.displayName],
     ['profile', '/profile', '/me', 'Max cluster'],
     ['rides', '/rides', '/rides', 'Test ride'],
   ]) {
-    const page = await openApp(rider, url);
+    const page = await openApp(user, url);
     await expect(page.getByText(cachedText)).toBeVisible();
     await stubApiResponse(page, apiPath, 'failure');
     await page.reload();

@@ -16,8 +16,8 @@ const FILES = [
   buildRideFile('Thursday copy.gpx', 8),
 ];
 
-test('file import', async ({ openApp, rider }) => {
-  const page = await openApp(rider, '/sources/import');
+test('file import', async ({ openApp, user }) => {
+  const page = await openApp(user, '/sources/import');
   await page.getByText('Add rides from files').waitFor();
   await captureScreen(page, 'sources/import-empty');
 
@@ -33,8 +33,8 @@ test('file import', async ({ openApp, rider }) => {
   await captureScreen(page, 'sources/import-progress');
 });
 
-test('export guide and offline', async ({ openApp, rider }) => {
-  const page = await openApp(rider, '/sources/import');
+test('export guide and offline', async ({ openApp, user }) => {
+  const page = await openApp(user, '/sources/import');
   await page.getByText('Add rides from files').waitFor();
   await setDevice(page, { isAirplaneMode: true });
   await captureScreen(page, 'sources/import-offline');
@@ -44,13 +44,13 @@ test('export guide and offline', async ({ openApp, rider }) => {
   await captureScreen(page, 'sources/import-export-guide');
 });
 
-test('archives', async ({ openApp, rider }) => {
-  const page = await openApp(rider, '/sources/import');
+test('archives', async ({ openApp, user }) => {
+  const page = await openApp(user, '/sources/import');
   await chooseFiles(page, [buildArchiveFile()]);
   await page.getByRole('button', { name: 'Show my explored map' }).waitFor();
   await captureScreen(page, 'sources/archive-result');
 
-  const [archive] = await rider.api.get('/archive-imports');
+  const [archive] = await user.api.get('/archive-imports');
   const resultCounts: ArchiveImport['resultCounts'] = [
     { result: 'imported', count: 1104 },
     { result: 'not_cycling', count: 212 },
@@ -65,8 +65,8 @@ test('archives', async ({ openApp, rider }) => {
   await captureScreen(page, 'sources/archive-progress');
 });
 
-test('skipped activities', async ({ openApp, rider }) => {
-  const page = await openApp(rider, '/credits');
+test('skipped activities', async ({ openApp, user }) => {
+  const page = await openApp(user, '/credits');
 await captureQueryStates(page, 'sources/skipped', '/sources/skipped', '/skipped-activities');
 
   await stubApiResponse(page, '/skipped-activities', { items: [] });

@@ -7,11 +7,11 @@ const BANNER_DURATION_MS = 8000;
 
 test.use({ isSeeded: false });
 
-test('the banner for a taken cell', async ({ createRider, openApp, rider }) => {
-  const rival = await createRider({ displayName: 'Wilhelmine von Weißensee', color: '#2563eb' });
-  await rider.uploadRide(SHORT_ROUTE);
+test('the banner for a taken cell', async ({ createUser, openApp, user }) => {
+  const rival = await createUser({ displayName: 'Wilhelmine von Weißensee', color: '#2563eb' });
+  await user.uploadRide(SHORT_ROUTE);
   await rival.uploadRide(SHORT_ROUTE);
-  const page = await openApp(rider);
+  const page = await openApp(user);
   await waitForMap(page);
   // Four captures take longer than the banner stays.
   await page.evaluate((durationMs) => {

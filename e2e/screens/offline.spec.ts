@@ -4,8 +4,8 @@ import { expect, test } from '../support/test';
 
 test.use({ isSeeded: false });
 
-test('a queued edit and its refusal', async ({ openApp, rider }) => {
-  const page = await openApp(rider, '/profile');
+test('a queued edit and its refusal', async ({ openApp, user }) => {
+  const page = await openApp(user, '/profile');
   await expect(page.getByText('Your first ride starts this chart.')).toBeVisible();
   await setDevice(page, { isAirplaneMode: true });
   await page.getByRole('switch', { name: 'When a square is taken' }).click();

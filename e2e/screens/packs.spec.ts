@@ -7,8 +7,8 @@ import { expect, test } from '../support/test';
 
 const LONGEST_PACK_NAME = 'Radsportgemeinschaft Wilmersdorf';
 
-test("the demo rider's pack", async ({ openApp, demoRider }) => {
-  const page = await openApp(demoRider, '/packs');
+test("the demo rider's pack", async ({ openApp, demoUser }) => {
+  const page = await openApp(demoUser, '/packs');
   await expect(page.getByText('Canal Crew')).toBeVisible();
   await captureScreen(page, 'packs/list');
 
@@ -31,8 +31,8 @@ test("the demo rider's pack", async ({ openApp, demoRider }) => {
 test.describe('a new rider', () => {
   test.use({ isSeeded: false });
 
-  test('creating a pack, online and offline', async ({ openApp, rider }) => {
-    const page = await openApp(rider, '/packs');
+  test('creating a pack, online and offline', async ({ openApp, user }) => {
+    const page = await openApp(user, '/packs');
     await expect(page.getByText('Better in a pack')).toBeVisible();
     await captureScreen(page, 'packs/list-empty');
 
@@ -47,9 +47,9 @@ test.describe('a new rider', () => {
     await captureScreen(page, 'packs/list-pending');
   });
 
-  test('joining a pack', async ({ openApp, rider, createRider }) => {
-    const pack = await createPack(rider, [], LONGEST_PACK_NAME);
-    const page = await openApp(await createRider({ visibility: 'packs' }), '/join-pack');
+  test('joining a pack', async ({ openApp, user, createUser }) => {
+    const pack = await createPack(user, [], LONGEST_PACK_NAME);
+    const page = await openApp(await createUser({ visibility: 'packs' }), '/join-pack');
     await page.getByLabel('Invite code').fill('AAAA AAAA');
     await clickButton(page, 'Continue');
     await expect(page.getByText('No pack has that code')).toBeVisible();
@@ -64,10 +64,10 @@ test.describe('a new rider', () => {
     await captureScreen(page, 'packs/invite-invalid');
   });
 
-  test('managing a pack with the longest names', async ({ openApp, rider, createRider }) => {
-    const member = await createRider({ displayName: 'Wilhelmina Wolkenbrecher', color: '#f97316' });
-    const pack = await createPack(rider, [member], LONGEST_PACK_NAME);
-    const page = await openApp(rider, `/pack/${pack.id}`);
+  test('managing a pack with the longest names', async ({ openApp, user, createUser }) => {
+    const member = await createUser({ displayName: 'Wilhelmina Wolkenbrecher', color: '#f97316' });
+    const pack = await createPack(user, [member], LONGEST_PACK_NAME);
+    const page = await openApp(user, `/pack/${pack.id}`);
     await expect(page.getByText(member.displayName)).toBeVisible();
     await captureScreen(page, 'packs/detail-long-names');
 
@@ -83,10 +83,10 @@ test.describe('a new rider', () => {
     await captureScreen(page, 'packs/detail-offline');
   });
 
-  test('packs loading, failing and missing', async ({ openApp, rider }) => {
-    await captureQueryStates(await openApp(rider, '/credits'), 'packs/list', '/packs', '/packs');
+  test('packs loading, failing and missing', async ({ openApp, user }) => {
+    await captureQueryStates(await openApp(user, '/credits'), 'packs/list', '/packs', '/packs');
 
-    const page = await openApp(rider, '/pack/1');
+    const page = await openApp(user, '/pack/1');
     await expect(page.getByText('This pack is gone')).toBeVisible();
     await captureScreen(page, 'packs/detail-missing');
   });

@@ -9,8 +9,8 @@ import { expect, test } from '../support/test';
 const STATISTICS_URL = /\/me\/(weeks|explorer)/;
 
 
-test('profile', async ({ openApp, demoRider }) => {
-  const page = await openApp(demoRider, '/profile', { isNotificationsDenied: true });
+test('profile', async ({ openApp, demoUser }) => {
+  const page = await openApp(demoUser, '/profile', { isNotificationsDenied: true });
   await expect(page.getByRole('button', { name: 'This week' })).toBeVisible();
   await captureScreen(page, 'profile/filled');
 
@@ -27,9 +27,9 @@ test('profile', async ({ openApp, demoRider }) => {
 test.describe('a new rider', () => {
   test.use({ isSeeded: false });
 
-  test('profile without rides, online and offline', async ({ openApp, createRider }) => {
-    const rider = await createRider({ displayName: 'Wilhelmina Wolkenbrecher', color: '#7c3aed' });
-    const page = await openApp(rider, '/profile');
+  test('profile without rides, online and offline', async ({ openApp, createUser }) => {
+    const user = await createUser({ displayName: 'Wilhelmina Wolkenbrecher', color: '#7c3aed' });
+    const page = await openApp(user, '/profile');
     await expect(page.getByRole('button', { name: 'Add rides' })).toBeVisible();
     await captureScreen(page, 'profile/empty');
 
@@ -42,8 +42,8 @@ test.describe('a new rider', () => {
     await captureScreen(page, 'profile/offline');
   });
 
-  test('profile loading and failing', async ({ openApp, rider }) => {
-    const page = await openApp(rider, '/credits');
+  test('profile loading and failing', async ({ openApp, user }) => {
+    const page = await openApp(user, '/credits');
     await page.route(STATISTICS_URL, () => undefined);
     await page.goto('/profile');
     await expect(page.getByRole('heading', { name: 'Level 1' })).toBeVisible();
@@ -55,8 +55,8 @@ test.describe('a new rider', () => {
     await captureScreen(page, 'profile/error');
   });
 
-  test('edit profile', async ({ openApp, rider }) => {
-    const page = await openApp(rider, '/profile');
+  test('edit profile', async ({ openApp, user }) => {
+    const page = await openApp(user, '/profile');
     await clickButton(page, 'Edit profile');
     await page.getByLabel('Display name').fill('Wilhelmina Wolkenbrecher');
     await captureScreen(page, 'profile/edit');
@@ -65,8 +65,8 @@ test.describe('a new rider', () => {
     await captureScreen(page, 'profile/edit-discard');
   });
 
-  test('home city', async ({ openApp, rider }) => {
-    const page = await openApp(rider, '/home-city');
+  test('home city', async ({ openApp, user }) => {
+    const page = await openApp(user, '/home-city');
     await page.getByLabel('New home city').fill('Xyzzy');
     await expect(page.getByText('No city starts with')).toBeVisible();
     await captureScreen(page, 'profile/home-city-empty');
@@ -79,19 +79,19 @@ test.describe('a new rider', () => {
   });
 
   for (const name of ['how-it-works', 'credits']) {
-    test(name, async ({ openApp, rider }) => {
-      const page = await openApp(rider, `/${name}`);
+    test(name, async ({ openApp, user }) => {
+      const page = await openApp(user, `/${name}`);
       await expect(page.getByRole('button', { name: 'Close' })).toBeVisible();
       await captureScreen(page, `profile/${name}`);
     });
   }
 
-  test('weekly recap', async ({ openApp, rider, server }) => {
+  test('weekly recap', async ({ openApp, user, server }) => {
     for (const lastCellId of ['33U-399-5819', '33U-403-5819']) {
-      await rider.uploadRide(['33U-380-5819', lastCellId]);
+      await user.uploadRide(['33U-380-5819', lastCellId]);
       await server.setClock(addDays(await server.getClock(), 7));
     }
-    const page = await openApp(rider, '/profile');
+    const page = await openApp(user, '/profile');
     await expect(page.getByRole('dialog')).toBeVisible();
     await captureScreen(page, 'profile/recap');
   });

@@ -8,8 +8,8 @@ import { createPack } from '../support/packs';
 import { buildLoopRoute } from '../support/routes';
 import { expect, test } from '../support/test';
 
-test("the demo rider's rides", async ({ openApp, demoRider }) => {
-  const page = await openApp(demoRider, '/rides');
+test("the demo rider's rides", async ({ openApp, demoUser }) => {
+  const page = await openApp(demoUser, '/rides');
   await expect(page.getByRole('heading', { name: 'This week' })).toBeVisible();
   await captureScreen(page, 'rides/list');
 
@@ -31,11 +31,11 @@ test("the demo rider's rides", async ({ openApp, demoRider }) => {
 test.describe('a new rider', () => {
   test.use({ isSeeded: false });
 
-  test('the first ride, from its result to the list', async ({ openApp, rider }) => {
-    await createPack(rider);
-    await createPack(rider, [], 'Radsportgemeinschaft Wilmersdorf');
-    await rider.uploadRide(buildLoopRoute(4), { isUnseen: true });
-    const page = await openApp(rider);
+  test('the first ride, from its result to the list', async ({ openApp, user }) => {
+    await createPack(user);
+    await createPack(user, [], 'Radsportgemeinschaft Wilmersdorf');
+    await user.uploadRide(buildLoopRoute(4), { isUnseen: true });
+    const page = await openApp(user);
     await expect(page.getByText('25 squares taken')).toBeVisible();
     await captureScreen(page, 'rides/result');
 
@@ -51,24 +51,24 @@ test.describe('a new rider', () => {
     await captureScreen(page, 'rides/detail-offline');
   });
 
-  test('loops that claimed nothing', async ({ openApp, rider, server }) => {
+  test('loops that claimed nothing', async ({ openApp, user, server }) => {
     const title = 'All the way around the city with everyone from the Tuesday night group';
     const startedAt = subDays(await server.getClock(), 20);
     const page = await openApp(
-      rider,
-      `/rides/${await rider.uploadRide(buildLoopRoute(11), { title, startedAt })}`,
+      user,
+      `/rides/${await user.uploadRide(buildLoopRoute(11), { title, startedAt })}`,
     );
     await expect(page.getByText('Loop too big to claim')).toBeVisible();
     await captureScreen(page, 'rides/detail-late-oversized');
 
-    await rider.uploadRide(buildLoopRoute(3, 0.4), { isUnseen: true });
+    await user.uploadRide(buildLoopRoute(3, 0.4), { isUnseen: true });
     await page.goto('/rides');
     await expect(page.getByText('Almost a ring')).toBeVisible();
     await captureScreen(page, 'rides/result-open-loop');
   });
 
-  test('no rides', async ({ openApp, rider }) => {
-    const page = await openApp(rider, '/rides/1');
+  test('no rides', async ({ openApp, user }) => {
+    const page = await openApp(user, '/rides/1');
     await expect(page.getByText('This ride is gone')).toBeVisible();
     await captureScreen(page, 'rides/detail-missing');
 
@@ -80,8 +80,8 @@ test.describe('a new rider', () => {
     await captureScreen(page, 'rides/add-menu');
   });
 
-  test('rides loading and failing', async ({ openApp, rider }) => {
-    const page = await openApp(rider, '/credits');
+  test('rides loading and failing', async ({ openApp, user }) => {
+    const page = await openApp(user, '/credits');
     await captureQueryStates(page, 'rides/list', '/rides', '/rides');
     await captureQueryStates(page, 'rides/detail', '/rides/1', '/rides/1');
   });

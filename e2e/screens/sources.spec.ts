@@ -9,8 +9,8 @@ import { captureScreen } from '../support/captureScreen';
 import { clickButton } from '../support/clickButton';
 import { setDevice } from '../support/device';
 import { getSourceRow, linkHealthStore, linkPlatform } from '../support/sources';
-import { test } from '../support/test';
 import { stubApiResponse } from '../support/stubApiResponse';
+import { test } from '../support/test';
 
 test.use({ isSeeded: false });
 
@@ -18,14 +18,14 @@ async function setHealthAccess(page: Page, access: HealthAccess) {
   await page.evaluate((value) => (window.spokeland.ports.healthStore.access = value), access);
 }
 
-test('onboarding step', async ({ openApp, rider, server }) => {
-  const page = await openApp(rider, '/onboarding/sources');
+test('onboarding step', async ({ openApp, user, server }) => {
+  const page = await openApp(user, '/onboarding/sources');
   await getSourceRow(page, 'Garmin').waitFor();
   await captureScreen(page, 'sources/onboarding');
 
   await linkPlatform(page, 'Garmin');
   await linkPlatform(page, 'Strava');
-  await server.revokeLink(rider.session, 'strava');
+  await server.revokeLink(user.session, 'strava');
   await setDevice(page, { isHealthDenied: true });
   await page.reload();
   await page.getByText('Reconnect').waitFor();
@@ -39,8 +39,8 @@ test('onboarding step', async ({ openApp, rider, server }) => {
   await captureScreen(page, 'sources/reconnect-banner');
 });
 
-test('linking and unlinking', async ({ openApp, rider }) => {
-  const page = await openApp(rider, '/sources');
+test('linking and unlinking', async ({ openApp, user }) => {
+  const page = await openApp(user, '/sources');
   await getSourceRow(page, 'Apple Health').click();
   await captureScreen(page, 'sources/link-dialog');
 
@@ -55,8 +55,8 @@ test('linking and unlinking', async ({ openApp, rider }) => {
   await captureScreen(page, 'sources/unlink-dialog');
 });
 
-test('consent redirect after a cold start', async ({ openApp, rider }) => {
-  const page = await openApp(rider, '/sources');
+test('consent redirect after a cold start', async ({ openApp, user }) => {
+  const page = await openApp(user, '/sources');
   await getSourceRow(page, 'Strava').click();
   await clickButton(page, 'Connect with Strava');
   await page.getByRole('button', { name: 'Allow' }).waitFor();
@@ -70,9 +70,9 @@ test('consent redirect after a cold start', async ({ openApp, rider }) => {
   await captureScreen(page, 'sources/callback');
 });
 
-test('list states', async ({ openApp, rider, server }) => {
+test('list states', async ({ openApp, user, server }) => {
   // Airplane mode keeps the list out of the cache until the stub is in place.
-  const page = await openApp(rider, '/sources/skipped', { isAirplaneMode: true });
+  const page = await openApp(user, '/sources/skipped', { isAirplaneMode: true });
   await stubApiResponse(page, '/sources', 'pending');
   await setDevice(page, { isAirplaneMode: false });
   await captureQueryStates(page, 'sources/list', '/sources', '/sources');
@@ -90,8 +90,8 @@ test('list states', async ({ openApp, rider, server }) => {
   await captureScreen(page, 'sources/list-syncing');
 });
 
-test('health store notices', async ({ openApp, rider }) => {
-  const page = await openApp(rider, '/sources');
+test('health store notices', async ({ openApp, user }) => {
+  const page = await openApp(user, '/sources');
   await setHealthAccess(page, 'nothing_readable');
   await linkHealthStore(page);
   await captureScreen(page, 'sources/health-nothing-readable');
@@ -105,8 +105,8 @@ test('health store notices', async ({ openApp, rider }) => {
   await captureScreen(page, 'sources/health-route-consent');
 });
 
-test('offline', async ({ openApp, rider }) => {
-  const page = await openApp(rider, '/sources');
+test('offline', async ({ openApp, user }) => {
+  const page = await openApp(user, '/sources');
   await getSourceRow(page, 'Garmin').waitFor();
   await setDevice(page, { isAirplaneMode: true });
   await captureScreen(page, 'sources/list-offline');

@@ -1,25 +1,25 @@
 import { readCellColors } from '../support/map';
-import type { Rider } from '../support/riders';
 import { SHORT_ROUTE } from '../support/routes';
 import { expect, test } from '../support/test';
+import type { TestUser } from '../support/users';
 
-async function uploadRides(rider: Rider, rideCount: number) {
-  for (let index = 0; index < rideCount; index += 1) await rider.uploadRide(SHORT_ROUTE);
+async function uploadRides(user: TestUser, rideCount: number) {
+  for (let index = 0; index < rideCount; index += 1) await user.uploadRide(SHORT_ROUTE);
 }
 
 test('check 4: a rival who overtakes takes the cell on both maps, and its owner is notified', async ({
   openApp,
-  rider,
-  createRider,
+  user,
+  createUser,
   server,
 }) => {
-  const rival = await createRider({ displayName: 'Cobbles', color: '#d946ef' });
-  await uploadRides(rider, 3);
+  const rival = await createUser({ displayName: 'Cobbles', color: '#d946ef' });
+  await uploadRides(user, 3);
   await uploadRides(rival, 2);
-  const page = await openApp(rider);
+  const page = await openApp(user);
   const rivalPage = await openApp(rival);
-  await expect.poll(() => readCellColors(page, SHORT_ROUTE)).toEqual([rider.color, rider.color]);
-  await expect.poll(() => readCellColors(rivalPage, SHORT_ROUTE)).toEqual([rider.color, rider.color]);
+  await expect.poll(() => readCellColors(page, SHORT_ROUTE)).toEqual([user.color, user.color]);
+  await expect.poll(() => readCellColors(rivalPage, SHORT_ROUTE)).toEqual([user.color, user.color]);
 
   await uploadRides(rival, 2);
 
@@ -29,9 +29,9 @@ test('check 4: a rival who overtakes takes the cell on both maps, and its owner 
   expect(await server.listSentNotifications()).toHaveLength(1);
 });
 
-test("an open leaderboard shows another rider's new ride", async ({ openApp, rider, createRider }) => {
-  const rival = await createRider({ displayName: 'Cobbles' });
-  const page = await openApp(rider, '/leaderboards');
+test("an open leaderboard shows another rider's new ride", async ({ openApp, user, createUser }) => {
+  const rival = await createUser({ displayName: 'Cobbles' });
+  const page = await openApp(user, '/leaderboards');
   await expect(page.getByText('No riders here yet this week.')).toBeVisible();
 
   await rival.uploadRide(SHORT_ROUTE);

@@ -20,20 +20,20 @@ test('the dev menu shows the last mailed code', async ({ openApp, server }) => {
   await expect(page.getByText(String(lastCode?.code))).toBeVisible();
 });
 
-test('the dev menu queues a ride on a linked source and syncs it', async ({ openApp, rider }) => {
+test('the dev menu queues a ride on a linked source and syncs it', async ({ openApp, user }) => {
   const path = { source: 'garmin' } as const;
-  const { url } = await rider.api.post('/sources/{source}/authorization', { path });
+  const { url } = await user.api.post('/sources/{source}/authorization', { path });
   const state = new URL(url).searchParams.get('state') ?? '';
-  await rider.api.put('/sources/{source}/link', { path, body: { code: 'code', state } });
-  const page = await openApp(rider, '/profile', WITH_DEV_MENU);
+  await user.api.put('/sources/{source}/link', { path, body: { code: 'code', state } });
+  const page = await openApp(user, '/profile', WITH_DEV_MENU);
 
   await pressMenuRow(page, 'Queue a ride over 5 squares');
 
-  await expect.poll(async () => (await rider.api.get('/me')).stats.distinctCells).toBe(5);
+  await expect.poll(async () => (await user.api.get('/me')).stats.distinctCells).toBe(5);
 });
 
-test('the dev menu moves the clock into the next week', async ({ openApp, rider }) => {
-  const page = await openApp(rider, '/', WITH_DEV_MENU);
+test('the dev menu moves the clock into the next week', async ({ openApp, user }) => {
+  const page = await openApp(user, '/', WITH_DEV_MENU);
 
   await pressMenuRow(page, "Move past Monday's reset");
 

@@ -1,7 +1,7 @@
 import { PNG } from 'pngjs';
 
-import { mixColors, parseHexColor } from '../../client/src/theme/contrast';
 import { BASEMAP_COLORS } from '../../client/src/theme/basemapColors';
+import { mixColors, parseHexColor } from '../../client/src/theme/contrast';
 import { clickButton } from '../support/clickButton';
 import { expect, test } from '../support/test';
 
@@ -20,11 +20,11 @@ function measurePixelShare({ data, width, height }: PNG, isMatch: (channels: Buf
 
 test('check 10: Save with the dark style stores a square, dark image of the territory', async ({
   openApp,
-  createRider,
+  createUser,
 }) => {
-  const rider = await createRider({ color: '#d946ef' });
-  await rider.uploadRide(['33U-390-5820', '33U-392-5820']);
-  const page = await openApp(rider);
+  const user = await createUser({ color: '#d946ef' });
+  await user.uploadRide(['33U-390-5820', '33U-392-5820']);
+  const page = await openApp(user);
   await clickButton(page, 'Share your map');
 
   await page.getByRole('radio', { name: 'Dark' }).click();
@@ -33,7 +33,7 @@ test('check 10: Save with the dark style stores a square, dark image of the terr
   await expect(page.getByText('Saved to your photos')).toBeVisible();
   const [uri] = await page.evaluate(() => window.spokeland.ports.photoLibrary.savedImageUris);
   const image = PNG.sync.read(Buffer.from(uri.split(',')[1], 'base64'));
-  const expectedFill = parseHexColor(mixColors(BASEMAP_COLORS.dark.land, rider.color, TERRITORY_OPACITY));
+  const expectedFill = parseHexColor(mixColors(BASEMAP_COLORS.dark.land, user.color, TERRITORY_OPACITY));
   const isDark = (channels: Buffer) => channels.every((channel) => channel < MAX_DARK_CHANNEL);
   const isTerritory = (channels: Buffer) =>
     channels.every((channel, index) => Math.abs(channel - expectedFill[index]) < CHANNEL_TOLERANCE);

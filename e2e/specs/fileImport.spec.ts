@@ -2,8 +2,8 @@ import { clickButton } from '../support/clickButton';
 import { buildArchiveFile, buildRideFile, chooseFiles, UNREADABLE_FILE } from '../support/sources';
 import { expect, test } from '../support/test';
 
-test('a bad file gets its reason and does not affect the others', async ({ openApp, rider }) => {
-  const page = await openApp(rider, '/sources/import');
+test('a bad file gets its reason and does not affect the others', async ({ openApp, user }) => {
+  const page = await openApp(user, '/sources/import');
 
   await chooseFiles(page, [
     buildRideFile('tuesday.gpx', 6),
@@ -13,21 +13,21 @@ test('a bad file gets its reason and does not affect the others', async ({ openA
 
   await expect(page.getByRole('heading', { name: '2 rides imported' })).toBeVisible();
   await expect(page.getByText(/^Unreadable file/)).toBeVisible();
-  expect((await rider.api.get('/rides')).items).toHaveLength(2);
+  expect((await user.api.get('/rides')).items).toHaveLength(2);
 });
 
-test('an imported file leads to its ride', async ({ openApp, rider }) => {
-  const page = await openApp(rider, '/sources/import');
+test('an imported file leads to its ride', async ({ openApp, user }) => {
+  const page = await openApp(user, '/sources/import');
   await chooseFiles(page, [buildRideFile('tuesday.gpx', 6)]);
 
   await clickButton(page, 'tuesday.gpx');
 
-  const [ride] = (await rider.api.get('/rides')).items;
+  const [ride] = (await user.api.get('/rides')).items;
   await expect(page).toHaveURL(`/rides/${ride.id}`);
 });
 
-test('a retry after a lost response imports the ride once', async ({ openApp, rider }) => {
-  const page = await openApp(rider, '/sources/import');
+test('a retry after a lost response imports the ride once', async ({ openApp, user }) => {
+  const page = await openApp(user, '/sources/import');
   await page.route(
     '**/rides/upload',
     async (route) => {
@@ -41,11 +41,11 @@ test('a retry after a lost response imports the ride once', async ({ openApp, ri
   await clickButton(page, 'Retry 1 upload');
 
   await expect(page.getByText(/^Already imported/)).toBeVisible();
-  expect((await rider.api.get('/rides')).items).toHaveLength(1);
+  expect((await user.api.get('/rides')).items).toHaveLength(1);
 });
 
-test('an archive shows its result by reason, also after a restart', async ({ openApp, rider }) => {
-  const page = await openApp(rider, '/sources/import');
+test('an archive shows its result by reason, also after a restart', async ({ openApp, user }) => {
+  const page = await openApp(user, '/sources/import');
 
   await chooseFiles(page, [buildArchiveFile()]);
   await page.getByRole('heading', { name: 'Archives' }).waitFor();

@@ -1,31 +1,31 @@
 import { clickButton } from '../support/clickButton';
 import { setDevice } from '../support/device';
 import { readCellColors } from '../support/map';
-import type { Rider } from '../support/riders';
 import { SHORT_ROUTE } from '../support/routes';
 import { expect, test } from '../support/test';
+import type { TestUser } from '../support/users';
 
 const OFFLINE_BAR = 'Offline, showing last sync';
 
-async function listPackNames(rider: Rider) {
-  return (await rider.api.get('/packs')).map((pack) => pack.name);
+async function listPackNames(user: TestUser) {
+  return (await user.api.get('/packs')).map((pack) => pack.name);
 }
 
-test('check 11: airplane mode shows the cached cells and the offline bar', async ({ openApp, rider }) => {
-  await rider.uploadRide(SHORT_ROUTE);
-  const page = await openApp(rider);
-  await expect.poll(() => readCellColors(page, SHORT_ROUTE)).toEqual([rider.color, rider.color]);
+test('check 11: airplane mode shows the cached cells and the offline bar', async ({ openApp, user }) => {
+  await user.uploadRide(SHORT_ROUTE);
+  const page = await openApp(user);
+  await expect.poll(() => readCellColors(page, SHORT_ROUTE)).toEqual([user.color, user.color]);
 
   await setDevice(page, { isAirplaneMode: true });
   await page.reload();
 
   await expect(page.getByText(OFFLINE_BAR)).toBeVisible();
-  await expect.poll(() => readCellColors(page, SHORT_ROUTE)).toEqual([rider.color, rider.color]);
+  await expect.poll(() => readCellColors(page, SHORT_ROUTE)).toEqual([user.color, user.color]);
 });
 
-test('check 11: a pack rename is queued, and applies once back online', async ({ openApp, rider }) => {
-  const pack = await rider.api.post('/packs', { body: { name: 'Night Owls', color: '#7c3aed' } });
-  const page = await openApp(rider, `/pack/${pack.id}`);
+test('check 11: a pack rename is queued, and applies once back online', async ({ openApp, user }) => {
+  const pack = await user.api.post('/packs', { body: { name: 'Night Owls', color: '#7c3aed' } });
+  const page = await openApp(user, `/pack/${pack.id}`);
   await clickButton(page, 'Pack options');
   await setDevice(page, { isAirplaneMode: true });
 
@@ -35,19 +35,19 @@ test('check 11: a pack rename is queued, and applies once back online', async ({
   await expect(page.getByText('Waiting to sync').filter({ visible: true })).toBeVisible();
   await page.reload();
   await expect(page.getByRole('heading', { name: 'Early Birds' })).toBeVisible();
-  expect(await listPackNames(rider)).toEqual(['Night Owls']);
+  expect(await listPackNames(user)).toEqual(['Night Owls']);
 
   await setDevice(page, { isAirplaneMode: false });
 
-  await expect.poll(() => listPackNames(rider)).toEqual(['Early Birds']);
+  await expect.poll(() => listPackNames(user)).toEqual(['Early Birds']);
   await expect(page.getByText('Waiting to sync')).toHaveCount(0);
 });
 
 test('a pack is created once when the response is lost after the server applied it', async ({
   openApp,
-  rider,
+  user,
 }) => {
-  const page = await openApp(rider, '/create-pack');
+  const page = await openApp(user, '/create-pack');
   let attemptCount = 0;
   await page.route('**/packs', async (route) => {
     if (route.request().method() !== 'POST') return route.continue();
@@ -60,7 +60,7 @@ test('a pack is created once when the response is lost after the server applied 
   await clickButton(page, 'Create pack');
 
   await expect.poll(() => attemptCount).toBe(2);
-  expect(await listPackNames(rider)).toEqual(['Night Owls']);
+  expect(await listPackNames(user)).toEqual(['Night Owls']);
   await expect(page.getByText('Waiting to sync')).toHaveCount(0);
   await expect(page.getByText('Night Owls')).toHaveCount(1);
 });

@@ -11,8 +11,8 @@ async function confirmPackAction(page: Page, actionName: string, dialogTitle: st
   await clickButton(page.getByLabel(dialogTitle), actionName);
 }
 
-test('a created pack opens, and Back leads to the list', async ({ openApp, rider }) => {
-  const page = await openApp(rider, '/packs');
+test('a created pack opens, and Back leads to the list', async ({ openApp, user }) => {
+  const page = await openApp(user, '/packs');
   await clickButton(page, 'Create a pack');
   await page.getByLabel('Pack name').fill('Canal Crew');
 
@@ -25,13 +25,13 @@ test('a created pack opens, and Back leads to the list', async ({ openApp, rider
 
 test("a rider who types the code appears on the owner's open member list", async ({
   openApp,
-  rider,
-  createRider,
+  user,
+  createUser,
 }) => {
-  const owner = await createRider();
+  const owner = await createUser();
   const pack = await createPack(owner);
   const ownerPage = await openApp(owner, `/pack/${pack.id}`);
-  const page = await openApp(rider, '/packs');
+  const page = await openApp(user, '/packs');
   await clickButton(page, 'Join with a code');
   await page.getByLabel('Invite code').fill(pack.inviteCode.toLowerCase());
   await clickButton(page, 'Continue');
@@ -39,11 +39,11 @@ test("a rider who types the code appears on the owner's open member list", async
   await clickButton(page, 'Join pack');
 
   await expect(page.getByRole('heading', { name: pack.name, exact: true })).toBeVisible();
-  await expect(ownerPage.getByText(rider.displayName)).toBeVisible();
+  await expect(ownerPage.getByText(user.displayName)).toBeVisible();
 });
 
-test('an invite link survives sign-in and onboarding', async ({ openApp, rider, server }) => {
-  const pack = await createPack(rider);
+test('an invite link survives sign-in and onboarding', async ({ openApp, user, server }) => {
+  const pack = await createPack(user);
   const page = await openApp(null, `/join/${pack.inviteCode}`);
 
   await signUp(page, server, 'Newcomer');
@@ -55,14 +55,14 @@ test('an invite link survives sign-in and onboarding', async ({ openApp, rider, 
 
 test("a removed member's open pack screen says that the pack is gone", async ({
   openApp,
-  rider,
-  createRider,
+  user,
+  createUser,
 }) => {
-  const member = await createRider();
-  const pack = await createPack(rider, [member]);
+  const member = await createUser();
+  const pack = await createPack(user, [member]);
   const memberPage = await openApp(member, `/pack/${pack.id}`);
   await expect(memberPage.getByRole('heading', { name: pack.name })).toBeVisible();
-  const page = await openApp(rider, `/pack/${pack.id}`);
+  const page = await openApp(user, `/pack/${pack.id}`);
 
   await clickButton(page, `Remove ${member.displayName}`);
   await clickButton(page, 'Remove member');
@@ -70,10 +70,10 @@ test("a removed member's open pack screen says that the pack is gone", async ({
   await expect(memberPage.getByText('This pack is gone')).toBeVisible();
 });
 
-test('the pack passes to the member when its owner leaves', async ({ openApp, rider, createRider }) => {
-  const member = await createRider();
-  const pack = await createPack(rider, [member]);
-  const page = await openApp(rider, `/pack/${pack.id}`);
+test('the pack passes to the member when its owner leaves', async ({ openApp, user, createUser }) => {
+  const member = await createUser();
+  const pack = await createPack(user, [member]);
+  const page = await openApp(user, `/pack/${pack.id}`);
 
   await confirmPackAction(page, 'Leave pack', 'Leave Canal Crew?');
 
@@ -81,10 +81,10 @@ test('the pack passes to the member when its owner leaves', async ({ openApp, ri
   await expect.poll(() => member.api.get('/packs')).toMatchObject([{ ownerId: member.id }]);
 });
 
-test('deleting a pack removes it for its members', async ({ openApp, rider, createRider }) => {
-  const member = await createRider();
-  const pack = await createPack(rider, [member]);
-  const page = await openApp(rider, `/pack/${pack.id}`);
+test('deleting a pack removes it for its members', async ({ openApp, user, createUser }) => {
+  const member = await createUser();
+  const pack = await createPack(user, [member]);
+  const page = await openApp(user, `/pack/${pack.id}`);
 
   await confirmPackAction(page, 'Delete pack', 'Delete Canal Crew?');
 

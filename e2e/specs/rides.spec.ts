@@ -8,12 +8,12 @@ import { expect, test } from '../support/test';
 
 test('check 6: a 4 km² loop that ends 150 m from its start claims its inside and counts a ring', async ({
   openApp,
-  rider,
+  user,
 }) => {
-  const page = await openApp(rider, '/profile');
+  const page = await openApp(user, '/profile');
   await expect(page.getByRole('group', { name: '0 rings' })).toBeVisible();
 
-  const rideId = await rider.uploadRide(buildLoopRoute(2, 0.15));
+  const rideId = await user.uploadRide(buildLoopRoute(2, 0.15));
 
   await expect(page.getByRole('group', { name: '1 ring' })).toBeVisible();
   await page.goto(`/rides/${rideId}`);
@@ -24,11 +24,11 @@ test('check 6: a 4 km² loop that ends 150 m from its start claims its inside an
 
 test('check 8: the first assignment asks for the disclosure, then paints the pack map', async ({
   openApp,
-  rider,
-  createRider,
+  user,
+  createUser,
 }) => {
-  const pack = await createPack(await createRider(), [rider]);
-  const page = await openApp(rider, `/rides/${await rider.uploadRide(SHORT_ROUTE)}`);
+  const pack = await createPack(await createUser(), [user]);
+  const page = await openApp(user, `/rides/${await user.uploadRide(SHORT_ROUTE)}`);
 
   await clickButton(page, 'Add to a pack');
   await page.getByRole('radio', { name: pack.name }).click();
@@ -42,10 +42,10 @@ test('check 8: the first assignment asks for the disclosure, then paints the pac
   await expect.poll(() => listPaintedCellIds(page, pack.color)).toEqual(SHORT_ROUTE);
 });
 
-test('hiding a ride takes its squares off the map', async ({ openApp, rider }) => {
-  await rider.uploadRide(SHORT_ROUTE, { title: 'Commute' });
-  const page = await openApp(rider);
-  await expect.poll(() => readCellColors(page, SHORT_ROUTE)).toEqual([rider.color, rider.color]);
+test('hiding a ride takes its squares off the map', async ({ openApp, user }) => {
+  await user.uploadRide(SHORT_ROUTE, { title: 'Commute' });
+  const page = await openApp(user);
+  await expect.poll(() => readCellColors(page, SHORT_ROUTE)).toEqual([user.color, user.color]);
   await clickButton(page, 'My rides');
   await clickButton(page, 'Commute');
 
@@ -56,9 +56,9 @@ test('hiding a ride takes its squares off the map', async ({ openApp, rider }) =
   await expect.poll(() => readCellColors(page, SHORT_ROUTE)).toEqual([undefined, undefined]);
 });
 
-test('a deleted ride leaves the list', async ({ openApp, rider }) => {
-  await rider.uploadRide(SHORT_ROUTE, { title: 'Commute' });
-  const page = await openApp(rider, '/rides');
+test('a deleted ride leaves the list', async ({ openApp, user }) => {
+  await user.uploadRide(SHORT_ROUTE, { title: 'Commute' });
+  const page = await openApp(user, '/rides');
   await clickButton(page, 'Commute');
   await clickButton(page, 'Ride options');
   await clickButton(page, 'Delete ride');
@@ -68,24 +68,24 @@ test('a deleted ride leaves the list', async ({ openApp, rider }) => {
   await expect(page.getByRole('heading', { name: 'No rides yet' })).toBeVisible();
 });
 
-test("the ride result's pack picker assigns the ride", async ({ openApp, rider }) => {
-  const pack = await createPack(rider);
-  const page = await openApp(rider, '/rides');
-  await rider.uploadRide(SHORT_ROUTE, { title: 'Commute', isUnseen: true });
+test("the ride result's pack picker assigns the ride", async ({ openApp, user }) => {
+  const pack = await createPack(user);
+  const page = await openApp(user, '/rides');
+  await user.uploadRide(SHORT_ROUTE, { title: 'Commute', isUnseen: true });
 
   await page.getByRole('radio', { name: pack.name }).click();
   await clickButton(page, 'Add to pack map');
   await clickButton(page, 'Done');
 
-  await expect.poll(async () => (await rider.api.get('/rides')).items[0].packId).toBe(pack.id);
+  await expect.poll(async () => (await user.api.get('/rides')).items[0].packId).toBe(pack.id);
 });
 
-test("a past week's ride opens the explored map on its squares", async ({ openApp, rider, server }) => {
-  const page = await openApp(rider);
+test("a past week's ride opens the explored map on its squares", async ({ openApp, user, server }) => {
+  const page = await openApp(user);
 
-  await rider.uploadRide(SHORT_ROUTE, { startedAt: subDays(await server.getClock(), 30), isUnseen: true });
+  await user.uploadRide(SHORT_ROUTE, { startedAt: subDays(await server.getClock(), 30), isUnseen: true });
 
   await clickButton(page, 'Done');
   await expect(page.getByRole('radio', { name: 'My explored' })).toBeChecked();
-  await expect.poll(() => listPaintedCellIds(page, rider.color)).toEqual(SHORT_ROUTE);
+  await expect.poll(() => listPaintedCellIds(page, user.color)).toEqual(SHORT_ROUTE);
 });

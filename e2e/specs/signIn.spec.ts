@@ -29,10 +29,10 @@ test('a new rider signs in and completes onboarding', async ({ openApp, server }
 test('a returning rider lands on the Map, whatever the letter case of the address', async ({
   openApp,
   server,
-  rider,
+  user,
 }) => {
   const page = await openApp(null);
-  await enterCode(page, await requestCode(page, server, rider.email.toUpperCase()));
+  await enterCode(page, await requestCode(page, server, user.email.toUpperCase()));
 
   await expect(page.getByRole('tab', { name: 'Map', selected: true })).toBeVisible();
 });

@@ -1,18 +1,18 @@
 import { buildHealthRecord } from '../../client/dev/fakes/healthRecords';
 import { clickButton } from '../support/clickButton';
-import type { Rider } from '../support/riders';
 import { getSourceRow, linkHealthStore, linkPlatform } from '../support/sources';
 import { expect, test } from '../support/test';
+import type { TestUser } from '../support/users';
 
-async function listRideSources({ api }: Rider) {
+async function listRideSources({ api }: TestUser) {
   return (await api.get('/rides')).items.map((ride) => ride.source);
 }
 
 test('check 2: denied health access shows the denial message and a settings button', async ({
   openApp,
-  rider,
+  user,
 }) => {
-  const page = await openApp(rider, '/sources', { isHealthDenied: true });
+  const page = await openApp(user, '/sources', { isHealthDenied: true });
 
   await expect(page.getByText("Rides can't be read; enable access in Settings")).toBeVisible();
   await clickButton(page, 'Open Settings');
@@ -20,21 +20,21 @@ test('check 2: denied health access shows the denial message and a settings butt
   expect(await page.evaluate(() => window.spokeland.ports.systemSettings.openCount)).toBe(1);
 });
 
-test('check 12: the same ride from two sources is imported once', async ({ openApp, rider, server }) => {
-  await server.queueRide(rider.session, 'garmin', 'five_cells');
-  await server.queueRide(rider.session, 'strava', 'five_cells');
-  const page = await openApp(rider, '/sources');
+test('check 12: the same ride from two sources is imported once', async ({ openApp, user, server }) => {
+  await server.queueRide(user.session, 'garmin', 'five_cells');
+  await server.queueRide(user.session, 'strava', 'five_cells');
+  const page = await openApp(user, '/sources');
 
   await linkPlatform(page, 'Garmin');
   await linkPlatform(page, 'Strava');
 
   await clickButton(page, 'Skipped activities');
   await expect(page.getByText('Already imported')).toBeVisible();
-  expect(await listRideSources(rider)).toEqual(['garmin']);
+  expect(await listRideSources(user)).toEqual(['garmin']);
 });
 
-test('linking the health store imports its rides', async ({ openApp, rider }) => {
-  const page = await openApp(rider, '/sources');
+test('linking the health store imports its rides', async ({ openApp, user }) => {
+  const page = await openApp(user, '/sources');
   await page.evaluate(
     (record) => window.spokeland.ports.healthStore.saveRecord(record),
     buildHealthRecord({ startedAt: '2025-05-08T06:00:00Z' }),
@@ -43,34 +43,34 @@ test('linking the health store imports its rides', async ({ openApp, rider }) =>
   await linkHealthStore(page);
 
   await expect(getSourceRow(page, 'Apple Health')).toContainText('Synced just now');
-  expect(await listRideSources(rider)).toEqual(['health']);
+  expect(await listRideSources(user)).toEqual(['health']);
 });
 
 test('a revoked link shows the banner, and reconnecting imports the missed ride', async ({
   openApp,
-  rider,
+  user,
   server,
 }) => {
-  const page = await openApp(rider, '/sources');
+  const page = await openApp(user, '/sources');
   await linkPlatform(page, 'Strava');
-  await server.revokeLink(rider.session, 'strava');
-  await server.queueRide(rider.session, 'strava', 'five_cells');
+  await server.revokeLink(user.session, 'strava');
+  await server.queueRide(user.session, 'strava', 'five_cells');
 
   await page.goto('/');
   await clickButton(page, 'Reconnect source');
   await linkPlatform(page, 'Strava');
 
   await expect(page.getByText('Reconnect source')).toHaveCount(0);
-  expect(await listRideSources(rider)).toEqual(['strava']);
+  expect(await listRideSources(user)).toEqual(['strava']);
 });
 
 for (const { choice, confirmLabel, expected } of [
   { choice: 'Keep its rides', confirmLabel: 'Unlink', expected: ['wahoo'] },
   { choice: 'Delete its rides', confirmLabel: 'Unlink and delete rides', expected: [] },
 ]) {
-  test(`unlinking follows the choice "${choice}"`, async ({ openApp, rider, server }) => {
-    await server.queueRide(rider.session, 'wahoo', 'five_cells');
-    const page = await openApp(rider, '/sources');
+  test(`unlinking follows the choice "${choice}"`, async ({ openApp, user, server }) => {
+    await server.queueRide(user.session, 'wahoo', 'five_cells');
+    const page = await openApp(user, '/sources');
     await linkPlatform(page, 'Wahoo');
 
     await getSourceRow(page, 'Wahoo').click();
@@ -79,6 +79,6 @@ for (const { choice, confirmLabel, expected } of [
     await page.getByRole('button', { name: confirmLabel, exact: true }).click();
 
     await expect(getSourceRow(page, 'Wahoo')).toContainText('Not linked');
-    expect(await listRideSources(rider)).toEqual(expected);
+    expect(await listRideSources(user)).toEqual(expected);
   });
 }

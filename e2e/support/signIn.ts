@@ -39,7 +39,7 @@ export async function pickCity(page: Page, query: string, resultName: RegExp): P
   await page.getByRole('button', { name: resultName }).first().click();
 }
 
-/** Takes a new rider from Welcome to the last onboarding step, Connect Sources. */
+/** Takes a new user from Welcome to the last onboarding step, Connect Sources. */
 export async function signUp(
   page: Page,
   server: DevServer,

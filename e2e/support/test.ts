@@ -3,7 +3,7 @@ import { test as baseTest, expect, type Page } from '@playwright/test';
 import type { DeviceSettings } from '../../client/dev/fakes/deviceSettings';
 import { createDevicePage } from './device';
 import { DevServer } from './DevServer';
-import { type Rider, RiderFactory, type RiderOptions } from './riders';
+import { type TestUser, UserFactory, type UserOptions } from './users';
 
 export { expect };
 
@@ -14,16 +14,16 @@ export interface TestOptions {
 
 interface TestFixtures {
   server: DevServer;
-  riderFactory: RiderFactory;
-  /** Creates an onboarded rider: by default public, green and in Berlin. */
-  createRider: (options?: RiderOptions) => Promise<Rider>;
-  /** A new rider without rides. */
-  rider: Rider;
-  /** The first rider of the demo city. */
-  demoRider: Rider;
+  userFactory: UserFactory;
+  /** Creates an onboarded user: by default public, green and in Berlin. */
+  createUser: (options?: UserOptions) => Promise<TestUser>;
+  /** A new user without rides. */
+  user: TestUser;
+  /** The first user of the demo city. */
+  demoUser: TestUser;
   /** Opens the app on a new device, signed out for null. An uncaught page error fails the test. */
   openApp: (
-    rider: Pick<Rider, 'session'> | null,
+    user: Pick<TestUser, 'session'> | null,
     url?: string,
     settings?: Partial<DeviceSettings>,
   ) => Promise<Page>;
@@ -56,16 +56,16 @@ export const test = baseTest.extend<TestOptions & TestFixtures, WorkerFixtures>(
     await (isSeeded ? server.setClock(new Date(Date.now() + clockOffsetMs)) : server.stop());
   },
 
-  riderFactory: ({ server }, provide) => provide(new RiderFactory(server)),
-  createRider: ({ riderFactory }, provide) => provide((options) => riderFactory.createRider(options)),
-  rider: async ({ createRider }, provide) => provide(await createRider()),
-  demoRider: async ({ riderFactory }, provide) => provide(await riderFactory.signInDemoRider()),
+  userFactory: ({ server }, provide) => provide(new UserFactory(server)),
+  createUser: ({ userFactory }, provide) => provide((options) => userFactory.createUser(options)),
+  user: async ({ createUser }, provide) => provide(await createUser()),
+  demoUser: async ({ userFactory }, provide) => provide(await userFactory.signInDemoUser()),
 
   async openApp({ browser, server }, provide) {
     const pages: Page[] = [];
     const pageErrors: Error[] = [];
-    await provide(async (rider, url = '/', settings = {}) => {
-      const page = await createDevicePage(browser, { server, session: rider?.session, settings });
+    await provide(async (user, url = '/', settings = {}) => {
+      const page = await createDevicePage(browser, { server, session: user?.session, settings });
       pages.push(page);
       page.on('pageerror', (error) => pageErrors.push(error));
       await page.goto(url);

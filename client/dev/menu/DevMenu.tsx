@@ -35,7 +35,7 @@ export function DevMenu({ onClose }: { onClose: () => void }) {
       {session && <HealthSection runAction={runAction} />}
       <DeviceSection />
       <ClockSection runAction={runAction} />
-      <DemoRiderSection runAction={runAction} />
+      <DemoUserSection runAction={runAction} />
     </Dialog>
   );
 }
@@ -53,7 +53,7 @@ function LastCode() {
   );
 }
 
-function DemoRiderSection({ runAction }: SectionProps) {
+function DemoUserSection({ runAction }: SectionProps) {
   const { users, signInAs } = useDemoSignIn();
   if (users.length === 0) return null;
   return (

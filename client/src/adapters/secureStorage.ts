@@ -3,10 +3,10 @@ import * as SecureStore from 'expo-secure-store';
 import type { SecureStorage } from '../ports/secureStorage';
 
 // The background task reads the session while the phone is locked.
-const options = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
+const STORE_OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
 export const secureStorage: SecureStorage = {
-  getItem: (key) => SecureStore.getItemAsync(key, options),
-  setItem: (key, value) => SecureStore.setItemAsync(key, value, options),
-  removeItem: (key) => SecureStore.deleteItemAsync(key, options),
+  getItem: (key) => SecureStore.getItemAsync(key, STORE_OPTIONS),
+  setItem: (key, value) => SecureStore.setItemAsync(key, value, STORE_OPTIONS),
+  removeItem: (key) => SecureStore.deleteItemAsync(key, STORE_OPTIONS),
 };

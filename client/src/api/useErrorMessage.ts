@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ApiError } from './apiError';
 
-/** Returns a function that words any thrown value for the rider. */
+/** Returns a function that words any thrown value for the user. */
 export function useErrorMessage(): (error: unknown) => string {
   const { t } = useTranslation();
 

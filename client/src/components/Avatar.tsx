@@ -2,7 +2,7 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import { Text, View } from 'react-native';
 
 import { getContrastingColor } from '../theme/contrast';
-import { HIDDEN_RIDER_COLOR } from '../theme/presetColors';
+import { NEUTRAL_COLOR } from '../theme/presetColors';
 
 interface AvatarProps {
   /** A hidden rider has neither `name` nor `color`. */
@@ -12,7 +12,7 @@ interface AvatarProps {
 }
 
 export function Avatar({ name, color, size = 36 }: AvatarProps) {
-  const backgroundColor = color ?? HIDDEN_RIDER_COLOR;
+  const backgroundColor = color ?? NEUTRAL_COLOR;
   const contentColor = getContrastingColor(backgroundColor);
   // Array.from splits by code point, which keeps a surrogate pair whole.
   const initial = Array.from(name?.trim().toUpperCase() ?? '')[0];

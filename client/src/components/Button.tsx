@@ -6,7 +6,7 @@ import { useTheme } from '../theme/useTheme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
-const variants = {
+const VARIANTS = {
   primary: { className: 'bg-primary', tone: 'on-primary' },
   secondary: { className: 'border border-border bg-surface', tone: 'foreground' },
   danger: { className: 'bg-danger', tone: 'background' },
@@ -14,12 +14,12 @@ const variants = {
   link: { className: '', tone: 'accent' },
 } as const;
 
-const disabledAppearance = { className: 'bg-border', tone: 'muted' } as const;
+const DISABLED_APPEARANCE = { className: 'bg-border', tone: 'muted' } as const;
 
 interface ButtonProps {
   label: string;
   onPress: () => void;
-  variant?: keyof typeof variants;
+  variant?: keyof typeof VARIANTS;
   icon?: LucideIcon;
   /** 44 pt high instead of 52, for a button inside a card or row. */
   isCompact?: boolean;
@@ -41,7 +41,7 @@ export function Button({
   const { colors } = useTheme();
   const isTextOnly = variant === 'ghost' || variant === 'link';
   const { className: appearanceClassName, tone } =
-    isDisabled && !isTextOnly ? disabledAppearance : variants[variant];
+    isDisabled && !isTextOnly ? DISABLED_APPEARANCE : VARIANTS[variant];
   return (
     <Pressable
       role="button"

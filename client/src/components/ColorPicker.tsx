@@ -5,7 +5,7 @@ import { Pressable, useWindowDimensions, View } from 'react-native';
 
 import type { Color } from '../api/schema';
 import { getContrastingColor } from '../theme/contrast';
-import { presetColorNames, presetColors } from '../theme/presetColors';
+import { PRESET_COLOR_NAMES, presetColors } from '../theme/presetColors';
 import { Text } from './Text';
 
 const MIN_TARGET_SIZE = 44;
@@ -37,7 +37,7 @@ export function ColorPicker({ label, value, onChange }: ColorPickerProps) {
         className="flex-row flex-wrap self-center"
         style={{ width: columnCount * size }}
       >
-        {presetColorNames.map((name) => {
+        {PRESET_COLOR_NAMES.map((name) => {
           const color = presetColors[name];
           const isSelected = color === value;
           return (

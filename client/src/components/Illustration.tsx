@@ -4,7 +4,7 @@ import Svg, { Rect } from 'react-native-svg';
 import { mixColors } from '../theme/contrast';
 import { presetColors } from '../theme/presetColors';
 import { useTheme } from '../theme/useTheme';
-import { type IllustrationName, illustrationPatterns } from './illustrationPatterns';
+import { type IllustrationName, ILLUSTRATION_PATTERNS } from './illustrationPatterns';
 
 const COLUMN_COUNT = 9;
 const ROW_COUNT = 7;
@@ -33,7 +33,7 @@ export function Illustration({ name, width = 162 }: { name: IllustrationName; wi
         height={(width * ROW_COUNT) / COLUMN_COUNT}
         viewBox={`0 0 ${COLUMN_COUNT} ${ROW_COUNT}`}
       >
-        {illustrationPatterns[name].flatMap((symbols, row) =>
+        {ILLUSTRATION_PATTERNS[name].flatMap((symbols, row) =>
           Array.from(symbols, (symbol, column) => (
             <Rect
               key={`${row}-${column}`}

@@ -9,7 +9,7 @@ import { Pressable, View } from 'react-native';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
-const noticeTones = {
+const NOTICE_TONES = {
   accent: { className: 'border-accent/25 bg-accent-soft', icon: CircleCheck },
   warning: { className: 'border-warning/25 bg-warning-soft', icon: TriangleAlert },
   danger: { className: 'border-danger/25 bg-danger-soft', icon: CircleAlert },
@@ -17,7 +17,7 @@ const noticeTones = {
 };
 
 export interface NoticeProps {
-  tone?: keyof typeof noticeTones;
+  tone?: keyof typeof NOTICE_TONES;
   icon?: LucideIcon;
   title?: string;
   message?: string;
@@ -26,8 +26,8 @@ export interface NoticeProps {
 
 export function Notice({ tone = 'muted', icon, title, message, action }: NoticeProps) {
   return (
-    <View className={clsx('flex-row gap-3 rounded-control border p-3.5', noticeTones[tone].className)}>
-      <Icon icon={icon ?? noticeTones[tone].icon} tone={tone} />
+    <View className={clsx('flex-row gap-3 rounded-control border p-3.5', NOTICE_TONES[tone].className)}>
+      <Icon icon={icon ?? NOTICE_TONES[tone].icon} tone={tone} />
       <View className="flex-1">
         {title ? (
           <Text variant="strong" tone={message || tone === 'muted' ? 'foreground' : tone}>

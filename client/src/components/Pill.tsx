@@ -10,7 +10,7 @@ const TINT_RATIO = 0.15;
 interface PillProps {
   label: string;
   tone?: 'accent' | 'warning' | 'danger' | 'muted';
-  /** A rider's or pack's colour, in place of `tone`. */
+  /** A user's or pack's colour, in place of `tone`. */
   color?: string;
   icon?: LucideIcon;
 }

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { ErrorState } from './ErrorState';
+
 import { useIsOffline } from '../hooks/useIsOffline';
+import { ErrorState } from './ErrorState';
 
 interface RefetchErrorProps {
   query: { error: unknown; refetch: () => unknown; isFetchNextPageError?: boolean };

@@ -2,7 +2,7 @@ import { clsx } from 'clsx';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 // Large type scales less than body text, as it does in both systems' own text styles.
-const variants = {
+const VARIANTS = {
   hero: { className: 'font-display text-[46px]', leading: 'leading-[50px]', maxScale: 1.2 },
   headline: { className: 'font-display text-[32px]', leading: 'leading-[38px]', maxScale: 1.3 },
   number: { className: 'font-display text-[24px]', leading: 'leading-[29px]', maxScale: 1.5 },
@@ -16,7 +16,7 @@ const variants = {
   tag: { className: 'font-semibold text-[11px]', leading: 'leading-[15px]', maxScale: 2 },
 };
 
-const toneClassNames = {
+const TONE_CLASS_NAMES = {
   foreground: 'text-foreground',
   background: 'text-background',
   muted: 'text-muted',
@@ -27,21 +27,21 @@ const toneClassNames = {
 };
 
 /** The colour tokens that text and icons can take. */
-export type Tone = keyof typeof toneClassNames;
+export type Tone = keyof typeof TONE_CLASS_NAMES;
 
 interface TextProps extends NativeTextProps {
-  variant?: keyof typeof variants;
+  variant?: keyof typeof VARIANTS;
   tone?: Tone;
 }
 
 export function Text({ variant = 'body', tone = 'foreground', className, ...textProps }: TextProps) {
-  const { className: fontClassName, leading, maxScale } = variants[variant];
+  const { className: fontClassName, leading, maxScale } = VARIANTS[variant];
   // iOS shrinks fitted text to 4 pt when pixel rounding makes its frame shorter than a fixed line height.
   const lineHeightClassName = !textProps.adjustsFontSizeToFit && leading;
   return (
     <NativeText
       maxFontSizeMultiplier={maxScale}
-      className={clsx(fontClassName, lineHeightClassName, toneClassNames[tone], className)}
+      className={clsx(fontClassName, lineHeightClassName, TONE_CLASS_NAMES[tone], className)}
       {...textProps}
     />
   );

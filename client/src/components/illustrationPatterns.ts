@@ -3,7 +3,7 @@
  * `l` lavender, `.` empty.
  */
 // prettier-ignore
-export const illustrationPatterns = {
+export const ILLUSTRATION_PATTERNS = {
   route: [
     '.........',
     '......#a.',
@@ -87,4 +87,4 @@ export const illustrationPatterns = {
   ],
 };
 
-export type IllustrationName = keyof typeof illustrationPatterns;
+export type IllustrationName = keyof typeof ILLUSTRATION_PATTERNS;

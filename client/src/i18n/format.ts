@@ -3,8 +3,8 @@ import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { endOfISOWeek } from 'date-fns/endOfISOWeek';
 import { format } from 'date-fns/format';
 import { isSameYear } from 'date-fns/isSameYear';
-
 import { parseISO } from 'date-fns/parseISO';
+
 import { i18n } from '.';
 
 /** A `Date`, an ISO 8601 string or epoch milliseconds. Dates are shown in the phone's time zone. */

@@ -10,7 +10,7 @@ import { Icon } from '../components/Icon';
 import { Text } from '../components/Text';
 import { OfflineBar } from '../features/offline/components/OfflineBar';
 
-const tabs = [
+const TABS = [
   { routeName: 'index', labelKey: 'common.tabs.map', icon: MapIcon },
   { routeName: 'leaderboards', labelKey: 'common.tabs.leaderboards', icon: Trophy },
   { routeName: 'packs', labelKey: 'common.tabs.packs', icon: Users },
@@ -26,7 +26,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
     <View className="bg-surface" style={{ paddingBottom: insets.bottom }}>
       <OfflineBar />
       <View role="tablist" className="flex-row border-t border-border">
-        {tabs.map(({ routeName, labelKey, icon }) => {
+        {TABS.map(({ routeName, labelKey, icon }) => {
           const isSelected = state.routes[state.index]?.name === routeName;
           const tone = isSelected ? 'accent' : 'muted';
           return (

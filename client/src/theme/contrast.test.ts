@@ -1,8 +1,8 @@
 import { getContrastingColor, getContrastRatio, getReadableColor, mixColors } from './contrast';
-import { palettes } from './palettes';
-import { HIDDEN_RIDER_COLOR, presetColors } from './presetColors';
+import { PALETTES } from './palettes';
+import { NEUTRAL_COLOR, presetColors } from './presetColors';
 
-const riderColors = [...Object.values(presetColors), HIDDEN_RIDER_COLOR];
+const OWNER_COLORS = [...Object.values(presetColors), NEUTRAL_COLOR];
 
 test.each([
   ['#000000', '#ffffff', 21],
@@ -16,7 +16,7 @@ test('mixes each channel linearly', () => {
   expect(mixColors('#000010', '#ff0800', 0.5)).toBe('#800408');
 });
 
-test.each(riderColors)('an initial on %s has a contrast of at least 4.5', (color) => {
+test.each(OWNER_COLORS)('an initial on %s has a contrast of at least 4.5', (color) => {
   expect(getContrastRatio(getContrastingColor(color), color)).toBeGreaterThanOrEqual(4.5);
 });
 
@@ -24,7 +24,7 @@ test('keeps a colour that is already readable', () => {
   expect(getReadableColor('#2563eb', '#ffffff')).toBe('#2563eb');
 });
 
-describe.each(Object.entries(palettes))('the %s palette', (_scheme, palette) => {
+describe.each(Object.entries(PALETTES))('the %s palette', (_scheme, palette) => {
   test.each(['muted', 'accent', 'warning', 'danger'])(
     'has readable %s text on each of its backgrounds',
     (tone) => {
@@ -36,7 +36,7 @@ describe.each(Object.entries(palettes))('the %s palette', (_scheme, palette) => 
   );
 
   test('has a readable shade of every rider colour', () => {
-    const ratios = riderColors.map((color) =>
+    const ratios = OWNER_COLORS.map((color) =>
       getContrastRatio(getReadableColor(color, palette.surface), palette.surface),
     );
     expect(Math.min(...ratios)).toBeGreaterThanOrEqual(4.5);

@@ -1,4 +1,4 @@
-import { palettes } from './palettes';
+import { PALETTES } from './palettes';
 
 const MIN_TEXT_CONTRAST = 4.5;
 
@@ -26,7 +26,7 @@ export function getContrastRatio(firstColor: string, secondColor: string): numbe
 
 /** Returns near-black or white, whichever contrasts more with `backgroundColor`. */
 export function getContrastingColor(backgroundColor: string): string {
-  const { scrim: dark, surface: white } = palettes.light;
+  const { scrim: dark, surface: white } = PALETTES.light;
   return getContrastRatio(backgroundColor, dark) >= getContrastRatio(backgroundColor, white) ? dark : white;
 }
 

@@ -1,4 +1,4 @@
-const light = {
+const LIGHT_PALETTE = {
   background: '#f8fafc',
   surface: '#ffffff',
   border: '#e2e8f0',
@@ -18,10 +18,10 @@ const light = {
   scrim: '#020617',
 };
 
-export type ColorToken = keyof typeof light;
+export type ColorToken = keyof typeof LIGHT_PALETTE;
 export type Palette = Record<ColorToken, string>;
 
-const dark: Palette = {
+const DARK_PALETTE: Palette = {
   background: '#0f172a',
   surface: '#1e293b',
   border: '#334155',
@@ -40,4 +40,4 @@ const dark: Palette = {
 };
 
 /** Every colour token. tailwind.config.js turns each into classes, such as `bg-surface`. */
-export const palettes = { light, dark };
+export const PALETTES = { light: LIGHT_PALETTE, dark: DARK_PALETTE };

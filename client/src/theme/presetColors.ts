@@ -1,6 +1,6 @@
 import type { Color } from '../api/schema';
 
-/** The colours of riders and packs. Each key has a spoken name under `common.colors`. */
+/** The colours of users and packs. Each key has a spoken name under `common.colors`. */
 export const presetColors = {
   red: '#ef4444',
   orange: '#f97316',
@@ -20,9 +20,10 @@ export const presetColors = {
   brown: '#b45309',
 } as const satisfies Record<string, Color>;
 
-export const presetColorNames = Object.keys(presetColors) as (keyof typeof presetColors)[];
+export const PRESET_COLOR_NAMES = Object.keys(presetColors) as (keyof typeof presetColors)[];
 
-export const HIDDEN_RIDER_COLOR = '#64748b';
+/** Replaces an owner's colour for an anonymized owner or a hidden ride. */
+export const NEUTRAL_COLOR = '#64748b';
 
 export function pickRandomColor(): Color {
   const colors = Object.values(presetColors);

@@ -5,7 +5,7 @@ import { pressControl } from '../support/userActions';
 import { renderContest, RIVAL, RIVAL_CELL_ID, VIEWER } from './contest';
 import { pressCell } from './mapDriver';
 
-const HIDDEN_RIDER = { id: null, displayName: null, color: null, isAnonymized: true };
+const ANONYMIZED_OWNER = { id: null, displayName: null, color: null, isAnonymized: true };
 
 /** `standings` are pairs of an owner and a traversal count, best first. */
 async function openRanking(standings, { viewerTraversalCount = 0, requiredTraversalCount = 0 } = {}) {
@@ -43,8 +43,8 @@ test('a viewer outside the top three still sees their count', async () => {
   await openRanking(
     [
       [RIVAL, 5],
-      [HIDDEN_RIDER, 4],
-      [HIDDEN_RIDER, 3],
+      [ANONYMIZED_OWNER, 4],
+      [ANONYMIZED_OWNER, 3],
     ],
     { viewerTraversalCount: 1, requiredTraversalCount: 5 },
   );
@@ -52,7 +52,7 @@ test('a viewer outside the top three still sees their count', async () => {
 });
 
 test('an anonymized owner is a hidden rider', async () => {
-  await openRanking([[HIDDEN_RIDER, 2]], { requiredTraversalCount: 3 });
+  await openRanking([[ANONYMIZED_OWNER, 2]], { requiredTraversalCount: 3 });
   expect(screen.getByText('hidden rider owns this square')).toBeOnTheScreen();
 });
 

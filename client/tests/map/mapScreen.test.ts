@@ -39,7 +39,7 @@ describe('without rides', () => {
 });
 
 describe('this week', () => {
-  test('each cell has its owner’s colour, and a mark where the viewer rode without owning', async () => {
+  test('each cell has its owner\'s colour, and a mark where the viewer rode without owning', async () => {
     await renderContest();
     expect(getCellColors(OWN_CELL_ID)).toEqual([VIEWER.color]);
     expect(getCellColors(RIVAL_CELL_ID)).toEqual([RIVAL.color, VIEWER.color]);
@@ -96,7 +96,7 @@ describe('My explored', () => {
 });
 
 describe('the scope', () => {
-  test('a pack replaces the riders’ cells with its own', async () => {
+  test('a pack replaces the riders\' cells with its own', async () => {
     await renderContest();
     await pressControl('Whose map: Me');
     await pressControl(/Night Owls/, 'radio');

@@ -9,11 +9,11 @@ import { advanceTime, renderApp } from '../support/renderApp';
 import { pressControl } from '../support/userActions';
 
 /** Read from the file system, so that a new route without a guard fails here. */
-const privateUrls = readdirSync('app', { recursive: true })
+const PRIVATE_URLS = readdirSync('app', { recursive: true })
   .filter((path) => path.endsWith('.tsx') && !/_layout|\+not-found|^\(auth\)|^join/.test(path))
   .map((path) => `/${path.replace(/\(\w+\)\/|\/?index|\.tsx/g, '').replace(/\[\w+\]/, '1')}`);
 
-test.each(privateUrls)('%s leads to Welcome when signed out', async (url) => {
+test.each(PRIVATE_URLS)('%s leads to Welcome when signed out', async (url) => {
   await renderApp({ url, session: null });
 
   expect(screen.getByRole('button', { name: 'Send me a code' })).toBeOnTheScreen();

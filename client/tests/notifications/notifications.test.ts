@@ -4,7 +4,7 @@ import { buildNotification, buildProfile } from '../support/fixtures';
 import { advanceTime, renderApp } from '../support/renderApp';
 import { pressControl, signOut } from '../support/userActions';
 
-const notification = buildNotification();
+const NOTIFICATION = buildNotification();
 
 async function receiveNotifications(notifications) {
   const app = await renderApp({ url: '/profile' });
@@ -32,36 +32,36 @@ test('the same installation token is registered at each start', async () => {
 
 describe('the banner', () => {
   test('shows a notification and acknowledges it', async () => {
-    const { backend } = await receiveNotifications([notification]);
+    const { backend } = await receiveNotifications([NOTIFICATION]);
 
     expect(screen.getByText('Your cell was taken')).toBeOnTheScreen();
     expect(backend.listRequests('DELETE /notifications')).toMatchObject([
-      { query: { throughId: notification.id } },
+      { query: { throughId: NOTIFICATION.id } },
     ]);
   });
 
   test('shows the newest notification and counts the others', async () => {
-    await receiveNotifications([notification, buildNotification({ id: '1001', body: 'Newest body.' })]);
+    await receiveNotifications([NOTIFICATION, buildNotification({ id: '1001', body: 'Newest body.' })]);
 
     expect(screen.getByText(/Newest body\.\s+You lost squares to 1 earlier ride too\./)).toBeOnTheScreen();
   });
 
   test('opens the square', async () => {
-    await receiveNotifications([notification]);
+    await receiveNotifications([NOTIFICATION]);
 
     await pressControl('Show the square');
 
-    expect(screen.getByText(notification.cellId)).toBeOnTheScreen();
+    expect(screen.getByText(NOTIFICATION.cellId)).toBeOnTheScreen();
   });
 });
 
 test('a tap on a system notification opens the square', async () => {
   const { ports } = await renderApp({ url: '/profile' });
 
-  act(() => ports.notifications.emitTap({ cellId: notification.cellId }));
+  act(() => ports.notifications.emitTap({ cellId: NOTIFICATION.cellId }));
   await advanceTime();
 
-  expect(screen.getByText(notification.cellId)).toBeOnTheScreen();
+  expect(screen.getByText(NOTIFICATION.cellId)).toBeOnTheScreen();
 });
 
 describe('the Sunday reminder', () => {
@@ -104,7 +104,7 @@ describe('the Sunday reminder', () => {
 
 test('signing out clears scheduled and delivered notifications', async () => {
   const { ports } = await renderWithReminder();
-  await ports.notifications.schedule(notification);
+  await ports.notifications.schedule(NOTIFICATION);
 
   await signOut();
 

@@ -13,12 +13,12 @@ import {
 import { advanceTime, renderApp } from '../support/renderApp';
 
 const OFFLINE_BAR = 'Offline, showing last sync';
-const owner = buildCellOwner();
-const [cellId] = owner.cellIds;
+const OWNER = buildCellOwner();
+const [CELL_ID] = OWNER.cellIds;
 
-const routes = {
+const ROUTES = {
   'GET /me': buildProfile({ stats: { distinctCells: 139, rides: 12, distanceM: 480_000, rings: 3 } }),
-  'GET /cells': buildCellMap({ visitedCellIds: owner.cellIds, owners: [owner] }),
+  'GET /cells': buildCellMap({ visitedCellIds: OWNER.cellIds, owners: [OWNER] }),
   'GET /rides': { items: [buildRide()] },
   'GET /packs': [buildPack()],
 };
@@ -28,7 +28,7 @@ describe.each([
   ['while the server is down', (app) => (app.backend.isDown = true)],
 ])('a cold start %s', (_, disconnect) => {
   async function restartOffline(url) {
-    const app = await renderApp({ url, routes });
+    const app = await renderApp({ url, routes: ROUTES });
     await disconnect(app);
     await app.restart();
     expect(screen.getByText(OFFLINE_BAR)).toBeOnTheScreen();
@@ -37,7 +37,7 @@ describe.each([
   test('shows the cached map', async () => {
     await restartOffline('/');
 
-    expect(getCellColors(cellId)).toEqual([owner.color]);
+    expect(getCellColors(CELL_ID)).toEqual([OWNER.color]);
   });
 
   test.each([
@@ -53,34 +53,34 @@ describe.each([
 
 describe("last week's owners", () => {
   test('are not shown at an offline start after the reset', async () => {
-    const { restart, setDevice, setNow } = await renderApp({ routes });
+    const { restart, setDevice, setNow } = await renderApp({ routes: ROUTES });
     await setDevice({ isAirplaneMode: true });
 
     await setNow(CURRENT_WEEK.resetsAt);
     await restart();
 
-    expect(getCellColors(cellId)).toEqual([]);
+    expect(getCellColors(CELL_ID)).toEqual([]);
   });
 
   test('leave an open map at the reset, also offline', async () => {
-    const { setDevice, setNow } = await renderApp({ routes });
+    const { setDevice, setNow } = await renderApp({ routes: ROUTES });
     await setDevice({ isAirplaneMode: true });
     await setNow('2025-05-11T21:59:58Z');
-    expect(getCellColors(cellId)).toEqual([owner.color]);
+    expect(getCellColors(CELL_ID)).toEqual([OWNER.color]);
 
     await advanceTime(2000);
 
-    expect(getCellColors(cellId)).toEqual([]);
+    expect(getCellColors(CELL_ID)).toEqual([]);
   });
 
   test("give way to the new week's when the server resets later than the phone", async () => {
-    const { backend, setNow } = await renderApp({ routes });
+    const { backend, setNow } = await renderApp({ routes: ROUTES });
     const rival = buildCellOwner({ id: '2', color: '#2563eb' });
     await setNow(CURRENT_WEEK.resetsAt);
 
     backend.setRoute('GET /cells', buildCellMap({ ...NEXT_WEEK, owners: [rival] }));
     await advanceTime(30_000);
 
-    expect(getCellColors(cellId)).toEqual([rival.color]);
+    expect(getCellColors(CELL_ID)).toEqual([rival.color]);
   });
 });

@@ -5,7 +5,7 @@ import { NETWORK_FAILURE } from '../support/FakeBackend';
 import { buildPack, TEST_SESSION } from '../support/fixtures';
 import { renderApp } from '../support/renderApp';
 
-const routes = {
+const ROUTES = {
   'GET /packs': [buildPack({ id: '10' })],
   'POST /packs': NETWORK_FAILURE,
   'POST /packs/join': NETWORK_FAILURE,
@@ -19,7 +19,7 @@ test.each([
 ])('a queued $type shows as pending at $url', async ({ url, ...edit }) => {
   await createEditStorage(TEST_SESSION.userId).save([{ ...edit, id: 'edit-1' }]);
 
-  await renderApp({ url, routes });
+  await renderApp({ url, routes: ROUTES });
 
   expect(screen.getByText('Waiting to sync')).toBeOnTheScreen();
 });

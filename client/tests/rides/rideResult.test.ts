@@ -7,12 +7,12 @@ import { pressControl } from '../support/userActions';
 
 jest.mock('expo-haptics', () => ({ ...jest.requireActual('expo-haptics'), notificationAsync: jest.fn() }));
 
-const detail = buildRideDetail({}, { closingDistanceM: 340 });
-const UNSEEN_RIDES = buildUnseenRides(detail.ride, { newCellCount: 7, takenCellCount: 12, reachedLevel: 2 });
+const RIDE_DETAIL = buildRideDetail({}, { closingDistanceM: 340 });
+const UNSEEN_RIDES = buildUnseenRides(RIDE_DETAIL.ride, { newCellCount: 7, takenCellCount: 12, reachedLevel: 2 });
 
 function renderResult(routes = {}) {
   return renderApp({
-    routes: { 'GET /me/unseen-rides': UNSEEN_RIDES, 'GET /rides/{rideId}': detail, ...routes },
+    routes: { 'GET /me/unseen-rides': UNSEEN_RIDES, 'GET /rides/{rideId}': RIDE_DETAIL, ...routes },
   });
 }
 

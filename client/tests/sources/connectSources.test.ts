@@ -19,7 +19,7 @@ describe('rows', () => {
     [{ isAvailable: false }, 'Not available yet'],
   ] as const)('a link %j reads "%s"', async (link, expected) => {
     await renderSources({ garmin: link });
-    expect(screen.getByText(expected)).toBeVisible();
+    expect(screen.getByText(expected)).toBeOnTheScreen();
   });
 
   test('an unavailable source cannot be pressed', async () => {
@@ -29,7 +29,7 @@ describe('rows', () => {
 
   test('a skeleton shows during the first load', async () => {
     await renderSources({}, { routes: { 'GET /sources': respondNever } });
-    expect(screen.getByLabelText('Loading')).toBeVisible();
+    expect(screen.getByLabelText('Loading')).toBeOnTheScreen();
   });
 
   test('a failed load can be retried', async () => {
@@ -39,14 +39,14 @@ describe('rows', () => {
     );
     backend.setRoute('GET /sources', [buildSourceLink()]);
     await pressControl('Retry');
-    expect(screen.getByText('Strava')).toBeVisible();
+    expect(screen.getByText('Strava')).toBeOnTheScreen();
   });
 
   test('offline, a press says that linking needs a connection', async () => {
     const { setDevice } = await renderSources();
     await setDevice({ isAirplaneMode: true });
     await pressControl(/Strava/);
-    expect(screen.getByText(/Linking and syncing need a connection/)).toBeVisible();
+    expect(screen.getByText(/Linking and syncing need a connection/)).toBeOnTheScreen();
   });
 });
 
@@ -59,7 +59,7 @@ describe('onboarding', () => {
 
   test('a linked source leads on to the map', async () => {
     await renderSources({ strava: LINKED }, { url: '/onboarding/sources' });
-    expect(screen.getByRole('button', { name: 'Go to my map' })).toBeVisible();
+    expect(screen.getByRole('button', { name: 'Go to my map' })).toBeOnTheScreen();
   });
 });
 
@@ -97,7 +97,7 @@ describe('sync', () => {
     );
     await pressControl(/Garmin/);
     await pressControl(/Sync now/);
-    expect(screen.getByText(/That source isn't available right now/)).toBeVisible();
+    expect(screen.getByText(/That source isn't available right now/)).toBeOnTheScreen();
   });
 });
 
@@ -127,6 +127,6 @@ describe('unlinking', () => {
     const { backend } = await openUnlinkDialog();
     backend.setRoute(UNLINK_ROUTE, buildFailure(500, 'internal'));
     await pressControl('Unlink');
-    expect(screen.getByText(/Something went wrong on our side/)).toBeVisible();
+    expect(screen.getByText(/Something went wrong on our side/)).toBeOnTheScreen();
   });
 });

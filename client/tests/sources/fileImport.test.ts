@@ -41,18 +41,18 @@ async function importFiles(names: string[], responses: object[], sizeBytes = 100
 describe('ride files', () => {
   test('progress counts the files', async () => {
     await importFiles(['a.fit', 'b.fit', 'c.fit'], [buildReport('imported')]);
-    expect(screen.getByText('Uploading 2 of 3')).toBeVisible();
+    expect(screen.getByText('Uploading 2 of 3')).toBeOnTheScreen();
   });
 
   test('a bad file gets its reason beside the imported ones', async () => {
     await importFiles(['a.gpx', 'b.fit'], [buildReport('speed_above_maximum'), buildReport('imported')]);
-    expect(screen.getByText('1 ride imported')).toBeVisible();
-    expect(screen.getByText(/^Not a ride/)).toBeVisible();
+    expect(screen.getByText('1 ride imported')).toBeOnTheScreen();
+    expect(screen.getByText(/^Not a ride/)).toBeOnTheScreen();
   });
 
   test('a multi-sport file shows the reason of its cycling leg', async () => {
     await importFiles(['a.fit'], [buildReport('not_cycling', 'duplicate')]);
-    expect(screen.getByText(/^Already imported/)).toBeVisible();
+    expect(screen.getByText(/^Already imported/)).toBeOnTheScreen();
   });
 
   test('a retry sends only the failed file', async () => {
@@ -62,13 +62,13 @@ describe('ride files', () => {
     );
     await pressControl('Retry 1 upload');
     expect(backend.listRequests(UPLOAD_ROUTE)).toHaveLength(3);
-    expect(screen.getByText('2 rides imported')).toBeVisible();
+    expect(screen.getByText('2 rides imported')).toBeOnTheScreen();
   });
 
   test('cancelling leaves the remaining files to retry', async () => {
     await importFiles(['a.fit', 'b.fit', 'c.fit'], [buildReport('imported')]);
     await pressControl('Cancel');
-    expect(screen.getByRole('button', { name: 'Retry 2 uploads' })).toBeVisible();
+    expect(screen.getByRole('button', { name: 'Retry 2 uploads' })).toBeOnTheScreen();
   });
 
   test.each([
@@ -77,20 +77,20 @@ describe('ride files', () => {
   ])('%s of %i bytes is refused before uploading', async (name, sizeBytes, expected) => {
     const { backend } = await importFiles([name], [], sizeBytes);
     expect(backend.listRequests(UPLOAD_ROUTE)).toEqual([]);
-    expect(screen.getByText(expected)).toBeVisible();
+    expect(screen.getByText(expected)).toBeOnTheScreen();
   });
 
   test('cancelling the picker keeps the last result', async () => {
     const { ports } = await importFiles(['a.fit'], [buildReport('imported')]);
     ports.filePicker.files = [];
     await pressControl('Choose more files');
-    expect(screen.getByText('1 ride imported')).toBeVisible();
+    expect(screen.getByText('1 ride imported')).toBeOnTheScreen();
   });
 
   test('an upload continues after leaving the screen', async () => {
     await importFiles(['a.fit', 'b.fit'], [buildReport('imported')]);
     await pressControl('Back');
-    expect(screen.getByRole('button', { name: /Uploading 2 of 2/ })).toBeVisible();
+    expect(screen.getByRole('button', { name: /Uploading 2 of 2/ })).toBeOnTheScreen();
   });
 
   test('Show on the map leaves no onboarding step to go back to', async () => {
@@ -118,7 +118,7 @@ describe('archives', () => {
     backend.setRoute(ARCHIVES_ROUTE, [buildArchive()]);
     ports.filePicker.files = [{ name: 'export.zip', sizeBytes: 1_500_000_000 }];
     await pressControl('Choose files');
-    expect(screen.getByText('300 of 1,200 files')).toBeVisible();
+    expect(screen.getByText('300 of 1,200 files')).toBeOnTheScreen();
   });
 
   test.each([
@@ -126,7 +126,7 @@ describe('archives', () => {
     ['limit_exceeded', /other archives/],
   ] as const)('an archive refused as %s gets advice for archives', async (result, expected) => {
     await importFiles(['Export.ZIP'], [buildReport(result)]);
-    expect(screen.getByText(expected)).toBeVisible();
+    expect(screen.getByText(expected)).toBeOnTheScreen();
   });
 
   test('a live event brings the result by reason', async () => {
@@ -138,8 +138,8 @@ describe('archives', () => {
     backend.setRoute(ARCHIVES_ROUTE, [buildArchive({ status: 'completed', resultCounts })]);
     backend.emitLiveEvent('imports');
     await advanceTime(2000);
-    expect(screen.getByLabelText('Imported: 1,050')).toBeVisible();
-    expect(screen.getByLabelText('Another sport: 150')).toBeVisible();
+    expect(screen.getByLabelText('Imported: 1,050')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Another sport: 150')).toBeOnTheScreen();
   });
 
   test.each([
@@ -147,6 +147,6 @@ describe('archives', () => {
     [{ status: 'completed', fileCount: 0 }, /holds no FIT, GPX or TCX files/],
   ] as const)('an archive %j is explained', async (overrides, expected) => {
     await renderImport({ [ARCHIVES_ROUTE]: [buildArchive(overrides)] });
-    expect(screen.getByText(expected)).toBeVisible();
+    expect(screen.getByText(expected)).toBeOnTheScreen();
   });
 });

@@ -40,7 +40,7 @@ test('linking imports the stored rides', async () => {
   await ports.healthStore.saveRecord(FIRST_RECORD);
   await linkHealthStore();
   expect(listSentIds(backend)).toEqual(['A']);
-  expect(screen.getByText('Linked')).toBeVisible();
+  expect(screen.getByText('Linked')).toBeOnTheScreen();
 });
 
 test('the row counts the rides still to import', async () => {
@@ -48,20 +48,20 @@ test('the row counts the rides still to import', async () => {
   await ports.healthStore.saveRecord(FIRST_RECORD);
   await ports.healthStore.saveRecord(SECOND_RECORD);
   await linkHealthStore();
-  expect(screen.getByText('Importing… 2 rides to go')).toBeVisible();
+  expect(screen.getByText('Importing… 2 rides to go')).toBeOnTheScreen();
 });
 
 test('the row shows a failed sync', async () => {
   await renderSources({}, { routes: { [SYNC_ROUTE]: buildFailure(500, 'internal') } });
   await linkHealthStore();
-  expect(screen.getByText(/Couldn't sync/)).toBeVisible();
+  expect(screen.getByText(/Couldn't sync/)).toBeOnTheScreen();
 });
 
 test('a link made on another phone asks to reconnect and reads nothing', async () => {
   const { backend, ports } = await renderSources({ health: { status: 'linked' } });
   await ports.healthStore.saveRecord(FIRST_RECORD);
   await reopenApp();
-  expect(screen.getByText('Reconnect')).toBeVisible();
+  expect(screen.getByText('Reconnect')).toBeOnTheScreen();
   expect(listSentIds(backend)).toEqual([]);
 });
 
@@ -70,7 +70,7 @@ describe('denial', () => {
     const { backend } = await renderSources({}, { device: { isHealthDenied: true } });
     await linkHealthStore();
     expect(backend.listRequests(LINK_ROUTE)).toEqual([]);
-    expect(screen.getByText(DENIAL_MESSAGE)).toBeVisible();
+    expect(screen.getByText(DENIAL_MESSAGE)).toBeOnTheScreen();
   });
 
   test('offers the system settings', async () => {
@@ -91,22 +91,22 @@ describe('denial', () => {
     await linkHealthStore();
     await setDevice({ isHealthDenied: true });
     await reopenApp();
-    expect(screen.getByText('Reconnect')).toBeVisible();
+    expect(screen.getByText('Reconnect')).toBeOnTheScreen();
   });
 
   test('is assumed, with the link kept, when no workout is readable', async () => {
     const { ports } = await renderSources();
     ports.healthStore.access = 'nothing_readable';
     await linkHealthStore();
-    expect(screen.getByText(DENIAL_MESSAGE)).toBeVisible();
-    expect(screen.getByText('Linked')).toBeVisible();
+    expect(screen.getByText(DENIAL_MESSAGE)).toBeOnTheScreen();
+    expect(screen.getByText('Linked')).toBeOnTheScreen();
   });
 
   test('is assumed when no route is readable', async () => {
     const { ports } = await renderSources();
     await ports.healthStore.saveRecord({ ...FIRST_RECORD, route: { status: 'missing_or_denied' } });
     await linkHealthStore();
-    expect(screen.getByText(DENIAL_MESSAGE)).toBeVisible();
+    expect(screen.getByText(DENIAL_MESSAGE)).toBeOnTheScreen();
   });
 
   test('is not assumed when another ride has a route', async () => {
@@ -123,7 +123,7 @@ test.each([
   ['update_required', 'Get Health Connect'],
 ] as const)('access %s shows "%s"', async (access, expected) => {
   await renderSources({}, { configurePorts: (ports) => (ports.healthStore.access = access) });
-  expect(screen.getByText(expected)).toBeVisible();
+  expect(screen.getByText(expected)).toBeOnTheScreen();
 });
 
 describe('route consent', () => {
@@ -155,6 +155,6 @@ describe('route consent', () => {
     const newRecord = buildHealthRecord({ startedAt: '2025-05-09T06:00:00Z' });
     await ports.healthStore.saveRecord({ ...newRecord, isConsentRequired: true });
     await restart('/');
-    expect(screen.getByText('1 ride is waiting to be imported')).toBeVisible();
+    expect(screen.getByText('1 ride is waiting to be imported')).toBeOnTheScreen();
   });
 });

@@ -33,7 +33,7 @@ test.each([
   async (visibility, expected) => {
     const { backend } = await renderSources({}, { routes: { 'GET /me': buildProfile({ visibility }) } });
     await pressControl(/Strava/);
-    expect(screen.getByText(expected)).toBeVisible();
+    expect(screen.getByText(expected)).toBeOnTheScreen();
     expect(backend.listRequests(AUTHORIZATION_ROUTE)).toEqual([]);
   },
 );
@@ -41,7 +41,7 @@ test.each([
 test("before consent, the dialog names the default pack's map", async () => {
   await renderSources({}, { routes: { 'GET /me': buildProfile({ defaultPackId: '10' }) } });
   await pressControl(/Strava/);
-  expect(screen.getByText(/your default pack's map/)).toBeVisible();
+  expect(screen.getByText(/your default pack's map/)).toBeOnTheScreen();
 });
 
 test('consent links the source', async () => {
@@ -49,13 +49,13 @@ test('consent links the source', async () => {
   expect(backend.listRequests(LINK_ROUTE)).toMatchObject([
     { path: { source: 'strava' }, body: { code: 'code-state-1', state: 'state-1' } },
   ]);
-  expect(screen.getByText('Linked')).toBeVisible();
+  expect(screen.getByText('Linked')).toBeOnTheScreen();
 });
 
 test('a refusal links nothing and says so', async () => {
   const { backend } = await startConsent('deny');
   expect(backend.listRequests(LINK_ROUTE)).toEqual([]);
-  expect(screen.getByText(/Strava wasn't linked/)).toBeVisible();
+  expect(screen.getByText(/Strava wasn't linked/)).toBeOnTheScreen();
 });
 
 test('closing the browser returns the row to not linked', async () => {
@@ -65,7 +65,7 @@ test('closing the browser returns the row to not linked', async () => {
 
 test('a partial grant says to leave every box ticked', async () => {
   await startConsent('allow', { [LINK_ROUTE]: buildFailure(400, 'missing_permission') });
-  expect(screen.getByText(/leave every box ticked/)).toBeVisible();
+  expect(screen.getByText(/leave every box ticked/)).toBeOnTheScreen();
 });
 
 test('a link in error is reconnected through the same flow', async () => {
@@ -73,7 +73,7 @@ test('a link in error is reconnected through the same flow', async () => {
   ports.consentBrowser.decision = 'allow';
   await pressControl(/Reconnect/);
   await pressAndAwaitDialog('Connect with Strava');
-  expect(screen.getByText('Linked')).toBeVisible();
+  expect(screen.getByText('Linked')).toBeOnTheScreen();
 });
 
 describe('a redirect that arrives as a deep link', () => {
@@ -82,7 +82,7 @@ describe('a redirect that arrives as a deep link', () => {
     ports.consentBrowser.store.getState().request?.decide('allow');
     await openDeepLink(CALLBACK_URL);
     expect(backend.listRequests(LINK_ROUTE)).toHaveLength(1);
-    expect(screen.getByText('Linked')).toBeVisible();
+    expect(screen.getByText('Linked')).toBeOnTheScreen();
   });
 
   test('is finished after the browser session reported a dismissal', async () => {
@@ -95,7 +95,7 @@ describe('a redirect that arrives as a deep link', () => {
     const { restart } = await startConsent();
     await restart(CALLBACK_URL);
     await advanceTime(100);
-    expect(screen.getByText('Linked')).toBeVisible();
+    expect(screen.getByText('Linked')).toBeOnTheScreen();
   });
 
   test('is ignored when it is delivered again at a later start', async () => {
@@ -108,6 +108,6 @@ describe('a redirect that arrives as a deep link', () => {
     const { backend } = await startConsent('close');
     await openDeepLink('/source-callback?code=other&state=other');
     expect(backend.listRequests(LINK_ROUTE)).toEqual([]);
-    expect(screen.getByText('Bring in your rides')).toBeVisible();
+    expect(screen.getByText('Bring in your rides')).toBeOnTheScreen();
   });
 });

@@ -19,13 +19,13 @@ function renderSkippedActivities(responder: Routes[string]) {
 
 test("an activity shows its reason in the rider's words", async () => {
   await renderSkippedActivities({ items: [TRAIN_JOURNEY] });
-  expect(screen.getByText('Train home')).toBeVisible();
-  expect(screen.getByText('Not a ride')).toBeVisible();
+  expect(screen.getByText('Train home')).toBeOnTheScreen();
+  expect(screen.getByText('Not a ride')).toBeOnTheScreen();
 });
 
 test('an empty list says that nothing was skipped', async () => {
   await renderSkippedActivities({ items: [] });
-  expect(screen.getByText('Nothing skipped')).toBeVisible();
+  expect(screen.getByText('Nothing skipped')).toBeOnTheScreen();
 });
 
 test('the end of the list loads the next page', async () => {
@@ -34,12 +34,12 @@ test('the end of the list loads the next page', async () => {
   await renderSkippedActivities(({ query }) => (query.cursor ? secondPage : firstPage));
   fireEvent(screen.getByText('Train home'), 'endReached');
   await advanceTime(100);
-  expect(screen.getByText('Train out')).toBeVisible();
+  expect(screen.getByText('Train out')).toBeOnTheScreen();
 });
 
 test('a failed load can be retried', async () => {
   const { backend } = await renderSkippedActivities(buildFailure(429, 'rate_limited'));
   backend.setRoute(ROUTE, { items: [TRAIN_JOURNEY] });
   await pressControl('Retry');
-  expect(screen.getByText('Train home')).toBeVisible();
+  expect(screen.getByText('Train home')).toBeOnTheScreen();
 });

@@ -2,7 +2,7 @@ import { linkableSourceValues } from '../../src/api/schema';
 import type { Routes } from './FakeBackend';
 import { buildCellMap, buildProfile, buildSourceLink, CURRENT_WEEK } from './fixtures';
 
-/** What the server returns for an onboarded rider without rides, packs or sources. */
+/** What the server returns for an onboarded user without rides, packs or sources. */
 export const DEFAULT_ROUTES: Routes = {
   'GET /healthz': undefined,
   'DELETE /auth/session': undefined,

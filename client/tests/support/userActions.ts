@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
-
 import { RefreshControl } from 'react-native';
+
 import type { Session } from '../../src/api/schema';
 import type { FakeBackend } from './FakeBackend';
 import { advanceTime } from './renderApp';

@@ -1,5 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { router } from 'expo-router';
+
 import { formatMapParams, type MapRequest } from './core/mapRequest';
 
 /** Closes the screens above the tabs and shows the Map: as it was, or as in `request`. */

@@ -4,8 +4,8 @@ export const mapExport = {
   style: { label: 'Style', light: 'Light', dark: 'Dark', satellite: 'Satellite' },
   territory: 'Territory',
   caption: {
-    squaresOfCity_one: '{{count}} square of {{city}}',
-    squaresOfCity_other: '{{count, number}} squares of {{city}}',
+    cellsOfCity_one: '{{count}} square of {{city}}',
+    cellsOfCity_other: '{{count, number}} squares of {{city}}',
     week: '{{name}} · week {{week}}, {{year}}',
     explored: '{{name}} · explored so far',
   },

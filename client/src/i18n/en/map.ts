@@ -19,7 +19,7 @@ export const map = {
     locate: 'Show my location',
     myRides: 'My rides',
     sync: 'Sync rides',
-    listSquares: 'List targets and squares',
+    listCells: 'List targets and squares',
   },
   syncing: 'Syncing rides…',
   location: {
@@ -58,7 +58,7 @@ export const map = {
     ownedByViewer: 'You own this square',
     unowned: 'Nobody owns this square',
     unknownOwner: 'This square',
-    passesThisWeek: 'Passes this week',
+    traversalsTitle: 'Passes this week',
     you: 'You',
     entry_one: '{{name}}, {{count}} pass',
     entry_other: '{{name}}, {{count, number}} passes',

@@ -1,7 +1,7 @@
 export const notifications = {
   channelName: 'Squares and reminders',
   banner: {
-    showSquare: 'Show the square',
+    showCell: 'Show the square',
     bodyWithEarlier_one: '{{body}}\nYou lost squares to {{count, number}} earlier ride too.',
     bodyWithEarlier_other: '{{body}}\nYou lost squares to {{count, number}} earlier rides too.',
   },

@@ -7,8 +7,8 @@ export const profile = {
     remaining_other: '{{count, number}} new squares to level {{nextLevel}}',
   },
   stats: {
-    squares_one: 'square',
-    squares_other: 'squares',
+    cells_one: 'square',
+    cells_other: 'squares',
     rides_one: 'ride',
     rides_other: 'rides',
     kilometers: 'km',

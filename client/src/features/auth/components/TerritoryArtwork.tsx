@@ -18,7 +18,7 @@ import {
   ROUTE_START,
 } from '../core/artwork';
 
-const territories = [
+const TERRITORIES = [
   { symbol: 't', color: presetColors.turquoise, opacity: 0.4 },
   { symbol: 'l', color: presetColors.lavender, opacity: 0.45 },
   { symbol: 'o', color: presetColors.orange, opacity: 0.5 },
@@ -52,11 +52,11 @@ export const TerritoryArtwork = memo(function TerritoryArtwork() {
           <Path d={PARKS_PATH} fill={colors.primary} fillOpacity={0.14} />
           <Path d={RIVER_PATH} stroke={presetColors.blue} strokeOpacity={0.35} strokeWidth={0.18} />
           <Path d={MAIN_ROADS_PATH} stroke={colors.muted} strokeOpacity={0.3} strokeWidth={0.06} />
-          {territories.map(({ symbol, color, opacity, fill }) => (
+          {TERRITORIES.map(({ symbol, color, opacity, fill }) => (
             <Path key={symbol} d={fill} fill={color} fillOpacity={opacity} />
           ))}
           <Path d={GRID_PATH} stroke={colors.foreground} strokeOpacity={0.14} strokeWidth={0.025} />
-          {territories.map(({ symbol, color, outline }) => (
+          {TERRITORIES.map(({ symbol, color, outline }) => (
             <Path key={symbol} d={outline} stroke={color} strokeWidth={0.04} />
           ))}
           <Path d={ROUTE_PATH} stroke={colors.background} strokeOpacity={0.7} strokeWidth={0.18} />

@@ -16,7 +16,7 @@ export function ErrorBoundary({ error, retry }: ErrorBoundaryProps) {
 
   function restartNavigation() {
     // A cached response that caused the error would cause it again before any refetch.
-    // Offline, the cache is all that the rider has, so it stays.
+    // Offline, the cache is all that the user has, so it stays.
     if (!isOffline) queryClient.removeQueries({ type: 'inactive' });
     router.replace('/');
     void retry();

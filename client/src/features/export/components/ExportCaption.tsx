@@ -47,7 +47,7 @@ export function ExportCaption({ mapStyle, scope: { name }, cellIds, weekKey }: E
         <View className="flex-row gap-3">
           <Text {...textProps} variant="headline" numberOfLines={2} className="flex-1">
             {city
-              ? t('export.caption.squaresOfCity', { count, city })
+              ? t('export.caption.cellsOfCity', { count, city })
               : t('common.format.cellCount', { count })}
           </Text>
           <Text {...textProps} variant="label" className="pt-3" style={{ color: palette.accent }}>

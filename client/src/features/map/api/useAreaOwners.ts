@@ -5,7 +5,7 @@ import type { CellOwner } from '../../../api/schema';
 import { useApi } from '../../../api/useApi';
 import { useCurrentWeekData } from '../../../hooks/useCurrentWeekData';
 
-/** This week's riders and their cells within `bbox`, for a map that was panned out of the home area. */
+/** This week's users and their cells within `bbox`, for a map that was panned out of the home area. */
 export function useAreaOwners(bbox: number[] | undefined): CellOwner[] | undefined {
   const api = useApi();
   const query = useQuery({

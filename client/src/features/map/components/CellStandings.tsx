@@ -11,7 +11,7 @@ import { SectionHeader } from '../../../components/SectionHeader';
 import { Skeleton } from '../../../components/Skeleton';
 import { Text } from '../../../components/Text';
 import { formatNumber } from '../../../i18n/format';
-import { HIDDEN_RIDER_COLOR } from '../../../theme/presetColors';
+import { NEUTRAL_COLOR } from '../../../theme/presetColors';
 import type { Scope } from '../hooks/useScopes';
 
 /** With a lead up to this, a rival needs at most two traversals. */
@@ -38,7 +38,7 @@ export function CellStandings({ ranking, scope }: CellStandingsProps) {
   return (
     <>
       <SectionHeader
-        title={t('map.cell.passesThisWeek')}
+        title={t('map.cell.traversalsTitle')}
         detail={getLead(ranking) === 0 ? t('map.cell.tieRule') : undefined}
       />
       <View role="list" className="gap-2.5 pb-1">
@@ -90,7 +90,7 @@ function StandingRow({ rank, name, color, count, maxCount }: StandingRowProps) {
         <Text variant="strong" numberOfLines={1}>
           {name}
         </Text>
-        <ProgressBar label={name} progress={count / maxCount} color={color ?? HIDDEN_RIDER_COLOR} />
+        <ProgressBar label={name} progress={count / maxCount} color={color ?? NEUTRAL_COLOR} />
       </View>
       <Text variant="number" className="min-w-7 text-right">
         {formatNumber(count)}

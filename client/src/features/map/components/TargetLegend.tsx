@@ -31,7 +31,7 @@ export function TargetLegend({ scope }: { scope: Scope }) {
       </View>
       <ListRow
         icon={List}
-        title={t('map.actions.listSquares')}
+        title={t('map.actions.listCells')}
         onPress={() => router.navigate({ pathname: '/targets', params: { scope: scope.value } })}
       />
     </ListGroup>

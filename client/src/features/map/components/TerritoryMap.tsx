@@ -11,7 +11,7 @@ interface TerritoryMapProps extends Omit<CellMapViewProps, 'layers' | 'cameraBou
   color: string;
 }
 
-/** One rider's or pack's cells, cropped to where most of them are. It fills its parent. */
+/** One user's or pack's cells, cropped to where most of them are. It fills its parent. */
 export function TerritoryMap({ cellIds, color, ...viewProps }: TerritoryMapProps) {
   const homeCity = useProfile().data?.homeCity;
   const layers = useMemo(() => [createTerritoryLayer(cellIds ?? [], color)], [cellIds, color]);

@@ -1,5 +1,6 @@
 import vectors from '../../../../../server/internal/grid/testdata/cells.json';
 import { isInsideRing } from '../../../../tests/map/overlayGeometry';
+import { getDistanceKm, wrapLongitude } from './bounds';
 import {
   findCellId,
   getCellCenter,
@@ -9,7 +10,6 @@ import {
   listBlockCellIds,
   parseCellId,
 } from './cells';
-import { getDistanceKm, wrapLongitude } from './bounds';
 import { unprojectPoint } from './utm';
 
 describe.each(vectors)('$name', ({ lat, lon, cellId, unclippedCorners }) => {

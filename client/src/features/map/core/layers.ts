@@ -1,10 +1,10 @@
 import type { CellMap, ExplorerStats, Ride, Targets } from '../../../api/schema';
 import type { Palette } from '../../../theme/palettes';
-import { HIDDEN_RIDER_COLOR } from '../../../theme/presetColors';
+import { NEUTRAL_COLOR } from '../../../theme/presetColors';
 import { applyOpacity, createRegionStyle, Z_INDEX, type CellLayer, type CellStyle } from './cellLayer';
 import { listBlockCellIds } from './cells';
 
-/** The rider or pack whose map is shown. */
+/** The user or pack whose map is shown. */
 interface Contestant {
   id: string;
   color: string;
@@ -32,11 +32,11 @@ export function createTerritoryLayer(cellIds: readonly string[], color: string):
 }
 
 function createRivalStyle(rivalColor: string, ownColor: string, opacity: number): CellStyle {
-  // Two riders can pick the same colour. The rival then gets a fainter fill and a neutral outline.
+  // Two users can pick the same colour. The rival then gets a fainter fill and a neutral outline.
   const isSameColor = rivalColor === ownColor;
   return {
     ...createRegionStyle(rivalColor, (isSameColor ? 0.22 : 0.4) * opacity, 1),
-    strokeColor: applyOpacity(isSameColor ? HIDDEN_RIDER_COLOR : rivalColor, opacity),
+    strokeColor: applyOpacity(isSameColor ? NEUTRAL_COLOR : rivalColor, opacity),
   };
 }
 
@@ -48,7 +48,7 @@ export function createWeekLayers(cellMap: CellMap, { id, color }: Contestant, ri
     .map((owner) => ({
       key: `rival/${owner.id ?? 'hidden'}`,
       cellIds: owner.cellIds,
-      style: createRivalStyle(owner.color ?? HIDDEN_RIDER_COLOR, color, rivalOpacity),
+      style: createRivalStyle(owner.color ?? NEUTRAL_COLOR, color, rivalOpacity),
     }));
   return [
     { zIndex: Z_INDEX.rivals, groups: rivalGroups },

@@ -7,7 +7,7 @@ import type { PositionResult } from '../../../ports/location';
 import type { Position } from '../../../ports/mapView';
 import { usePorts } from '../../../ports/PortsContext';
 
-/** `locate` asks for the permission and the position, and tells the rider when either is missing. */
+/** `locate` asks for the permission and the position, and tells the user when either is missing. */
 export function useLocate(onFound: (position: Position) => void) {
   const { t } = useTranslation();
   const { location, systemSettings } = usePorts();

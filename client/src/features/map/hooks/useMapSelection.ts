@@ -9,7 +9,7 @@ import {
   type MapSelection,
 } from '../core/mapRequest';
 
-/** What the Map shows. New route parameters and newly imported rides each replace the rider's own changes. */
+/** What the Map shows. New route parameters and newly imported rides each replace the user's own changes. */
 export function useMapSelection(currentWeekKey: string) {
   const params = useLocalSearchParams();
   const [selection, setSelection] = useState(() => parseMapParams(params));

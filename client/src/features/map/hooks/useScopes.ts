@@ -13,9 +13,9 @@ export interface Scope {
   /** What a picker calls it. */
   label: string;
   isPack: boolean;
-  /** False for a rider who has no rides yet. */
+  /** False for a user who has no rides yet. */
   canHaveCells: boolean;
-  /** The rider's or pack's id, as a cell's owner has it. */
+  /** The user's or pack's id, as a cell's owner has it. */
   id: string;
   name: string;
   color: string;

@@ -35,7 +35,7 @@ presentedIdRef.current = newest.id;
       icon: Swords,
       title,
       message: count > 0 ? t('notifications.banner.bodyWithEarlier', { body, count }) : body,
-      action: { label: t('notifications.banner.showSquare'), onPress: () => openMap({ cellId }) },
+      action: { label: t('notifications.banner.showCell'), onPress: () => openMap({ cellId }) },
     });
     // If this fails, the banner is shown again at the next start.
     api.delete('/notifications', { query: { throughId: id } }).catch(() => undefined);

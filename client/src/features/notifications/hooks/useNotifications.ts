@@ -6,7 +6,7 @@ import { useInstallationRegistration } from './useInstallationRegistration';
 import { useNotificationBanner } from './useNotificationBanner';
 import { useSundayReminder } from './useSundayReminder';
 
-/** Runs the signed-in rider's notifications. Mount it once; `SessionManager` clears them at sign-out. */
+/** Runs the signed-in user's notifications. Mount it once; `SessionManager` clears them at sign-out. */
 export function useNotifications(): void {
   const { notifications } = usePorts();
 

@@ -6,7 +6,7 @@ import { Button } from '../../../components/Button';
 import { Dialog } from '../../../components/Dialog';
 import { useUserScope } from '../../../store/SessionContext';
 
-/** A dialog rather than a toast, because the rider may have made the edit long ago and believe it saved. */
+/** A dialog rather than a toast, because the user may have made the edit long ago and believe it saved. */
 export function EditRefusalDialog() {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();

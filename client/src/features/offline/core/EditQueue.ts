@@ -23,7 +23,7 @@ export interface EditStorage {
 interface EditQueueState {
   /** Applied edits, then pending ones, oldest first. */
   edits: QueuedEdit[];
-  /** Refusals that no caller was waiting for, until the rider dismisses them. */
+  /** Refusals that no caller was waiting for, until the user dismisses them. */
   refusals: EditRefusal[];
   /** Consecutive failed attempts to send the first pending edit. */
   failureCount: number;

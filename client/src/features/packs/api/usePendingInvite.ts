@@ -7,7 +7,7 @@ import { TRANSIENT_QUERY_OPTIONS } from '../../../api/queryClient';
 const STORAGE_KEY = 'pendingInviteCode';
 const QUERY_KEY = [STORAGE_KEY];
 
-/** Returns the code of the invite link that the rider has opened and not yet answered. */
+/** Returns the code of the invite link that the user has opened and not yet answered. */
 export function usePendingInviteCode(): string | undefined {
   const query = useQuery({
     queryKey: QUERY_KEY,

@@ -7,7 +7,7 @@ import { useSession } from '../../../store/SessionContext';
 import { useProfile } from '../../profile/api/useProfile';
 import { useSetPendingInviteCode } from '../api/usePendingInvite';
 
-/** The target of an invite link. It stores the code for `InvitePrompt`, which waits until the rider is onboarded. */
+/** The target of an invite link. It stores the code for `InvitePrompt`, which waits until the user is onboarded. */
 export function InviteRedirect() {
   const { t } = useTranslation();
   const showToast = useToast();

@@ -12,7 +12,7 @@ import type { Edit } from '../../offline/core/edit';
 import { useEditQueue } from '../../offline/hooks/useEditQueue';
 
 /**
- * `enqueueAfterDisclosure` queues an edit that shows rides on a pack's map, first asking the rider if they have not
+ * `enqueueAfterDisclosure` queues an edit that shows rides on a pack's map, first asking the user if they have not
  * accepted that pack's disclosure yet. The caller renders `disclosureDialog`.
  */
 export function useDisclosure(subject: 'ride' | 'newRides') {

@@ -14,7 +14,7 @@ import { SectionHeader } from '../../../components/SectionHeader';
 import { Text } from '../../../components/Text';
 import { useOpenUrl } from '../../../components/useOpenUrl';
 
-const sections = [
+const SECTIONS = [
   {
     name: 'data',
     credits: [
@@ -49,7 +49,7 @@ const version = Constants.expoConfig?.version;
           </Text>
         ) : null}
       </View>
-      {sections.map((section) => (
+      {SECTIONS.map((section) => (
         <Fragment key={section.name}>
           <SectionHeader title={t(`profile.credits.${section.name}`)} />
           <ListGroup>

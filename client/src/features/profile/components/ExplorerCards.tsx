@@ -9,7 +9,6 @@ import { formatNumber } from '../../../i18n/format';
 import { openMap } from '../../map/openMap';
 import { useExplorerStats } from '../api/useExplorerStats';
 
-
 // The opacities of a 3 x 3 glyph, row by row.
 const SQUARE_GLYPH = [1, 1, 0.25, 1, 1, 0.25, 0.25, 0.25, 0.25];
 const CLUSTER_GLYPH = [0.25, 1, 0.25, 1, 1, 1, 0.25, 1, 0.25];

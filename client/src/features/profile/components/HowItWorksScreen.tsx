@@ -8,13 +8,13 @@ import { ScreenHeader } from '../../../components/ScreenHeader';
 import { Text } from '../../../components/Text';
 
 /** Each names both an illustration and its text. */
-const topics = ['route', 'flag', 'ring', 'pack', 'podium', 'block'] as const;
+const TOPICS = ['route', 'flag', 'ring', 'pack', 'podium', 'block'] as const;
 
 export function HowItWorksScreen() {
   const { t } = useTranslation();
   return (
     <Screen header={<ScreenHeader isModal title={t('profile.howItWorks.title')} fallbackHref="/profile" />}>
-      {topics.map((topic) => (
+      {TOPICS.map((topic) => (
         <Card key={topic} accessible className="flex-row items-center">
           <Illustration name={topic} width={90} />
           <View className="flex-1 gap-1">

@@ -29,7 +29,7 @@ export function LevelCard({ profile }: { profile: Profile }) {
       <StatRow>
         <Stat
           value={stats.distinctCells}
-          label={t('profile.stats.squares', { count: stats.distinctCells })}
+          label={t('profile.stats.cells', { count: stats.distinctCells })}
         />
         <RideStats rideCount={stats.rides} distanceM={stats.distanceM} ringCount={stats.rings} />
       </StatRow>

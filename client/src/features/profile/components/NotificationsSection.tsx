@@ -13,7 +13,7 @@ import { useNotificationPermission } from '../../notifications/hooks/useNotifica
 import { useEnqueueProfileUpdate } from '../api/useUpdateProfile';
 import { ProfileSyncPill } from './ProfileSyncPill';
 
-const settings = [
+const SETTINGS = [
   { field: 'isCellTakenNotificationEnabled', titleKey: 'profile.notifications.cellTaken', icon: Bell },
   { field: 'isSundayReminderEnabled', titleKey: 'profile.notifications.sundayReminder', icon: CalendarClock },
 ] as const;
@@ -23,9 +23,9 @@ export function NotificationsSection({ profile }: { profile: Profile }) {
   const { systemSettings } = usePorts();
   const { permission, requestPermission } = useNotificationPermission();
   const updateProfile = useEnqueueProfileUpdate();
-  const isAnyEnabled = settings.some(({ field }) => profile[field]);
+  const isAnyEnabled = SETTINGS.some(({ field }) => profile[field]);
 
-  function changeSetting(field: (typeof settings)[number]['field'], isEnabled: boolean) {
+  function changeSetting(field: (typeof SETTINGS)[number]['field'], isEnabled: boolean) {
     updateProfile({ [field]: isEnabled });
     if (isEnabled) void requestPermission();
   }
@@ -34,7 +34,7 @@ export function NotificationsSection({ profile }: { profile: Profile }) {
     <>
       <SectionHeader title={t('profile.sections.notifications')} />
       <ListGroup>
-        {settings.map(({ field, titleKey, icon }) => (
+        {SETTINGS.map(({ field, titleKey, icon }) => (
           <SwitchRow
             key={field}
             icon={icon}

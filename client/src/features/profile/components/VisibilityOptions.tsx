@@ -15,7 +15,7 @@ import { RadioRow } from '../../../components/RadioRow';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { ProfileSyncPill } from './ProfileSyncPill';
 
-const icons = { public: Globe, packs: Users, private: Lock };
+const VISIBILITY_ICONS = { public: Globe, packs: Users, private: Lock };
 
 interface VisibilityOptionsProps {
   value: Visibility | undefined;
@@ -40,7 +40,7 @@ export function VisibilityOptions({ value, onChange }: VisibilityOptionsProps) {
               <RadioRow
                 title={t(`profile.visibility.${visibility}.title`)}
                 subtitle={t(`profile.visibility.${visibility}.description`)}
-                leading={<IconTile icon={icons[visibility]} tone={isSelected ? 'accent' : 'foreground'} />}
+                leading={<IconTile icon={VISIBILITY_ICONS[visibility]} tone={isSelected ? 'accent' : 'foreground'} />}
                 badge={isSelected && <ProfileSyncPill fields={['visibility']} />}
                 isSelected={isSelected}
                 onPress={() => onChange(visibility)}

@@ -1,6 +1,6 @@
-import { HIDDEN_RIDER_COLOR } from '../../../theme/presetColors';
+import { NEUTRAL_COLOR } from '../../../theme/presetColors';
 import { useProfile } from '../api/useProfile';
 
 export function useViewerColor(): string {
-  return useProfile().data?.color ?? HIDDEN_RIDER_COLOR;
+  return useProfile().data?.color ?? NEUTRAL_COLOR;
 }

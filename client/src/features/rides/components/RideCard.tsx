@@ -8,7 +8,7 @@ import { Card } from '../../../components/Card';
 import { Pill } from '../../../components/Pill';
 import { Text } from '../../../components/Text';
 import { formatDistance } from '../../../i18n/format';
-import { HIDDEN_RIDER_COLOR } from '../../../theme/presetColors';
+import { NEUTRAL_COLOR } from '../../../theme/presetColors';
 import { getSourceName } from '../../sources/core/sourceNames';
 import { RideOrigin } from './RideOrigin';
 import { RideSyncPill } from './RideSyncPill';
@@ -30,7 +30,7 @@ export const RideCard = memo(function RideCard({ ride, color, pack }: RideCardPr
       className="flex-row items-center gap-3 p-2.5"
       onPress={() => router.navigate(`/rides/${ride.id}`)}
     >
-      <RideThumbnail ride={ride} color={ride.hidden ? HIDDEN_RIDER_COLOR : color} />
+      <RideThumbnail ride={ride} color={ride.hidden ? NEUTRAL_COLOR : color} />
       <View className="flex-1">
         <Text variant="subheading" numberOfLines={1}>
           {ride.title}

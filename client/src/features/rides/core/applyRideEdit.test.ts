@@ -1,20 +1,20 @@
 import { buildRide } from '../../../../tests/support/fixtures';
 import { applyRideEdit } from './applyRideEdit';
 
-const ride = buildRide({ packId: '10' });
+const RIDE = buildRide({ packId: '10' });
 
 test('hiding keeps the pack', () => {
-  const actual = applyRideEdit(ride, { type: 'updateRide', rideId: ride.id, body: { hidden: true } });
+  const actual = applyRideEdit(RIDE, { type: 'updateRide', rideId: RIDE.id, body: { hidden: true } });
 
-  expect(actual).toEqual({ ...ride, hidden: true });
+  expect(actual).toEqual({ ...RIDE, hidden: true });
 });
 
 test('a null pack id unassigns the ride', () => {
   expect(
-    applyRideEdit(ride, { type: 'updateRide', rideId: ride.id, body: { packId: null } }).packId,
+    applyRideEdit(RIDE, { type: 'updateRide', rideId: RIDE.id, body: { packId: null } }).packId,
   ).toBeUndefined();
 });
 
 test("another ride's edit changes nothing", () => {
-  expect(applyRideEdit(ride, { type: 'updateRide', rideId: '999', body: { hidden: true } })).toBe(ride);
+  expect(applyRideEdit(RIDE, { type: 'updateRide', rideId: '999', body: { hidden: true } })).toBe(RIDE);
 });

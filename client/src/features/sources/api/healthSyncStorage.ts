@@ -4,7 +4,7 @@ import { getUserStorageKey } from '../../../store/userStorage';
 import type { HealthSyncState } from '../core/healthSyncState';
 
 /**
- * A state exists only for a rider who linked the health store on this phone. A link on the server is not
+ * A state exists only for a user who linked the health store on this phone. A link on the server is not
  * enough: on a borrowed phone it would import the owner's workouts.
  */
 export function createHealthSyncStorage(userId: string) {

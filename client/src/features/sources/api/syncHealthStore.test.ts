@@ -18,7 +18,7 @@ const MISSING_ROUTE = { route: { status: 'missing' } } as const;
 
 const listActivities = ({ body }: FakeRequest) => (body as SyncRequest).activities ?? [];
 
-/** A rider who has just linked the health store. */
+/** A user who has just linked the health store. */
 async function setUpSync() {
   const { backend, ports } = createTestPorts({ routes: { [IMPORT_ROUTE]: {} } });
   const storage = createHealthSyncStorage(TEST_SESSION.userId);

@@ -67,7 +67,7 @@ class HealthSyncRun {
     return this.updateState((state) => deferWorkout(state, deferredWorkout, now));
   }
 
-  /** One refusal stands for the rest of the queue, and until the rider asks for those routes again. */
+  /** One refusal stands for the rest of the queue, and until the user asks for those routes again. */
   private async readRoute({ id, blockedBy }: QueuedWorkout) {
     const { ports, canPrompt = false } = this.options;
     const route = await ports.healthStore
@@ -99,7 +99,7 @@ class HealthSyncRun {
         timeoutMs: IMPORT_TIMEOUT_MS,
       });
     } catch (error) {
-      // The rider unlinked the source on another phone.
+      // The user unlinked the source on another phone.
       if (error instanceof ApiError && error.code === 'source_not_linked') await this.storage.clear();
       throw error;
     }

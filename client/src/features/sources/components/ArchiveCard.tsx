@@ -16,7 +16,7 @@ import { Text } from '../../../components/Text';
 import { useNow } from '../../../hooks/useNow';
 import { formatNumber, formatTimeAgo } from '../../../i18n/format';
 import { openMap } from '../../map/openMap';
-import { resultIcons } from './resultIcons';
+import { RESULT_ICONS } from './resultIcons';
 
 export function ArchiveCard({ archive }: { archive: ArchiveImport }) {
   const { t } = useTranslation();
@@ -88,7 +88,7 @@ function ResultCountRow({ result, count }: ResultCount) {
       aria-label={`${label}: ${formatNumber(count)}`}
       className="flex-row items-center gap-3"
     >
-      <Icon icon={resultIcons[result]} tone={isImported ? 'accent' : 'muted'} />
+      <Icon icon={RESULT_ICONS[result]} tone={isImported ? 'accent' : 'muted'} />
       <Text variant={isImported ? 'strong' : 'body'} className="flex-1">
         {label}
       </Text>

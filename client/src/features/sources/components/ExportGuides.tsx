@@ -12,7 +12,7 @@ import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
 import { useOpenUrl } from '../../../components/useOpenUrl';
 import { getSourceName } from '../core/sourceNames';
-import { sourceIcons } from './sourceIcons';
+import { SOURCE_ICONS } from './sourceIcons';
 
 const EXPORT_SOURCES = ['strava', 'garmin'] as const;
 type ExportSource = (typeof EXPORT_SOURCES)[number];
@@ -34,7 +34,7 @@ export function ExportGuides() {
             key={source}
             title={t(`sources.exportGuide.${source}.title`)}
             subtitle={t(`sources.exportGuide.${source}.subtitle`)}
-            leading={<IconTile icon={sourceIcons[source]} />}
+            leading={<IconTile icon={SOURCE_ICONS[source]} />}
             onPress={() => setOpenSource(source)}
           />
         ))}

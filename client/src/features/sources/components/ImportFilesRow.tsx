@@ -7,7 +7,7 @@ import { ListRow } from '../../../components/ListRow';
 import { useIsImportingArchive } from '../api/useArchiveImports';
 import { describeUploadProgress } from '../core/uploadText';
 import { useUploads } from '../hooks/useUploads';
-import { sourceIcons } from './sourceIcons';
+import { SOURCE_ICONS } from './sourceIcons';
 
 export function ImportFilesRow() {
   const { t } = useTranslation();
@@ -25,7 +25,7 @@ export function ImportFilesRow() {
     <ListRow
       title={t('sources.files.title')}
       subtitle={getSubtitle()}
-      leading={<IconTile icon={sourceIcons.file} />}
+      leading={<IconTile icon={SOURCE_ICONS.file} />}
       trailing={summary.activeUpload || isImportingArchive ? <InlineSpinner /> : undefined}
       onPress={() => router.navigate('/sources/import')}
     />

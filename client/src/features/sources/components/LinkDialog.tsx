@@ -11,7 +11,7 @@ import { ConfirmDialog } from '../../../components/ConfirmDialog';
 import { IconTile } from '../../../components/IconTile';
 import { useProfile } from '../../profile/api/useProfile';
 import { getSourceName } from '../core/sourceNames';
-import { sourceIcons } from './sourceIcons';
+import { SOURCE_ICONS } from './sourceIcons';
 
 interface LinkDialogProps {
   source: LinkableSource;
@@ -38,7 +38,7 @@ export function LinkDialog({ source, isReconnect, onConfirm, onUnlink, onClose }
       isOpen
       title={t(isReconnect ? 'sources.link.reconnectTitle' : 'sources.link.title', { name })}
       message={isReconnect ? reconnectMessage : undefined}
-      leading={<IconTile icon={sourceIcons[source]} tone={isReconnect ? 'warning' : 'accent'} />}
+      leading={<IconTile icon={SOURCE_ICONS[source]} tone={isReconnect ? 'warning' : 'accent'} />}
       confirmLabel={t('sources.link.confirm', { name })}
       cancelLabel={t('common.notNow')}
       onConfirm={onConfirm}

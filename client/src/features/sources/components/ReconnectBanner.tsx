@@ -11,7 +11,7 @@ import { useSourceLinks } from '../api/useSourceLinks';
 import { countBlockedWorkouts } from '../core/healthSyncState';
 import { getSourceName } from '../core/sourceNames';
 
-/** Leads to Connect Sources when rides cannot arrive without the rider's help. Otherwise renders nothing. */
+/** Leads to Connect Sources when rides cannot arrive without the user's help. Otherwise renders nothing. */
 export function ReconnectBanner() {
   const { t } = useTranslation();
   const links = useSourceLinks().data ?? [];

@@ -6,14 +6,14 @@ import { IconTile } from '../../../components/IconTile';
 import { Text } from '../../../components/Text';
 import { formatDateTime } from '../../../i18n/format';
 import { getSourceName } from '../core/sourceNames';
-import { resultIcons } from './resultIcons';
+import { RESULT_ICONS } from './resultIcons';
 
 export function SkippedActivityRow({ activity, now }: { activity: SkippedActivity; now: Date }) {
   const { t } = useTranslation();
   const { title, source, result, startedAt, skippedAt } = activity;
   return (
     <View accessible className="flex-row gap-3 py-3">
-      <IconTile icon={resultIcons[result]} />
+      <IconTile icon={RESULT_ICONS[result]} />
       <View className="flex-1">
         <Text variant="strong" numberOfLines={2}>
           {title || t('sources.skipped.untitled')}

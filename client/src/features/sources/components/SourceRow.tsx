@@ -8,7 +8,7 @@ import { Pill } from '../../../components/Pill';
 import { useNow } from '../../../hooks/useNow';
 import { describeIdleLink, describeLinkProgress, type LinkActivity } from '../core/linkStatus';
 import { getSourceName } from '../core/sourceNames';
-import { sourceIcons } from './sourceIcons';
+import { SOURCE_ICONS } from './sourceIcons';
 
 export interface SourceRowProps extends LinkActivity {
   link: SourceLink;
@@ -30,7 +30,7 @@ export function SourceRow({ link, onPress, ...activity }: SourceRowProps) {
     <ListRow
       title={getSourceName(link.source)}
       subtitle={progress ?? describeIdleLink(link, activity, now)}
-      leading={<IconTile icon={sourceIcons[link.source]} />}
+      leading={<IconTile icon={SOURCE_ICONS[link.source]} />}
       trailing={progress ? <InlineSpinner /> : link.isAvailable && statusPills[link.status]}
       onPress={isPressable ? onPress : undefined}
     />

@@ -10,8 +10,8 @@ import { InlineSpinner } from '../../../components/InlineSpinner';
 import { ListRow } from '../../../components/ListRow';
 import type { Upload } from '../core/upload';
 import { describeSizeLimit, describeSkippedFile } from '../core/uploadText';
-import { resultIcons } from './resultIcons';
-import { sourceIcons } from './sourceIcons';
+import { RESULT_ICONS } from './resultIcons';
+import { SOURCE_ICONS } from './sourceIcons';
 
 export const UploadRow = memo(function UploadRow({ upload }: { upload: Upload }) {
   const { t } = useTranslation();
@@ -26,7 +26,7 @@ export const UploadRow = memo(function UploadRow({ upload }: { upload: Upload })
         <ListRow
           title={title}
           subtitle={describeSizeLimit(title)}
-          leading={<IconTile icon={resultIcons.limit_exceeded} tone="warning" />}
+          leading={<IconTile icon={RESULT_ICONS.limit_exceeded} tone="warning" />}
         />
       );
     case 'failed':
@@ -42,7 +42,7 @@ export const UploadRow = memo(function UploadRow({ upload }: { upload: Upload })
         <ListRow
           title={title}
           subtitle={t(`sources.files.row.${upload.status}`)}
-          leading={<IconTile icon={sourceIcons.file} />}
+          leading={<IconTile icon={SOURCE_ICONS.file} />}
           trailing={upload.status === 'uploading' && <InlineSpinner />}
         />
       );
@@ -58,7 +58,7 @@ function CompletedRow({ title, outcomes }: { title: string; outcomes: ImportOutc
       <ListRow
         title={title}
         subtitle={t('sources.files.row.imported', { count: rides.length })}
-        leading={<IconTile icon={resultIcons.imported} tone="accent" />}
+        leading={<IconTile icon={RESULT_ICONS.imported} tone="accent" />}
         onPress={() => router.navigate(rides.length === 1 ? `/rides/${ride.rideId}` : '/rides')}
       />
     );
@@ -70,7 +70,7 @@ function CompletedRow({ title, outcomes }: { title: string; outcomes: ImportOutc
     <ListRow
       title={title}
       subtitle={describeSkippedFile(title, result)}
-      leading={<IconTile icon={resultIcons[result]} tone="warning" />}
+      leading={<IconTile icon={RESULT_ICONS[result]} tone="warning" />}
     />
   );
 }

@@ -13,7 +13,7 @@ import Weight from 'lucide-react-native/icons/weight';
 
 import type { ImportResult } from '../../../api/schema';
 
-export const resultIcons: Record<ImportResult, LucideIcon> = {
+export const RESULT_ICONS: Record<ImportResult, LucideIcon> = {
   imported: Check,
   invalid_format: FileX,
   limit_exceeded: Weight,

@@ -7,7 +7,7 @@ import Watch from 'lucide-react-native/icons/watch';
 
 import type { RideSource } from '../../../api/schema';
 
-export const sourceIcons: Record<RideSource, LucideIcon> = {
+export const SOURCE_ICONS: Record<RideSource, LucideIcon> = {
   garmin: Watch,
   strava: Activity,
   wahoo: Gauge,

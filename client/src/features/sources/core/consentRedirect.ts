@@ -4,7 +4,7 @@ import { z } from 'zod';
 const parameterSchema = z.string().optional().catch(undefined);
 const redirectSchema = z.object({ code: parameterSchema, state: parameterSchema, scope: parameterSchema });
 
-/** `code` is absent when the rider refused. */
+/** `code` is absent when the user refused. */
 export function parseConsentRedirect(parameters: object) {
   return redirectSchema.parse(parameters);
 }

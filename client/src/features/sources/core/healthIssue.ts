@@ -5,7 +5,7 @@ import { areRoutesUnreadable, type HealthSyncState } from './healthSyncState';
 /** What this phone knows about its health store. A field is undefined until it has been read. */
 export interface HealthStatus {
   access: HealthAccess | undefined;
-  /** Null unless the rider linked the health store on this phone. */
+  /** Null unless the user linked the health store on this phone. */
   syncState: HealthSyncState | null | undefined;
 }
 
@@ -13,7 +13,7 @@ export function canReadHealthStore(access: HealthAccess): boolean {
   return access === 'granted' || access === 'nothing_readable';
 }
 
-/** Finds what the rider has to change outside the app before rides can be read. */
+/** Finds what the user has to change outside the app before rides can be read. */
 export function findHealthIssue({ access, syncState }: HealthStatus) {
   if (access === 'update_required' || access === 'denied') return access;
   if (syncState && (access === 'nothing_readable' || areRoutesUnreadable(syncState)))

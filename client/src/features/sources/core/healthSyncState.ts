@@ -15,7 +15,7 @@ export interface QueuedWorkout extends HealthWorkout {
   isReported?: boolean;
 }
 
-/** One rider's read position in this phone's health store. */
+/** One user's read position in this phone's health store. */
 export interface HealthSyncState {
   since: string;
   cursor?: string;

@@ -9,7 +9,7 @@ import { buildGpxFile, type GpxOptions, type Waypoint } from './gpx';
 
 const RIDE_INTERVAL_MINUTES = 90;
 
-export interface RiderOptions {
+export interface UserOptions {
   displayName?: string;
   color?: Color;
   visibility?: Visibility;
@@ -21,7 +21,7 @@ interface UploadOptions extends Partial<GpxOptions> {
   isUnseen?: boolean;
 }
 
-export interface Rider {
+export interface TestUser {
   id: string;
   email: string;
   displayName: string;
@@ -32,13 +32,13 @@ export interface Rider {
   uploadRide(waypoints: Waypoint[], options?: UploadOptions): Promise<string>;
 }
 
-/** Creates the riders of one test through the API. */
-export class RiderFactory {
+/** Creates the users of one test through the API. */
+export class UserFactory {
   private rideCount = 0;
 
   constructor(private readonly server: DevServer) {}
 
-  async createRider(options: RiderOptions = {}): Promise<Rider> {
+  async createUser(options: UserOptions = {}): Promise<TestUser> {
     const suffix = randomBytes(3).toString('hex');
     const {
       displayName = `Rider ${suffix}`,
@@ -46,15 +46,15 @@ export class RiderFactory {
       visibility = 'public',
       cityName = 'Berlin',
     } = options;
-    const rider = await this.signIn({ email: `rider-${suffix}@example.com`, displayName, color });
-    const [city] = await rider.api.get('/cities', { query: { q: cityName } });
-    await rider.api.patch('/me', { body: { displayName, color, visibility, homeCityId: city.id } });
-    return rider;
+    const user = await this.signIn({ email: `rider-${suffix}@example.com`, displayName, color });
+    const [city] = await user.api.get('/cities', { query: { q: cityName } });
+    await user.api.patch('/me', { body: { displayName, color, visibility, homeCityId: city.id } });
+    return user;
   }
 
-  async signInDemoRider(): Promise<Rider> {
+  async signInDemoUser(): Promise<TestUser> {
     const [user] = await this.server.listDemoUsers();
-    if (!user) throw new Error('sign in demo rider: expected a seeded server; set the isSeeded option');
+    if (!user) throw new Error('sign in demo user: expected a seeded server; set the isSeeded option');
     return this.signIn(user);
   }
 
@@ -62,10 +62,10 @@ export class RiderFactory {
     email,
     displayName,
     color,
-  }: Pick<Rider, 'email' | 'displayName' | 'color'>): Promise<Rider> {
+  }: Pick<TestUser, 'email' | 'displayName' | 'color'>): Promise<TestUser> {
     const session = await this.server.createSession(email);
     const api = this.server.createApiClient(session);
-    const uploadRide: Rider['uploadRide'] = (waypoints, options) => this.uploadRide(api, waypoints, options);
+    const uploadRide: TestUser['uploadRide'] = (waypoints, options) => this.uploadRide(api, waypoints, options);
     return { id: session.userId, email, displayName, color, session, api, uploadRide };
   }
 
