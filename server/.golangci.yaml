@@ -2,7 +2,20 @@ version: '2'
 formatters:
   enable: [gofmt]
 linters:
-  enable: [bodyclose, depguard, errorlint, gocognit, gocritic, modernize, nilerr, revive, unconvert, unparam, usetesting]
+  enable:
+    [
+      bodyclose,
+      depguard,
+      errorlint,
+      gocognit,
+      gocritic,
+      modernize,
+      nilerr,
+      revive,
+      unconvert,
+      unparam,
+      usetesting,
+    ]
   exclusions:
     presets: [std-error-handling]
   settings:
@@ -11,7 +24,8 @@ linters:
     depguard:
       rules:
         production:
-          files: ['**/cmd/**', '**/internal/**', '!$test', '!**/internal/*test/**', '!**/internal/**/*test/**']
+          files:
+            ['**/cmd/**', '**/internal/**', '!$test', '!**/internal/*test/**', '!**/internal/**/*test/**']
           deny:
             - { pkg: spokeland/dev, desc: production code never imports dev/ }
         pure:

@@ -67,7 +67,7 @@ test('archives', async ({ openApp, user }) => {
 
 test('skipped activities', async ({ openApp, user }) => {
   const page = await openApp(user, '/credits');
-await captureQueryStates(page, 'sources/skipped', '/sources/skipped', '/skipped-activities');
+  await captureQueryStates(page, 'sources/skipped', '/sources/skipped', '/skipped-activities');
 
   await stubApiResponse(page, '/skipped-activities', { items: [] });
   await clickButton(page, 'Retry');

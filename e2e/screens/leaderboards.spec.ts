@@ -41,6 +41,6 @@ test.describe('a new city', () => {
 
   test('leaderboard loading and failing', async ({ openApp, user }) => {
     const page = await openApp(user, '/credits');
-await captureQueryStates(page, 'leaderboards/individual', '/leaderboards', '/leaderboards');
+    await captureQueryStates(page, 'leaderboards/individual', '/leaderboards', '/leaderboards');
   });
 });

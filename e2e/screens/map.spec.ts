@@ -39,7 +39,7 @@ test('My explored, online and offline', async ({ openApp, demoUser }) => {
   await captureState(page, 'Offline, showing last sync', 'map/offline');
 });
 
-test('a pack\'s map', async ({ openApp, demoUser }) => {
+test("a pack's map", async ({ openApp, demoUser }) => {
   const page = await openApp(demoUser);
   await clickButton(page, 'Whose map: Me');
   await captureState(page, 'Your pack against other packs', 'map/scopes');

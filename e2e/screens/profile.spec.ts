@@ -8,7 +8,6 @@ import { expect, test } from '../support/test';
 
 const STATISTICS_URL = /\/me\/(weeks|explorer)/;
 
-
 test('profile', async ({ openApp, demoUser }) => {
   const page = await openApp(demoUser, '/profile', { isNotificationsDenied: true });
   await expect(page.getByRole('button', { name: 'This week' })).toBeVisible();

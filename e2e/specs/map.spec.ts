@@ -99,10 +99,7 @@ test.describe('in London, where two zones meet', () => {
     await expect.poll(() => listGridZones(page)).toEqual([30, 31]);
   });
 
-  test('a ride across the meridian paints the clipped cell on each side', async ({
-    openApp,
-    createUser,
-  }) => {
+  test('a ride across the meridian paints the clipped cell on each side', async ({ openApp, createUser }) => {
     const user = await createUser({ cityName: 'London' });
     await user.uploadRide(['30U-707-5707', { zone: 30, easting: 709.2, northing: 5707.5 }]);
 

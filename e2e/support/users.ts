@@ -65,7 +65,8 @@ export class UserFactory {
   }: Pick<TestUser, 'email' | 'displayName' | 'color'>): Promise<TestUser> {
     const session = await this.server.createSession(email);
     const api = this.server.createApiClient(session);
-    const uploadRide: TestUser['uploadRide'] = (waypoints, options) => this.uploadRide(api, waypoints, options);
+    const uploadRide: TestUser['uploadRide'] = (waypoints, options) =>
+      this.uploadRide(api, waypoints, options);
     return { id: session.userId, email, displayName, color, session, api, uploadRide };
   }
 

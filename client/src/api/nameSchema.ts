@@ -11,5 +11,8 @@ export function hasValidLength(name: string, { min, max }: LengthRange): boolean
 
 /** The name of a user or a pack. */
 export function createNameSchema(t: TFunction, lengthRange: LengthRange) {
-  return z.string().trim().refine((name) => hasValidLength(name, lengthRange), t('common.nameLength', lengthRange));
+  return z
+    .string()
+    .trim()
+    .refine((name) => hasValidLength(name, lengthRange), t('common.nameLength', lengthRange));
 }

@@ -5,7 +5,7 @@ import { Pressable, useWindowDimensions, View } from 'react-native';
 
 import type { Color } from '../api/schema';
 import { getContrastingColor } from '../theme/contrast';
-import { PRESET_COLOR_NAMES, presetColors } from '../theme/presetColors';
+import { PRESET_COLOR_NAMES, PRESET_COLORS } from '../theme/presetColors';
 import { Text } from './Text';
 
 const MIN_TARGET_SIZE = 44;
@@ -38,7 +38,7 @@ export function ColorPicker({ label, value, onChange }: ColorPickerProps) {
         style={{ width: columnCount * size }}
       >
         {PRESET_COLOR_NAMES.map((name) => {
-          const color = presetColors[name];
+          const color = PRESET_COLORS[name];
           const isSelected = color === value;
           return (
             <Pressable

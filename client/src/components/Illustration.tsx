@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 
 import { mixColors } from '../theme/contrast';
-import { presetColors } from '../theme/presetColors';
+import { PRESET_COLORS } from '../theme/presetColors';
 import { useTheme } from '../theme/useTheme';
 import { type IllustrationName, ILLUSTRATION_PATTERNS } from './illustrationPatterns';
 
@@ -21,10 +21,10 @@ export function Illustration({ name, width = 162 }: { name: IllustrationName; wi
     '#': colors.primary,
     '+': mixColors(colors.surface, colors.primary, 0.4),
     o: colors.muted,
-    a: presetColors.amber,
-    '-': mixColors(colors.surface, presetColors.amber, 0.2),
-    s: presetColors.sky,
-    l: presetColors.lavender,
+    a: PRESET_COLORS.amber,
+    '-': mixColors(colors.surface, PRESET_COLORS.amber, 0.2),
+    s: PRESET_COLORS.sky,
+    l: PRESET_COLORS.lavender,
   };
   return (
     <View aria-hidden>

@@ -8,7 +8,6 @@ interface ListRowProps extends RowContentProps {
   onPress?: () => void;
   /** By default a pressable row without `trailing` has a chevron. */
   hasChevron?: boolean;
-  
 }
 
 export function ListRow({ onPress, hasChevron, ...content }: ListRowProps) {
@@ -22,7 +21,7 @@ export function ListRow({ onPress, hasChevron, ...content }: ListRowProps) {
   return (
     <Pressable
       role="button"
-      
+
       onPress={() => onPress()}
       className="active:opacity-60"
     >

@@ -5,7 +5,13 @@ import { QueryFallback } from './QueryFallback';
 import { Skeleton } from './Skeleton';
 
 interface NextPageIndicatorProps {
-  query: { hasNextPage: boolean; isFetching: boolean; isFetchNextPageError: boolean; error: unknown; loadMore: () => void };
+  query: {
+    hasNextPage: boolean;
+    isFetching: boolean;
+    isFetchNextPageError: boolean;
+    error: unknown;
+    loadMore: () => void;
+  };
 }
 
 /** The footer of a paged list: a skeleton while more rows exist, or why they did not load. */

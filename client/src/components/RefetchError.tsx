@@ -12,10 +12,19 @@ interface RefetchErrorProps {
 
 /** A query's failure above the content that stays. Offline, the screen already names the cause. */
 export function RefetchError({ query, title, className }: RefetchErrorProps) {
-const { t } = useTranslation();
+  const { t } = useTranslation();
   const isOffline = useIsOffline();
   // `NextPageIndicator` shows the failure of a further page.
   if (!query.error || query.isFetchNextPageError || isOffline) return null;
 
-  return <View className={className}><ErrorState isInline title={title ?? t('common.refreshFailed')} error={query.error} onRetry={query.refetch} /></View>;
+  return (
+    <View className={className}>
+      <ErrorState
+        isInline
+        title={title ?? t('common.refreshFailed')}
+        error={query.error}
+        onRetry={query.refetch}
+      />
+    </View>
+  );
 }

@@ -9,7 +9,6 @@ const THUMB_OFFSET = 20;
 interface SwitchRowProps extends RowContentProps {
   value: boolean;
   onChange: (value: boolean) => void;
-  
 }
 
 /** The whole row is the switch: one large touch target, and one stop for a screen reader. */
@@ -21,7 +20,7 @@ export function SwitchRow({ value, onChange, ...content }: SwitchRowProps) {
     <Pressable
       role="switch"
       aria-checked={value}
-      
+
       onPress={() => onChange(!value)}
       className="active:opacity-60"
     >

@@ -10,7 +10,6 @@ interface PagedQueryOptions<Page extends CursorPage> {
   queryKey: QueryKey;
   fetchPage: (cursor: string | undefined, signal: AbortSignal) => Promise<Page>;
   getItemKey: (item: NoInfer<Page>['items'][number]) => string;
-  
 }
 
 /** An item that moved between two requests is on both pages; its first occurrence is kept. */
@@ -32,7 +31,6 @@ export function usePagedQuery<Page extends CursorPage>(options: PagedQueryOption
     // Null, because the persisted JSON cannot hold undefined.
     initialPageParam: null as string | null,
     getNextPageParam: (lastPage) => lastPage.nextCursor,
-    
   });
 
   const pages = query.data?.pages;

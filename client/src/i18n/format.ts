@@ -37,7 +37,10 @@ export function formatDayAndMonth(date: DateValue): string {
 /** "28 Apr – 4 May" */
 export function formatWeekDates(weekKey: string): string {
   const monday = parseISO(weekKey);
-  return i18n.t('common.format.dateRange', { start: formatDayAndMonth(monday), end: formatDayAndMonth(endOfISOWeek(monday)) });
+  return i18n.t('common.format.dateRange', {
+    start: formatDayAndMonth(monday),
+    end: formatDayAndMonth(endOfISOWeek(monday)),
+  });
 }
 
 /** "5 May", or in another year "5 May 2024". */

@@ -1,8 +1,8 @@
 import { getContrastingColor, getContrastRatio, getReadableColor, mixColors } from './contrast';
 import { PALETTES } from './palettes';
-import { NEUTRAL_COLOR, presetColors } from './presetColors';
+import { NEUTRAL_COLOR, PRESET_COLORS } from './presetColors';
 
-const OWNER_COLORS = [...Object.values(presetColors), NEUTRAL_COLOR];
+const OWNER_COLORS = [...Object.values(PRESET_COLORS), NEUTRAL_COLOR];
 
 test.each([
   ['#000000', '#ffffff', 21],

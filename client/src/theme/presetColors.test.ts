@@ -1,6 +1,6 @@
 import { colorValues } from '../api/schema';
-import { presetColors } from './presetColors';
+import { PRESET_COLORS } from './presetColors';
 
 test('offers exactly the colours that the API accepts', () => {
-  expect(Object.values(presetColors)).toEqual(colorValues);
+  expect(Object.values(PRESET_COLORS)).toEqual(colorValues);
 });

@@ -1,7 +1,7 @@
 import type { Color } from '../api/schema';
 
 /** The colours of users and packs. Each key has a spoken name under `common.colors`. */
-export const presetColors = {
+export const PRESET_COLORS = {
   red: '#ef4444',
   orange: '#f97316',
   amber: '#f59e0b',
@@ -20,12 +20,12 @@ export const presetColors = {
   brown: '#b45309',
 } as const satisfies Record<string, Color>;
 
-export const PRESET_COLOR_NAMES = Object.keys(presetColors) as (keyof typeof presetColors)[];
+export const PRESET_COLOR_NAMES = Object.keys(PRESET_COLORS) as (keyof typeof PRESET_COLORS)[];
 
 /** Replaces an owner's colour for an anonymized owner or a hidden ride. */
 export const NEUTRAL_COLOR = '#64748b';
 
 export function pickRandomColor(): Color {
-  const colors = Object.values(presetColors);
-  return colors[Math.floor(Math.random() * colors.length)] ?? presetColors.green;
+  const colors = Object.values(PRESET_COLORS);
+  return colors[Math.floor(Math.random() * colors.length)] ?? PRESET_COLORS.green;
 }

@@ -8,7 +8,7 @@ import { pressControl } from '../support/userActions';
 
 const SCREEN_URL = '/export';
 
-test('the image has the viewer\'s cells and no rival\'s', async () => {
+test("the image has the viewer's cells and no rival's", async () => {
   await renderContest({ url: SCREEN_URL });
   expect([getCellColors(OWN_CELL_ID), getCellColors(RIVAL_CELL_ID)]).toEqual([[VIEWER.color], []]);
 });
@@ -28,7 +28,8 @@ test('the caption does not name the home city over a territory elsewhere', async
 
 test('the caption credits Garmin while it is linked', async () => {
   const link = buildSourceLink({ source: 'garmin', status: 'linked' });
-  await renderContest({ url: SCREEN_URL,
+  await renderContest({
+    url: SCREEN_URL,
     routes: { 'GET /sources': [link], 'POST /rides/import': { link, results: [] } },
   });
   expect(screen.getByLabelText('Preview of the image')).toHaveTextContent(/Garmin/);
@@ -40,7 +41,7 @@ test('My explored counts every explored cell', async () => {
   expect(screen.getByText('3 squares of Berlin')).toBeOnTheScreen();
 });
 
-test('a pack\'s image has the pack\'s cells', async () => {
+test("a pack's image has the pack's cells", async () => {
   await renderContest({ url: SCREEN_URL });
   await pressControl(PACK.name, 'radio');
   expect(getCellColors(PACK_CELL_ID)).toEqual([PACK.color]);

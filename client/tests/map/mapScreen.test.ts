@@ -2,7 +2,14 @@ import { screen } from '@testing-library/react-native';
 
 import { getCellCenter } from '../../src/features/map/core/cells';
 import { buildFailure, respondNever } from '../support/FakeBackend';
-import { BERLIN, buildCellMap, buildRideDetail, buildSourceLink, buildUnseenRides, CURRENT_WEEK } from '../support/fixtures';
+import {
+  BERLIN,
+  buildCellMap,
+  buildRideDetail,
+  buildSourceLink,
+  buildUnseenRides,
+  CURRENT_WEEK,
+} from '../support/fixtures';
 import { advanceTime, renderApp } from '../support/renderApp';
 import { openRoute, pressControl } from '../support/userActions';
 import {
@@ -39,7 +46,7 @@ describe('without rides', () => {
 });
 
 describe('this week', () => {
-  test('each cell has its owner\'s colour, and a mark where the viewer rode without owning', async () => {
+  test("each cell has its owner's colour, and a mark where the viewer rode without owning", async () => {
     await renderContest();
     expect(getCellColors(OWN_CELL_ID)).toEqual([VIEWER.color]);
     expect(getCellColors(RIVAL_CELL_ID)).toEqual([RIVAL.color, VIEWER.color]);
@@ -96,7 +103,7 @@ describe('My explored', () => {
 });
 
 describe('the scope', () => {
-  test('a pack replaces the riders\' cells with its own', async () => {
+  test("a pack replaces the riders' cells with its own", async () => {
     await renderContest();
     await pressControl('Whose map: Me');
     await pressControl(/Night Owls/, 'radio');
@@ -112,8 +119,8 @@ describe('the scope', () => {
 describe('after an import', () => {
   async function importRide(backend, overrides) {
     const detail = buildRideDetail({ crossedCellIds: [MAJORCA_CELL_ID], ...overrides });
-backend.setRoute('GET /me/unseen-rides', buildUnseenRides(detail.ride));
-backend.setRoute('GET /rides/{rideId}', detail);
+    backend.setRoute('GET /me/unseen-rides', buildUnseenRides(detail.ride));
+    backend.setRoute('GET /rides/{rideId}', detail);
     backend.emitLiveEvent('rides');
     await advanceTime(5000);
   }
@@ -169,7 +176,12 @@ describe('sources', () => {
   });
 
   test('the sync button shows its failure', async () => {
-    await renderContest({ routes: { 'GET /sources': [buildSourceLink({ status: 'linked' })], 'POST /rides/import': buildFailure(503, 'source_unavailable') } });
+    await renderContest({
+      routes: {
+        'GET /sources': [buildSourceLink({ status: 'linked' })],
+        'POST /rides/import': buildFailure(503, 'source_unavailable'),
+      },
+    });
 
     await pressControl('Sync rides');
 

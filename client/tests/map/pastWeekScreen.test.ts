@@ -23,7 +23,7 @@ test('the cells of an ended week are drawn', async () => {
   expect(getCellColors(OWN_CELL_ID)).toContain(VIEWER.color);
 });
 
-test('the card gives the week\'s dates', async () => {
+test("the card gives the week's dates", async () => {
   await renderWeek('2025-W18');
   expect(screen.getByText('28 Apr – 4 May')).toBeOnTheScreen();
 });

@@ -3,7 +3,14 @@ import { screen } from '@testing-library/react-native';
 import { createEditStorage } from '../../src/features/offline/api/editStorage';
 import { buildWeeks } from '../profile/buildWeeks';
 import { buildFailure } from '../support/FakeBackend';
-import { buildNotification, buildPack, buildProfile, buildRideDetail, buildUnseenRides, TEST_SESSION } from '../support/fixtures';
+import {
+  buildNotification,
+  buildPack,
+  buildProfile,
+  buildRideDetail,
+  buildUnseenRides,
+  TEST_SESSION,
+} from '../support/fixtures';
 import { advanceTime, renderApp } from '../support/renderApp';
 import { openRoute, pressAndAwaitDialog, pressControl } from '../support/userActions';
 

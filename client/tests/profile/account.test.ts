@@ -57,4 +57,3 @@ test('a failed deletion shows the reason in the dialog', async () => {
 
   expect(screen.getByRole('alert')).toHaveTextContent(/Can't reach Spokeland/);
 });
-

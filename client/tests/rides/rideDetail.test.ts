@@ -23,9 +23,9 @@ async function pickPack() {
 }
 
 async function deleteRide() {
-await pressControl('Ride options');
-await pressControl('Delete ride');
-await pressControl('Delete ride');
+  await pressControl('Ride options');
+  await pressControl('Delete ride');
+  await pressControl('Delete ride');
 }
 
 test.each([

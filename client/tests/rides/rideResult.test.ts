@@ -8,7 +8,11 @@ import { pressControl } from '../support/userActions';
 jest.mock('expo-haptics', () => ({ ...jest.requireActual('expo-haptics'), notificationAsync: jest.fn() }));
 
 const RIDE_DETAIL = buildRideDetail({}, { closingDistanceM: 340 });
-const UNSEEN_RIDES = buildUnseenRides(RIDE_DETAIL.ride, { newCellCount: 7, takenCellCount: 12, reachedLevel: 2 });
+const UNSEEN_RIDES = buildUnseenRides(RIDE_DETAIL.ride, {
+  newCellCount: 7,
+  takenCellCount: 12,
+  reachedLevel: 2,
+});
 
 function renderResult(routes = {}) {
   return renderApp({
@@ -25,8 +29,6 @@ test('the result shows what the ride won and missed', async () => {
 });
 
 test('a claim plays one haptic', async () => {
-  
-
   await renderResult();
 
   expect(notificationAsync).toHaveBeenCalledTimes(1);

@@ -8,8 +8,6 @@ export const LINK_ROUTE = 'PUT /sources/{source}/link';
 export const UNLINK_ROUTE = 'DELETE /sources/{source}/link';
 export const SYNC_ROUTE = 'POST /rides/import';
 
-
-
 type LinkOverrides = Partial<Record<LinkableSource, Partial<SourceLink>>>;
 
 /** Opens Connect Sources against a backend whose links follow the link and unlink requests. */
@@ -26,5 +24,3 @@ export function renderSources(overrides: LinkOverrides = {}, options: RenderAppO
   };
   return renderApp({ url: '/sources', ...options, routes });
 }
-
-

@@ -5,8 +5,12 @@ import type {
   Notification,
   Pack,
   Profile,
-  Ride, RideDetail, Session,
-  SourceLink, UnseenRides } from '../../src/api/schema';
+  Ride,
+  RideDetail,
+  Session,
+  SourceLink,
+  UnseenRides,
+} from '../../src/api/schema';
 
 /** Friday, 20:00 in Berlin: 2 days and 4 hours before the reset. */
 export const TEST_NOW = new Date('2025-05-09T18:00:00Z');
@@ -86,14 +90,26 @@ export function buildRide(overrides: Partial<Ride> = {}): Ride {
   };
 }
 
-export function buildRideDetail(rideOverrides: Partial<Ride> = {}, detailOverrides: Partial<RideDetail> = {}): RideDetail {
+export function buildRideDetail(
+  rideOverrides: Partial<Ride> = {},
+  detailOverrides: Partial<RideDetail> = {},
+): RideDetail {
   const ride = buildRide(rideOverrides);
   const visits = ride.crossedCellIds.map((cellId) => ({ cellId, traversalCount: 1, viaRing: false }));
   return { ride, polylines: ride.previewPolylines, visits, ringAreasKm2: [], ...detailOverrides };
 }
 
 export function buildUnseenRides(ride: Ride, overrides: Partial<UnseenRides> = {}): UnseenRides {
-  return { lastRideId: ride.id, rideCount: 1, distanceM: ride.distanceM, newCellCount: ride.newCellCount, takenCellCount: ride.takenCellCount, ringCellCount: ride.ringCellIds.length, latestRides: [ride], ...overrides };
+  return {
+    lastRideId: ride.id,
+    rideCount: 1,
+    distanceM: ride.distanceM,
+    newCellCount: ride.newCellCount,
+    takenCellCount: ride.takenCellCount,
+    ringCellCount: ride.ringCellIds.length,
+    latestRides: [ride],
+    ...overrides,
+  };
 }
 
 export function buildCellOwner(overrides: Partial<CellOwner> = {}): CellOwner {

@@ -18,7 +18,6 @@ export interface RenderAppOptions extends TestPortOptions {
   configurePorts?: (ports: TestPorts) => void;
   /** Route modules by their path under app/, added to the real ones or replacing them. */
   routeOverrides?: Record<string, () => ReactElement | null>;
-  
 }
 
 /** Renders wait for the end of an `act` call, and each render can start further requests. */
@@ -60,12 +59,7 @@ export async function renderApp(options: RenderAppOptions = {}) {
   configurePorts?.(ports);
 
   function Wrapper({ children }: PropsWithChildren) {
-    return (
-      <AppProviders ports={ports}>
-        {children}
-        
-      </AppProviders>
-    );
+    return <AppProviders ports={ports}>{children}</AppProviders>;
   }
 
   async function launch(initialUrl: string) {

@@ -18,8 +18,8 @@ export async function pressControl(name: string | RegExp, role = 'button'): Prom
 }
 
 export async function pressAndAwaitDialog(name: string | RegExp): Promise<void> {
-await pressControl(name);
-await advanceTime(DIALOG_TRANSITION_MS);
+  await pressControl(name);
+  await advanceTime(DIALOG_TRANSITION_MS);
 }
 
 /** Replaces a field's text and waits for the result. */

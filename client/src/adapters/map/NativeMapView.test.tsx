@@ -175,11 +175,11 @@ describe('on a covered screen', () => {
 });
 
 describe('on the antimeridian', () => {
-  test('a region\'s centre is wrapped', () => {
+  test("a region's centre is wrapped", () => {
     expect(convertToRegion({ ...BOUNDS, west: 179, east: 183 }).longitude).toBe(-179);
   });
 
-  test('Android\'s negative longitude delta becomes the real width', () => {
+  test("Android's negative longitude delta becomes the real width", () => {
     expect(convertToBounds({ ...REGION, longitude: 180, longitudeDelta: -358 })).toMatchObject({
       west: 179,
       east: 181,
@@ -218,7 +218,7 @@ describe('capturing', () => {
       expect(await capture).toBe('file:///tmp/map.png');
     });
   } else {
-    test('waits until the provider\'s snapshot is shown', async () => {
+    test("waits until the provider's snapshot is shown", async () => {
       await startCapture();
       expect(screen.UNSAFE_getByType(Image).props.source).toEqual({ uri: 'file:///cache/snapshot.png' });
       expect(captureRef).not.toHaveBeenCalled();

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 
 import { VerticalFade } from '../../../components/VerticalFade';
-import { presetColors } from '../../../theme/presetColors';
+import { PRESET_COLORS } from '../../../theme/presetColors';
 import { useTheme } from '../../../theme/useTheme';
 import {
   ARTWORK_COLUMN_COUNT,
@@ -19,15 +19,15 @@ import {
 } from '../core/artwork';
 
 const TERRITORIES = [
-  { symbol: 't', color: presetColors.turquoise, opacity: 0.4 },
-  { symbol: 'l', color: presetColors.lavender, opacity: 0.45 },
-  { symbol: 'o', color: presetColors.orange, opacity: 0.5 },
-  { symbol: 'y', color: presetColors.yellow, opacity: 0.45 },
-  { symbol: 'b', color: presetColors.sky, opacity: 0.42 },
-  { symbol: 'p', color: presetColors.raspberry, opacity: 0.42 },
-  { symbol: 'v', color: presetColors.magenta, opacity: 0.4 },
-  { symbol: 'g', color: presetColors.green, opacity: 0.34 },
-  { symbol: 'G', color: presetColors.green, opacity: 0.75 },
+  { symbol: 't', color: PRESET_COLORS.turquoise, opacity: 0.4 },
+  { symbol: 'l', color: PRESET_COLORS.lavender, opacity: 0.45 },
+  { symbol: 'o', color: PRESET_COLORS.orange, opacity: 0.5 },
+  { symbol: 'y', color: PRESET_COLORS.yellow, opacity: 0.45 },
+  { symbol: 'b', color: PRESET_COLORS.sky, opacity: 0.42 },
+  { symbol: 'p', color: PRESET_COLORS.raspberry, opacity: 0.42 },
+  { symbol: 'v', color: PRESET_COLORS.magenta, opacity: 0.4 },
+  { symbol: 'g', color: PRESET_COLORS.green, opacity: 0.34 },
+  { symbol: 'G', color: PRESET_COLORS.green, opacity: 0.75 },
 ].map((territory) => ({ ...territory, ...createTerritoryPaths(territory.symbol) }));
 
 const STREETS_PATH = createStreetsPath();
@@ -50,7 +50,7 @@ export const TerritoryArtwork = memo(function TerritoryArtwork() {
         <G transform="rotate(-1.5 6 7)" fill="none" strokeLinecap="round" strokeLinejoin="round">
           <Path d={STREETS_PATH} stroke={colors.muted} strokeOpacity={0.17} strokeWidth={0.025} />
           <Path d={PARKS_PATH} fill={colors.primary} fillOpacity={0.14} />
-          <Path d={RIVER_PATH} stroke={presetColors.blue} strokeOpacity={0.35} strokeWidth={0.18} />
+          <Path d={RIVER_PATH} stroke={PRESET_COLORS.blue} strokeOpacity={0.35} strokeWidth={0.18} />
           <Path d={MAIN_ROADS_PATH} stroke={colors.muted} strokeOpacity={0.3} strokeWidth={0.06} />
           {TERRITORIES.map(({ symbol, color, opacity, fill }) => (
             <Path key={symbol} d={fill} fill={color} fillOpacity={opacity} />

@@ -41,7 +41,7 @@ export function LeaderboardScreen() {
               onPeriodChange={setPeriod}
             />
             {hasRows && <RefetchError query={leaderboard} className="pb-3" />}
-{hasRows && <Podium rows={leaderboard.items} />}
+            {hasRows && <Podium rows={leaderboard.items} />}
           </>
         }
         ListEmptyComponent={

@@ -55,7 +55,7 @@ export function CellList({ scope, homeCity, cellMap, targets, query }: CellListP
       stickySectionHeadersEnabled={false}
       ListHeaderComponent={
         <View className="gap-3 px-4 pt-2">
-          <RefetchError query={query}  />
+          <RefetchError query={query} />
           <TargetMap scope={scope} homeCity={homeCity} cellMap={cellMap} />
         </View>
       }

@@ -56,7 +56,13 @@ function CellDetails({ cellId, scope, onLayout, onClose }: CellSheetProps & { ce
         <CellTitle cellId={cellId} scope={scope} owner={ranking ? ranking.owner : mapOwner} />
         <IconButton icon={X} tone="muted" label={t('common.close')} onPress={onClose} />
       </View>
-      {ranking ? <CellStandings ranking={ranking} scope={scope} /> : <QueryFallback isInline query={query} errorTitle={t('map.cell.loadFailed')}><CellStandingsSkeleton /></QueryFallback>}
+      {ranking ? (
+        <CellStandings ranking={ranking} scope={scope} />
+      ) : (
+        <QueryFallback isInline query={query} errorTitle={t('map.cell.loadFailed')}>
+          <CellStandingsSkeleton />
+        </QueryFallback>
+      )}
     </View>
   );
 }

@@ -30,7 +30,13 @@ export function MapCard({ scope, mode, areTargetsShown }: MapCardProps) {
   const isEmpty = cellMap?.visitedCellIds.length === 0;
 
   function renderSummary() {
-    if (!cellMap || isErrorShown) { return <QueryFallback isInline query={query} errorTitle={t('map.loadFailed')}><StatsSkeleton /></QueryFallback>; }
+    if (!cellMap || isErrorShown) {
+      return (
+        <QueryFallback isInline query={query} errorTitle={t('map.loadFailed')}>
+          <StatsSkeleton />
+        </QueryFallback>
+      );
+    }
     if (isEmpty) return <Prompt name={scope.isPack ? 'noPackRides' : 'noRidesThisWeek'} />;
     return <MapStats scope={scope} mode={mode} cellMap={cellMap} />;
   }

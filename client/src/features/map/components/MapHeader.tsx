@@ -17,7 +17,7 @@ interface MapHeaderProps {
   mode: MapMode;
   isLocating: boolean;
   onModeChange: (mode: MapMode) => void;
-onScopeChange: (value: string) => void;
+  onScopeChange: (value: string) => void;
 }
 
 export function MapHeader({ scope, scopes, mode, isLocating, onModeChange, onScopeChange }: MapHeaderProps) {
@@ -33,11 +33,7 @@ export function MapHeader({ scope, scopes, mode, isLocating, onModeChange, onSco
           value={mode}
           onChange={onModeChange}
         />
-        <ScopeSwitch
-          scope={scope}
-          scopes={scopes}
-          onChange={onScopeChange}
-        />
+        <ScopeSwitch scope={scope} scopes={scopes} onChange={onScopeChange} />
       </View>
       <ReconnectBanner />
       <View pointerEvents="none" className="items-center">
@@ -51,5 +47,3 @@ export function MapHeader({ scope, scopes, mode, isLocating, onModeChange, onSco
     </View>
   );
 }
-
-

@@ -87,7 +87,9 @@ function CityMap({ homeCity, weekKey }: { homeCity: City; weekKey: string }) {
             scope={scope}
             scopes={scopes}
             mode={selection.mode}
-            isLocating={isLocating} onModeChange={changeMode} onScopeChange={(value) => updateSelection({ ...FOLLOW_TERRITORY, scope: value })}
+            isLocating={isLocating}
+            onModeChange={changeMode}
+            onScopeChange={(value) => updateSelection({ ...FOLLOW_TERRITORY, scope: value })}
           />
         }
         buttons={

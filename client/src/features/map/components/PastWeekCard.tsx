@@ -44,7 +44,7 @@ export function PastWeekCard({ weekKey, hasNextWeek }: { weekKey: string; hasNex
           />
         </View>
         <Divider />
-        <WeekStats weekKey={weekKey}  />
+        <WeekStats weekKey={weekKey} />
       </View>
       <OfflineBar />
     </Card>
@@ -52,10 +52,16 @@ export function PastWeekCard({ weekKey, hasNextWeek }: { weekKey: string; hasNex
 }
 
 function WeekStats({ weekKey }: { weekKey: string }) {
-const { t } = useTranslation();
-const viewerId = useViewerId();
+  const { t } = useTranslation();
+  const viewerId = useViewerId();
   const { data: cellMap, ...query } = usePastCellMap(weekKey);
-  if (!cellMap) { return <QueryFallback isInline query={query} errorTitle={t('map.loadFailed')}><StatsSkeleton /></QueryFallback>; }
+  if (!cellMap) {
+    return (
+      <QueryFallback isInline query={query} errorTitle={t('map.loadFailed')}>
+        <StatsSkeleton />
+      </QueryFallback>
+    );
+  }
 
   const visitedCount = cellMap.visitedCellIds.length;
   const ownedCount = getOwnedCellIds(cellMap, viewerId).length;

@@ -37,7 +37,7 @@ function WeekMap({ weekKey, homeCity, hasNextWeek }: WeekMapProps) {
   const { t } = useTranslation();
   const goBack = useGoBack('/profile');
   const id = useViewerId();
-const color = useViewerColor();
+  const color = useViewerColor();
   const { data: cellMap } = usePastCellMap(weekKey);
   const layers = useMemo(
     () => (cellMap ? [createVisitedLayer(cellMap, color), ...createWeekLayers(cellMap, { id, color })] : []),
@@ -63,7 +63,7 @@ const color = useViewerColor();
             <IconButton isFloating icon={ChevronLeft} label={t('common.back')} onPress={goBack} />
           </View>
         }
-        card={<PastWeekCard weekKey={weekKey}  hasNextWeek={hasNextWeek} />}
+        card={<PastWeekCard weekKey={weekKey} hasNextWeek={hasNextWeek} />}
         onHeaderLayout={onHeaderLayout}
         onCardLayout={onCardLayout}
       />

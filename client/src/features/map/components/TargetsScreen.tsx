@@ -27,9 +27,10 @@ export function TargetsScreen() {
   const cellMapQuery = useCellMap(scope.value, 'week');
   const targetsQuery = useTargets(scope.value);
   const query = {
-error: cellMapQuery.error ?? targetsQuery.error, isFetching: cellMapQuery.isFetching || targetsQuery.isFetching, refetch: () => Promise.all([cellMapQuery.refetch(), targetsQuery.refetch()]) };
-
-  
+    error: cellMapQuery.error ?? targetsQuery.error,
+    isFetching: cellMapQuery.isFetching || targetsQuery.isFetching,
+    refetch: () => Promise.all([cellMapQuery.refetch(), targetsQuery.refetch()]),
+  };
 
   return (
     <Screen
@@ -38,12 +39,26 @@ error: cellMapQuery.error ?? targetsQuery.error, isFetching: cellMapQuery.isFetc
       footer={scope.canHaveCells && <ExportButtons scope={scope} />}
     >
       <OfflineBar />
-      {homeCity && cellMapQuery.data && targetsQuery.data ? <CellList scope={scope} homeCity={homeCity} cellMap={cellMapQuery.data} targets={targetsQuery.data} query={query} /> : <View className="flex-1 px-4 pt-2"><QueryFallback query={query} errorTitle={t('map.loadFailed')}><Skeleton className="aspect-[16/10]" /><Skeleton className="h-9 w-48" /><Skeleton className="h-28" /></QueryFallback></View>}
+      {homeCity && cellMapQuery.data && targetsQuery.data ? (
+        <CellList
+          scope={scope}
+          homeCity={homeCity}
+          cellMap={cellMapQuery.data}
+          targets={targetsQuery.data}
+          query={query}
+        />
+      ) : (
+        <View className="flex-1 px-4 pt-2">
+          <QueryFallback query={query} errorTitle={t('map.loadFailed')}>
+            <Skeleton className="aspect-[16/10]" />
+            <Skeleton className="h-9 w-48" />
+            <Skeleton className="h-28" />
+          </QueryFallback>
+        </View>
+      )}
     </Screen>
   );
 }
-
-
 
 function ExportButtons({ scope }: { scope: Scope }) {
   const { t } = useTranslation();

@@ -15,7 +15,10 @@ interface TerritoryMapProps extends Omit<CellMapViewProps, 'layers' | 'cameraBou
 export function TerritoryMap({ cellIds, color, ...viewProps }: TerritoryMapProps) {
   const homeCity = useProfile().data?.homeCity;
   const layers = useMemo(() => [createTerritoryLayer(cellIds ?? [], color)], [cellIds, color]);
-  const cameraBounds = useMemo(() => frameMainTerritory(cellIds ?? []) ?? (homeCity && frameCity(homeCity)), [cellIds, homeCity]);
+  const cameraBounds = useMemo(
+    () => frameMainTerritory(cellIds ?? []) ?? (homeCity && frameCity(homeCity)),
+    [cellIds, homeCity],
+  );
   if (!cameraBounds) return null;
   return <CellMapView {...viewProps} cameraBounds={cameraBounds} layers={layers} />;
 }

@@ -31,7 +31,7 @@ test('every visible edge follows a whole kilometre of easting or northing', () =
   expect(new Set(alignments)).toEqual(new Set([true]));
 });
 
-test('in London each zone\'s lines end at the prime meridian', () => {
+test("in London each zone's lines end at the prime meridian", () => {
   const lines = createLinesAround(GREENWICH, 6);
   const getLongitudes = (zone) =>
     lines

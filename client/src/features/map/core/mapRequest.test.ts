@@ -14,7 +14,7 @@ test('a request survives encoding as route parameters', () => {
   });
 });
 
-test('invalid route parameters fall back to the viewer\'s week', () => {
+test("invalid route parameters fall back to the viewer's week", () => {
   const params = { scope: 'all', mode: ['week', 'explored'], cellId: 'Berlin', bounds: '13,99,14,x' };
   expect(parseMapParams(params)).toEqual({ scope: 'me', mode: 'week' });
 });

@@ -15,7 +15,7 @@ test('a small pan keeps the same bbox', () => {
   expect(getBboxAround(48.2, 11.5)).toEqual(getBboxAround(48.22, 11.53));
 });
 
-test('the bbox of a continent stays within the server\'s limit', () => {
+test("the bbox of a continent stays within the server's limit", () => {
   const [west, south, east, north] = getBboxAround(52, 13, 2000);
   expect(getBoundsWidthKm({ west, south, east, north })).toBeLessThan(500);
 });

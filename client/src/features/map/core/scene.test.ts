@@ -90,7 +90,7 @@ describe('the overlay budget', () => {
     expect(Math.max(...counts)).toBeLessThanOrEqual(MAX_OVERLAY_COUNT);
   });
 
-  test('drops none of the viewer\'s cells', () => {
+  test("drops none of the viewer's cells", () => {
     const overlays = drawLayers(weekLayers, getBoundsAround(CENTER, 100));
     const ownOverlays = overlays.filter((overlay) => overlay.key.startsWith('territory'));
     const missingCellIds = getOwnedCellIds(weekMap, VIEWER.id).filter(
@@ -99,7 +99,7 @@ describe('the overlay budget', () => {
     expect(missingCellIds).toEqual([]);
   });
 
-  test('merges rivals\' cells into blocks instead of dropping them', () => {
+  test("merges rivals' cells into blocks instead of dropping them", () => {
     const overlays = drawLayers(weekLayers, getBoundsAround(CENTER, 100));
     const cellIds = weekMap.owners.slice(0, 200).flatMap((owner) => owner.cellIds);
     expect(cellIds.filter((cellId) => getCellFills(overlays, cellId).length === 0)).toEqual([]);

@@ -27,8 +27,8 @@ export interface Scope {
 export function useScopes(selectedValue: string): { scopes: Scope[]; scope: Scope } {
   const { t } = useTranslation();
   const id = useViewerId();
-const color = useViewerColor();
-const { displayName = '', stats } = useProfile().data ?? {};
+  const color = useViewerColor();
+  const { displayName = '', stats } = useProfile().data ?? {};
   const { data: packs = [] } = usePacks();
   const viewerScope = {
     value: ME_SCOPE,

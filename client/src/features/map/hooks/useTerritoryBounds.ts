@@ -10,7 +10,6 @@ const SURROUNDINGS_KM = 1;
 
 /** Frames `cellIds`, or the home city when there are none. While they load, it keeps the previous frame. */
 export function useTerritoryBounds(cellIds: readonly string[] | undefined, homeCity: City): Bounds {
-  
   const loadedBounds = useMemo(() => {
     if (!cellIds) return undefined;
     const territoryBounds = frameMainTerritory(cellIds);

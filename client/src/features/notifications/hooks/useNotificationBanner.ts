@@ -16,8 +16,8 @@ export function useNotificationBanner(): void {
   const api = useApi();
   const showToast = useToast();
   const hasModal = useHasModal();
-const presentedIdRef = useRef<string>(undefined);
-const { data: notifications = [] } = useQuery({
+  const presentedIdRef = useRef<string>(undefined);
+  const { data: notifications = [] } = useQuery({
     ...TRANSIENT_QUERY_OPTIONS,
     queryKey: ['notifications'],
     queryFn: ({ signal }) => api.get('/notifications', { signal }),
@@ -27,7 +27,7 @@ const { data: notifications = [] } = useQuery({
 
   const presentNewest = useEffectEvent(() => {
     if (!newest || newest.id === presentedIdRef.current) return;
-presentedIdRef.current = newest.id;
+    presentedIdRef.current = newest.id;
     const { id, title, body, cellId } = newest;
     const count = notifications.length - 1;
     showToast({
@@ -42,5 +42,7 @@ presentedIdRef.current = newest.id;
   });
 
   // Under a dialog, the banner would time out unread.
-useEffect(() => { if (!hasModal) presentNewest(); }, [hasModal, newest?.id]);
+  useEffect(() => {
+    if (!hasModal) presentNewest();
+  }, [hasModal, newest?.id]);
 }

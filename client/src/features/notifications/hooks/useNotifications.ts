@@ -15,5 +15,8 @@ export function useNotifications(): void {
   useNotificationBanner();
 
   // The reminder has no cell: opening the app is what syncs the rides.
-  useEffect(() => notifications.subscribeToTaps(({ cellId }) => cellId && openMap({ cellId })), [notifications]);
+  useEffect(
+    () => notifications.subscribeToTaps(({ cellId }) => cellId && openMap({ cellId })),
+    [notifications],
+  );
 }

@@ -22,7 +22,7 @@ export function MemberList({ pack, children }: { pack: Pack; children: ReactNode
   const queryClient = useQueryClient();
   const members = usePackMembers(pack.id);
   const refreshPack = () => invalidateTopics(queryClient, ['packs', 'territory']);
-const refreshControl = useRefreshControl(refreshPack);
+  const refreshControl = useRefreshControl(refreshPack);
   const [memberToRemove, setMemberToRemove] = useState<PackMember>();
 
   return (
@@ -38,8 +38,8 @@ const refreshControl = useRefreshControl(refreshPack);
         ListHeaderComponent={
           <View className="gap-3 pb-2">
             {members.data && <RefetchError query={{ ...members, refetch: refreshPack }} />}
-{children}
-<SectionHeader title={t('packs.members.title')} detail={t('packs.members.metric')} />
+            {children}
+            <SectionHeader title={t('packs.members.title')} detail={t('packs.members.metric')} />
           </View>
         }
         ListEmptyComponent={

@@ -81,7 +81,7 @@ export function PackForm({ title, submitLabel, defaultValues, buildEdit, onSaved
         )}
       />
       <SpinnerOverlay isBusy={save.isPending} label={t('common.saving')} />
-<DiscardGuard hasChanges={formState.isDirty && !save.isSuccess} />
+      <DiscardGuard hasChanges={formState.isDirty && !save.isSuccess} />
     </Screen>
   );
 }

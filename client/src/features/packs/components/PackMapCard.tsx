@@ -14,7 +14,7 @@ import { openMap } from '../../map/openMap';
 export function PackMapCard({ pack }: { pack: Pack }) {
   const { t } = useTranslation();
   const cellMap = useCellMap(pack.id, 'week').data;
-const cellIds = useMemo(() => cellMap && getOwnedCellIds(cellMap, pack.id), [cellMap, pack.id]);
+  const cellIds = useMemo(() => cellMap && getOwnedCellIds(cellMap, pack.id), [cellMap, pack.id]);
 
   return (
     <Card isFlush>

@@ -33,7 +33,7 @@ export function PacksScreen() {
         />
       </View>
       {query.data && <RefetchError query={query} />}
-{query.data?.map((pack) => <PackCard key={pack.id} pack={pack} />) ?? (
+      {query.data?.map((pack) => <PackCard key={pack.id} pack={pack} />) ?? (
         <QueryFallback query={query} errorTitle={t('packs.loadFailed')}>
           <Skeleton className="h-40" />
           <Skeleton className="h-40" />

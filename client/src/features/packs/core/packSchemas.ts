@@ -6,8 +6,6 @@ import { colorValues } from '../../../api/schema';
 
 const PACK_NAME_LENGTH = { min: 3, max: 32 };
 
-
-
 export function createPackSchema(t: TFunction) {
   return z.object({
     name: createNameSchema(t, PACK_NAME_LENGTH),

@@ -18,7 +18,11 @@ export function AboutSection() {
           title={t('profile.howItWorks.title')}
           onPress={() => router.navigate('/how-it-works')}
         />
-        <ListRow icon={Heart} title={t('profile.credits.title')} onPress={() => router.navigate('/credits')} />
+        <ListRow
+          icon={Heart}
+          title={t('profile.credits.title')}
+          onPress={() => router.navigate('/credits')}
+        />
       </ListGroup>
     </>
   );

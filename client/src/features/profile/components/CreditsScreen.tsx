@@ -35,7 +35,7 @@ const SECTIONS = [
 export function CreditsScreen() {
   const { t } = useTranslation();
   const openUrl = useOpenUrl();
-const version = Constants.expoConfig?.version;
+  const version = Constants.expoConfig?.version;
   return (
     <Screen header={<ScreenHeader isModal title={t('profile.credits.title')} fallbackHref="/profile" />}>
       <View className="items-center py-4">

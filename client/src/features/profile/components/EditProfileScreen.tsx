@@ -52,7 +52,7 @@ export function EditProfileScreen() {
         <IdentityFields />
       </FormProvider>
       <SpinnerOverlay isBusy={update.isPending} label={t('common.saving')} />
-<DiscardGuard hasChanges={form.formState.isDirty && !update.isSuccess} />
+      <DiscardGuard hasChanges={form.formState.isDirty && !update.isSuccess} />
     </Screen>
   );
 }

@@ -54,7 +54,7 @@ interface ExplorerCardProps {
 
 function ExplorerCard({ label, value, glyph, color }: ExplorerCardProps) {
   return (
-    <Card isFlush className="flex-1 p-4" onPress={() => openMap({  mode: 'explored' })}>
+    <Card isFlush className="flex-1 p-4" onPress={() => openMap({ mode: 'explored' })}>
       <View className="flex-row items-center justify-between">
         <Text variant="headline" numberOfLines={1} adjustsFontSizeToFit className="shrink">
           {value}

@@ -27,10 +27,7 @@ export function LevelCard({ profile }: { profile: Profile }) {
         <ProgressBar progress={progress} color={profile.color} label={t('profile.level.progress')} />
       </View>
       <StatRow>
-        <Stat
-          value={stats.distinctCells}
-          label={t('profile.stats.cells', { count: stats.distinctCells })}
-        />
+        <Stat value={stats.distinctCells} label={t('profile.stats.cells', { count: stats.distinctCells })} />
         <RideStats rideCount={stats.rides} distanceM={stats.distanceM} ringCount={stats.rings} />
       </StatRow>
     </Card>

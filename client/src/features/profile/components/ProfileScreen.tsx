@@ -17,7 +17,7 @@ import { WeeksCard } from './WeeksCard';
 export function ProfileScreen() {
   const queryClient = useQueryClient();
   const refreshProfile = () => invalidateTopics(queryClient, ['rides', 'territory', 'imports']);
-const refreshControl = useRefreshControl(refreshProfile);
+  const refreshControl = useRefreshControl(refreshProfile);
   const { data: profile, error, hasWeekEnded } = useProfile();
   // The root guard renders the tabs only for a complete profile.
   if (!profile?.color) return null;
@@ -26,7 +26,7 @@ const refreshControl = useRefreshControl(refreshProfile);
     <Screen refreshControl={refreshControl}>
       <ProfileHeader profile={profile} />
       <RefetchError query={{ error, refetch: refreshProfile }} />
-<LevelCard profile={profile} />
+      <LevelCard profile={profile} />
       <WeeksCard weekKey={profile.weekKey} hasWeekEnded={hasWeekEnded} color={profile.color} />
       <ExplorerCards color={profile.color} />
       <RidingSection profile={profile} />

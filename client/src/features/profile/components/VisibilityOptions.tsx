@@ -40,7 +40,9 @@ export function VisibilityOptions({ value, onChange }: VisibilityOptionsProps) {
               <RadioRow
                 title={t(`profile.visibility.${visibility}.title`)}
                 subtitle={t(`profile.visibility.${visibility}.description`)}
-                leading={<IconTile icon={VISIBILITY_ICONS[visibility]} tone={isSelected ? 'accent' : 'foreground'} />}
+                leading={
+                  <IconTile icon={VISIBILITY_ICONS[visibility]} tone={isSelected ? 'accent' : 'foreground'} />
+                }
                 badge={isSelected && <ProfileSyncPill fields={['visibility']} />}
                 isSelected={isSelected}
                 onPress={() => onChange(visibility)}

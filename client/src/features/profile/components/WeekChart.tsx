@@ -70,7 +70,7 @@ function WeekBar({ week: { weekKey, ownedCellCount }, heightRatio, isCurrent, co
         count: ownedCellCount,
         date: formatDate(monday, now),
       })}
-      onPress={() => (isCurrent ? openMap({  mode: 'week' }) : router.navigate(`/week/${weekKey}`))}
+      onPress={() => (isCurrent ? openMap({ mode: 'week' }) : router.navigate(`/week/${weekKey}`))}
       className="flex-1 justify-end gap-1 active:opacity-60"
     >
       <Text variant="label" {...textProps}>

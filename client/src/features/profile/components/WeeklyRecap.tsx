@@ -13,7 +13,7 @@ import { RecapSummary } from './RecapSummary';
 /** Shows last week's result once, on the first open after a reset. */
 export function WeeklyRecap() {
   const { data: profile, hasWeekEnded } = useProfile();
-  return profile && !hasWeekEnded ? <RecapDialog profile={profile}  /> : null;
+  return profile && !hasWeekEnded ? <RecapDialog profile={profile} /> : null;
 }
 
 function RecapDialog({ profile }: { profile: Profile }) {
@@ -34,7 +34,7 @@ function RecapDialog({ profile }: { profile: Profile }) {
   return (
     <Dialog
       isOpen
-      leading={<RecapSummary recap={recap}  />}
+      leading={<RecapSummary recap={recap} />}
       title={t('profile.recap.title')}
       message={t('profile.recap.message')}
       onClose={markSeen}

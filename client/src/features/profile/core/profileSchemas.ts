@@ -6,8 +6,6 @@ import { type City, colorValues } from '../../../api/schema';
 
 export const DISPLAY_NAME_LENGTH = { min: 3, max: 24 };
 
-
-
 export function createIdentitySchema(t: TFunction) {
   return z.object({
     displayName: createNameSchema(t, DISPLAY_NAME_LENGTH),

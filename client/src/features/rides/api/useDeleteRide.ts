@@ -8,7 +8,10 @@ import { RIDE_LIST_QUERY_KEY } from './useRides';
 
 /** Invalidation alone would leave the ride in the offline cache until a refetch succeeds. */
 function removeCachedRide(queryClient: QueryClient, rideId: string): void {
-  const removeFromPage = (page: RidePage) => ({ ...page, items: page.items.filter(({ id }) => id !== rideId) });
+  const removeFromPage = (page: RidePage) => ({
+    ...page,
+    items: page.items.filter(({ id }) => id !== rideId),
+  });
   queryClient.removeQueries({ queryKey: getRideDetailQueryKey(rideId) });
   queryClient.setQueryData<InfiniteData<RidePage>>(
     RIDE_LIST_QUERY_KEY,

@@ -21,7 +21,11 @@ export function RideCellsScreen() {
     <Screen
       isScrollable={false}
       header={
-        <ScreenHeader isModal title={t('common.format.cellCount', { count: visits.length })} fallbackHref="/rides" />
+        <ScreenHeader
+          isModal
+          title={t('common.format.cellCount', { count: visits.length })}
+          fallbackHref="/rides"
+        />
       }
     >
       <FlatList

@@ -39,7 +39,12 @@ export function RideListScreen() {
             <RideCard ride={ride} color={color} pack={packs?.find(({ id }) => id === ride.packId)} />
           </View>
         )}
-        ListHeaderComponent={<><ReconnectBanner />{rides.data && <RefetchError query={rides} className="pt-3" />}</>}
+        ListHeaderComponent={
+          <>
+            <ReconnectBanner />
+            {rides.data && <RefetchError query={rides} className="pt-3" />}
+          </>
+        }
         ListEmptyComponent={<RideListFallback query={rides} />}
         ListFooterComponent={<NextPageIndicator query={rides} />}
         contentContainerClassName="grow px-4 pb-4"

@@ -18,5 +18,9 @@ export function RideResult() {
   const latestRide = unseen?.latestRides[0];
   if (!latestRide || !isResultScreen || isSyncing || isImportingArchive) return null;
 
-  return <AfterModals><RideResultSheet unseen={unseen} latestRide={latestRide} /></AfterModals>;
+  return (
+    <AfterModals>
+      <RideResultSheet unseen={unseen} latestRide={latestRide} />
+    </AfterModals>
+  );
 }

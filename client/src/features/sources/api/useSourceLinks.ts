@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 
 import { useApi } from '../../../api/useApi';
+import { useIsOffline } from '../../../hooks/useIsOffline';
 import { applyHealthStatus } from '../core/healthIssue';
 import { useHealthStatus } from './useHealthStatus';
 
@@ -8,14 +9,16 @@ import { useHealthStatus } from './useHealthStatus';
 export function useSourceLinks() {
   const api = useApi();
   const healthStatus = useHealthStatus();
-const isOffline = useIsOffline();
+  const isOffline = useIsOffline();
   return useQuery({
     queryKey: ['imports', 'source-links'],
     queryFn: ({ signal }) => api.get('/sources', { signal }),
-    select: (links) => links.map((link) => ({
-...applyHealthStatus(link, healthStatus),
-// Offline, the end of a cached sync would never arrive.
-isSyncing: link.isSyncing && !isOffline })),
+    select: (links) =>
+      links.map((link) => ({
+        ...applyHealthStatus(link, healthStatus),
+        // Offline, the end of a cached sync would never arrive.
+        isSyncing: link.isSyncing && !isOffline,
+      })),
   });
 }
 

@@ -47,7 +47,7 @@ export function ExportGuides() {
 function ExportGuideSheet({ source, onClose }: { source: ExportSource; onClose: () => void }) {
   const { t } = useTranslation();
   const openUrl = useOpenUrl();
-const name = getSourceName(source);
+  const name = getSourceName(source);
   const steps = [
     t(`sources.exportGuide.${source}.request`),
     t('sources.exportGuide.download', { name }),

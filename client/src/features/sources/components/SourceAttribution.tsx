@@ -12,7 +12,7 @@ import { getSourceName } from '../core/sourceNames';
 export function SourceAttribution({ ride }: { ride: Pick<Ride, 'source' | 'sourceUrl'> }) {
   const { t } = useTranslation();
   const openUrl = useOpenUrl();
-const { source, sourceUrl } = ride;
+  const { source, sourceUrl } = ride;
   if (source !== 'strava' && source !== 'wahoo') return null;
 
   const name = getSourceName(source);

@@ -12,6 +12,6 @@ export function useSyncOnOpen(): void {
 
   useEffect(() => {
     // The user did not ask for this sync, so its failure is not shown.
-if (isForeground && !isOffline) syncSources().catch(() => undefined);
+    if (isForeground && !isOffline) syncSources().catch(() => undefined);
   }, [isForeground, isOffline, syncSources]);
 }
