@@ -57,5 +57,9 @@ CREATE TABLE owner_stats (
   ride_count integer NOT NULL,
   distance_m bigint NOT NULL,
   ring_count integer NOT NULL,
-  PRIMARY KEY (scope, owner_id)
+  -- NULL for a pack. The foreign key keeps this copy equal to the user's, and the all-time leaderboard needs no join.
+  home_city_id bigint,
+  PRIMARY KEY (scope, owner_id),
+  FOREIGN KEY (home_city_id, owner_id) REFERENCES users (home_city_id, id) ON UPDATE CASCADE
 ) WITH (fillfactor = 80);
+CREATE INDEX owner_stats_by_home_city ON owner_stats (home_city_id, owner_id);

@@ -46,11 +46,11 @@ func (f *gpxFormat) endElement(parent, name string, text []byte) error {
 	case name == "time" && parent == "trkpt":
 		f.point.UnixS = parseUnixSeconds(string(text))
 	case name == "name" && isTrackChild:
-		f.tracks.last().Title = NormalizeName(string(text))
+		f.tracks.getLastActivity().Title = NormalizeName(string(text))
 	case name == "name" && (parent == "metadata" || parent == "gpx"):
 		f.title = string(text)
 	case name == "type" && isTrackChild && !f.hasTrackType:
-		track := f.tracks.last()
+		track := f.tracks.getLastActivity()
 		track.Kind, f.hasTrackType = max(track.Kind, ClassifySportLabel(string(text))), true
 	}
 	return nil
@@ -59,7 +59,7 @@ func (f *gpxFormat) endElement(parent, name string, text []byte) error {
 // listActivities joins the tracks that come closest to being a ride, which leaves out the other legs of a
 // multi-sport file, and a planned route that is stored beside its recording.
 func (f *gpxFormat) listActivities() []Activity {
-	tracks := f.tracks.list()
+	tracks := f.tracks.listActivities()
 	if slices.ContainsFunc(tracks, func(track Activity) bool { return len(track.Points) > 0 }) {
 		tracks = slices.DeleteFunc(tracks, func(track Activity) bool { return len(track.Points) == 0 })
 	}

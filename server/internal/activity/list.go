@@ -20,20 +20,20 @@ func (l *activityList) appendPoint(point scoring.Point) error {
 	if l.pointCount++; l.pointCount > MaxPointCount {
 		return newLimitError("points", MaxPointCount)
 	}
-	activity := l.last()
+	activity := l.getLastActivity()
 	activity.Points = append(activity.Points, point)
 	return nil
 }
 
-// list returns the activities. A file that starts none has one empty activity.
-func (l *activityList) list() []Activity {
+// listActivities returns the activities. A file that starts none has one empty activity.
+func (l *activityList) listActivities() []Activity {
 	if len(l.activities) == 0 {
 		l.activities = []Activity{{}}
 	}
 	return l.activities
 }
 
-func (l *activityList) last() *Activity {
-	activities := l.list()
+func (l *activityList) getLastActivity() *Activity {
+	activities := l.listActivities()
 	return &activities[len(activities)-1]
 }

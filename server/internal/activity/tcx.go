@@ -40,9 +40,9 @@ func (f *tcxFormat) endElement(parent, name string, text []byte) error {
 	case name == "LongitudeDegrees":
 		f.point.Lon = parseDegrees(string(text))
 	case name == "Notes" && parent == "Activity", name == "Name" && parent == "Course":
-		f.activities.last().Title = NormalizeName(string(text))
+		f.activities.getLastActivity().Title = NormalizeName(string(text))
 	case name == "Name" && parent == "Creator":
-		f.activities.last().DeviceName = NormalizeName(string(text))
+		f.activities.getLastActivity().DeviceName = NormalizeName(string(text))
 	case name == "Name" && parent == "Author":
 		f.author = NormalizeName(string(text))
 	}
@@ -50,7 +50,7 @@ func (f *tcxFormat) endElement(parent, name string, text []byte) error {
 }
 
 func (f *tcxFormat) listActivities() []Activity {
-	activities := f.activities.list()
+	activities := f.activities.listActivities()
 	for i := range activities {
 		activity := &activities[i]
 		activity.Kind = max(activity.Kind, classifyCreator(activity.DeviceName), classifyCreator(f.author), classifyTitle(activity.Title))

@@ -37,7 +37,7 @@ func (ImportArgs) InsertOpts() river.InsertOpts {
 	return river.InsertOpts{Queue: QueueName, MaxAttempts: maxAttemptCount}
 }
 
-// WorkImport runs one batch and then yields, so that concurrent archives take turns.
+// WorkImport runs one batch and then yields, so that concurrent archives share the workers.
 func (s *Service) WorkImport(ctx context.Context, job *river.Job[ImportArgs]) error {
 	isDone, err := s.RunBatch(ctx, job.Args.ImportID, batchDuration)
 	switch {

@@ -61,7 +61,7 @@ func (s *Service) storeAndEnqueue(ctx context.Context, state db.ArchiveImport, c
 	if err := s.writeChunks(ctx, state.ID, content); err != nil {
 		return err
 	}
-	// A corrupt archive is refused at once, while the user is still looking.
+	// A corrupt archive is refused in the response to its upload, and queues no job.
 	if _, err := s.openStoredZip(ctx, state.ID); err != nil {
 		return err
 	}

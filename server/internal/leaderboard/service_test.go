@@ -177,6 +177,18 @@ func TestPackIsListedOnceInEachCityWithAMember(t *testing.T) {
 	assertRows(t, ada, weeklyPacks, "1. Night Owls: 3")
 }
 
+func TestPackMovesWithItsOnlyMember(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	ada, berliner := server.CreateUser("Ada"), server.CreateUser("Ben")
+	ada.AssignRide(uploadRow(ada, 0, 3), ada.CreatePack("Night Owls").ID)
+
+	ada.SetHomeCity(apitest.LondonID)
+
+	assertRows(t, ada, weeklyPacks, "1. Night Owls: 3")
+	assertRows(t, berliner, weeklyPacks)
+}
+
 func TestEachPackOfTheViewerIsPinnedBestFirst(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)

@@ -104,7 +104,10 @@ func computeWeeklyOwners(rides []*modelRide) []string {
 	return slices.Sorted(slices.Values(rows))
 }
 
-// computeOwnerStats returns the expected rows of owner_stats.
+// The model has no home cities, so only the comparison with a rebuild covers that column.
+const modelledOwnerStats = "(SELECT scope, owner_id, explored_cell_count, ride_count, distance_m, ring_count FROM owner_stats)"
+
+// computeOwnerStats returns the expected rows of modelledOwnerStats.
 func computeOwnerStats(rides []*modelRide) []string {
 	var rows []string
 	for owner, ownRides := range groupByOwner(rides, func(ride *modelRide) bool { return !ride.isHidden }) {

@@ -40,7 +40,7 @@ func TestRandomChangesKeepTheTerritoryEqualToARebuildAndToTheModel(t *testing.T)
 			for step := range stepCount {
 				pickItem(s.random, actions)()
 				apitest.AssertEqual(t, computeWeeklyOwners(s.rides), readRows(t, s.server, "weekly_owners"))
-				apitest.AssertEqual(t, computeOwnerStats(s.rides), readRows(t, s.server, "owner_stats"))
+				apitest.AssertEqual(t, computeOwnerStats(s.rides), readRows(t, s.server, modelledOwnerStats))
 				assertEqualsRebuild(t, s.server)
 				if t.Failed() {
 					t.Fatalf("first mismatch after step %d", step)

@@ -41,7 +41,7 @@ func TestRebuildRepairsCorruptTables(t *testing.T) {
 	server.CreateUser("Anna").UploadRide(apitest.MondayMorning, apitest.TwoCells...)
 	expected := readTerritory(t, server)
 	for _, table := range derivedTables {
-		server.ExecuteSQL("UPDATE " + table + " SET owner_id = 99")
+		server.ExecuteSQL("UPDATE " + table + " SET scope = 'pack'")
 	}
 
 	apitest.RequireNoError(t, territory.Rebuild(t.Context(), server.Database))

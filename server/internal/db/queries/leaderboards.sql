@@ -5,8 +5,7 @@ WHERE scope = 'individual' AND home_city_id = @city_id::bigint AND week_key = @w
 
 -- name: ListAllTimeUserScores :one
 SELECT array_agg(owner_id)::int8[] AS owner_ids, array_agg(explored_cell_count)::int8[] AS cell_counts
-FROM owner_stats JOIN users ON users.id = owner_id
-WHERE scope = 'individual' AND home_city_id = @city_id::bigint;
+FROM owner_stats WHERE home_city_id = @city_id::bigint;
 
 -- name: ListWeeklyPackScores :one
 SELECT array_agg(owner_id)::int8[] AS owner_ids, array_agg(owned_cell_count)::int8[] AS cell_counts

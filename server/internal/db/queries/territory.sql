@@ -10,8 +10,9 @@ WITH upserted AS (
 ), new_cells AS (
   SELECT count(*)::int AS cell_count FROM upserted WHERE upserted.ride_count = 1
 ), upserted_stats AS (
-  INSERT INTO owner_stats AS stats (scope, owner_id, explored_cell_count, ride_count, distance_m, ring_count)
-  SELECT @scope::scope, @owner_id::bigint, new_cells.cell_count, 1, rides.distance_m, rides.ring_count
+  INSERT INTO owner_stats AS stats (scope, owner_id, explored_cell_count, ride_count, distance_m, ring_count, home_city_id)
+  SELECT @scope::scope, @owner_id::bigint, new_cells.cell_count, 1, rides.distance_m, rides.ring_count,
+         (SELECT users.home_city_id FROM users WHERE @scope::scope = 'individual' AND users.id = @owner_id::bigint)
   FROM rides, new_cells WHERE rides.id = @ride_id
   ON CONFLICT (scope, owner_id) DO UPDATE
   SET explored_cell_count = stats.explored_cell_count + excluded.explored_cell_count,

@@ -1,6 +1,10 @@
 -- name: BlockRideWrites :exec
 LOCK TABLE rides IN SHARE ROW EXCLUSIVE MODE;
 
+-- name: BlockHomeCityChanges :exec
+-- Such a change cascades to owner_stats, so one during the rebuild would deadlock with it.
+SELECT FROM users ORDER BY id FOR KEY SHARE;
+
 -- name: ClearTerritory :exec
 -- Unlike TRUNCATE, this leaves the old rows readable until the transaction commits.
 WITH totals AS (DELETE FROM cell_totals),
@@ -37,10 +41,11 @@ GROUP BY ride.owner_id, ride.scope, visit.cell_id
 ORDER BY ride.owner_id, ride.scope, visit.cell_id;
 
 -- name: RebuildOwnerStats :exec
-INSERT INTO owner_stats (scope, owner_id, explored_cell_count, ride_count, distance_m, ring_count)
+INSERT INTO owner_stats (scope, owner_id, explored_cell_count, ride_count, distance_m, ring_count, home_city_id)
 SELECT ride.scope, ride.owner_id,
        (SELECT count(*) FROM explored_cells AS explored WHERE explored.scope = ride.scope AND explored.owner_id = ride.owner_id),
-       count(*), sum(ride.distance_m), sum(ride.ring_count)
+       count(*), sum(ride.distance_m), sum(ride.ring_count),
+       (SELECT home_city_id FROM users WHERE ride.scope = 'individual' AND users.id = ride.owner_id)
 FROM owner_rides AS ride
 WHERE NOT ride.is_hidden
 GROUP BY ride.scope, ride.owner_id;
