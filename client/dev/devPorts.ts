@@ -1,3 +1,4 @@
+import { getAdapter } from 'axios';
 import { createStore } from 'zustand';
 import { persist } from 'zustand/middleware';
 
@@ -16,7 +17,8 @@ export const deviceSettings = createStore(
   persist(() => DEFAULT_DEVICE_SETTINGS, { name: 'dev/device-settings' }),
 );
 
-const transport = createTransport(getDevApiUrl());
+// The phone's HTTP adapter uploads through a native module, which a browser lacks.
+const transport = { ...createTransport(getDevApiUrl()), httpAdapter: getAdapter('xhr') };
 
 /** Unlike the app, it reaches the server in airplane mode too. */
 export const devApi = new DevApi(transport);
