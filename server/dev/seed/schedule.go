@@ -53,21 +53,26 @@ func loadRoutesByDistrict() (map[string][]route, error) {
 	return routesByDistrict, nil
 }
 
-// planWeek returns one user's activities of a week up to now. A later call returns the same ones and possibly more.
+// planWeek returns one user's activities of a week up to now. Their external IDs make a later import skip them.
 func planWeek(userIndex int, routes []route, rideWeek week.Week, now time.Time) []activity.Activity {
 	random := rand.New(rand.NewPCG(uint64(userIndex), uint64(rideWeek.StartsAt.Unix())))
+	routeOrder := random.Perm(len(routes))
 	var activities []activity.Activity
+	addActivity := func(externalID string, start time.Time) {
+		route := routes[routeOrder[len(activities)%len(routes)]]
+		activities = append(activities, buildActivity(route, externalID, start))
+	}
+
 	for day := rideWeek.StartsAt; day.Before(rideWeek.EndsAt); day = day.AddDate(0, 0, 1) {
 		start := day.Add(earliestStart + time.Duration(random.IntN(startWindowMinutes))*time.Minute)
-		route := routes[random.IntN(len(routes))]
 		if random.Float64() < dailyRideProbability && start.Before(now) {
-			activities = append(activities, buildActivity(route, day.Format(time.DateOnly), start))
+			addActivity(day.Format(time.DateOnly), start)
 		}
 	}
 	for index := 0; len(activities) < minWeeklyRideCount; index++ {
 		elapsed := min(now.Sub(rideWeek.StartsAt), rideWeek.EndsAt.Sub(rideWeek.StartsAt))
 		start := rideWeek.StartsAt.Add(elapsed * time.Duration(index+1) / (minWeeklyRideCount + 1))
-		activities = append(activities, buildActivity(routes[len(routes)-1-index], fmt.Sprintf("%s-%d", rideWeek.Key, index), start))
+		addActivity(fmt.Sprintf("%s-%d", rideWeek.Key, index), start)
 	}
 	return activities
 }
