@@ -7,7 +7,7 @@ import type { Transport } from '../src/ports/transport';
 export type FakeSource = Exclude<LinkableSource, 'health'>;
 export type RideFixture = 'five_cells' | 'ring' | 'contested';
 
-export interface DemoUser {
+interface DemoUser {
   email: string;
   displayName: string;
   color: Color;

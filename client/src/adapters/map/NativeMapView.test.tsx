@@ -11,7 +11,7 @@ import { NativeMapView } from './NativeMapView';
 jest.mock('expo-router', () => ({ useIsFocused: jest.fn() }));
 jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn() }));
 jest.mock('react-native-maps', () => {
-  const { Component } = require('react');
+  const { Component } = jest.requireActual('react');
   class MockMapView extends Component {
     animateToRegion = jest.fn();
     takeSnapshot = jest.fn(async () => 'file:///cache/snapshot.png');

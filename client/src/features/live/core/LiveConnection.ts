@@ -6,14 +6,14 @@ import type { Socket, Transport } from '../../../ports/transport';
 
 const SESSION_EXPIRED_CLOSE_CODE = 4401;
 
-export type LiveTopic = LiveEvent['topic'];
+type LiveTopic = LiveEvent['topic'];
 
 export interface WatchedPosition {
   lat: number;
   lon: number;
 }
 
-export interface LiveHandlers {
+interface LiveHandlers {
   onEvent: (topic: LiveTopic) => void;
   onDisconnect: () => void;
   onSessionExpired: () => void;

@@ -1,7 +1,7 @@
 const BURST_WINDOW_MS = 300;
 const MIN_FLUSH_INTERVAL_MS = 1000;
 
-export interface Coalescer<Item> {
+interface Coalescer<Item> {
   add: (items: readonly Item[]) => void;
   cancel: () => void;
 }

@@ -10,7 +10,7 @@ const MAX_APPLIED_EDIT_COUNT = 100;
 
 export type EditOutcome = { status: 'applied'; pack?: Pack } | { status: 'queued' };
 
-export interface EditRefusal {
+interface EditRefusal {
   edit: QueuedEdit;
   error: unknown;
 }
