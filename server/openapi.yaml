@@ -663,7 +663,13 @@ components:
         color: { $ref: '#/components/schemas/Color' }
         homeCityId: { $ref: '#/components/schemas/Id' }
         visibility: { $ref: '#/components/schemas/Visibility' }
-        defaultPackId: { nullable: true, type: string, x-go-type: db.ID }
+        defaultPackId:
+          nullable: true
+          type: string
+          x-go-type: nullable.Nullable[db.ID]
+          x-go-type-import: { path: github.com/oapi-codegen/nullable }
+          x-go-type-skip-optional-pointer: true
+          x-omitempty: true
         isCellTakenNotificationEnabled: { type: boolean }
         isSundayReminderEnabled: { type: boolean }
         lastSeenRideId: { $ref: '#/components/schemas/Id' }
@@ -865,7 +871,13 @@ components:
       type: object
       additionalProperties: false
       properties:
-        packId: { nullable: true, type: string, x-go-type: db.ID }
+        packId:
+          nullable: true
+          type: string
+          x-go-type: nullable.Nullable[db.ID]
+          x-go-type-import: { path: github.com/oapi-codegen/nullable }
+          x-go-type-skip-optional-pointer: true
+          x-omitempty: true
         hidden: { type: boolean }
     UnseenRides:
       type: object

@@ -1,6 +1,7 @@
 package apitest
 
 import (
+	"cmp"
 	"spokeland/internal/db"
 	"spokeland/internal/grid"
 	"spokeland/internal/httpapi/api"
@@ -35,7 +36,7 @@ func (c Client) GetOwnedCells(query string) OwnedCells {
 	c.server.t.Helper()
 	cellsByOwnerID := OwnedCells{}
 	for _, owner := range c.GetCellMap(query).Owners {
-		ownerID, _ := owner.ID.Get()
+		ownerID := *cmp.Or(owner.ID, new(db.ID))
 		cellsByOwnerID[ownerID] = owner.CellIDs
 	}
 	return cellsByOwnerID

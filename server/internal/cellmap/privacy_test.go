@@ -19,11 +19,8 @@ func TestPrivateOwnerIsAnonymizedInTheRanking(t *testing.T) {
 	f.anna.SetVisibility(api.VisibilityPrivate)
 
 	expected := api.CellEntry{IsAnonymized: true, TraversalCount: 1}
-	expected.ID.SetNull()
-	expected.DisplayName.SetNull()
-	expected.Color.SetNull()
 	ranking := f.ben.GetCellRanking(apitest.BerlinCell)
-	apitest.AssertEqual(t, expected, ranking.Owner.MustGet())
+	apitest.AssertEqual(t, expected, *ranking.Owner)
 	apitest.AssertEqual(t, []api.CellEntry{expected}, ranking.TopEntries)
 }
 

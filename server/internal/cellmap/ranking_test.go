@@ -14,7 +14,7 @@ import (
 func formatEntries(ranking api.CellRanking) []string {
 	var entries []string
 	for _, entry := range ranking.TopEntries {
-		name, _ := entry.DisplayName.Get()
+		name := *cmp.Or(entry.DisplayName, new(""))
 		entries = append(entries, fmt.Sprintf("%s: %d", cmp.Or(name, "anonymized"), entry.TraversalCount))
 	}
 	return entries
@@ -29,7 +29,7 @@ func TestTieGoesToWhoeverReachedTheTotalFirstOnTheRoad(t *testing.T) {
 
 	ranking := f.ben.GetCellRanking(apitest.BerlinCell)
 
-	apitest.AssertEqual(t, f.anna.ID, ranking.Owner.MustGet().ID.MustGet())
+	apitest.AssertEqual(t, f.anna.ID, *ranking.Owner.ID)
 	apitest.AssertEqual(t, []string{"Anna: 3", "Ben: 3"}, formatEntries(ranking))
 	apitest.AssertEqual(t, apitest.OwnedCells{f.anna.ID: twoCells}, f.ben.GetOwnedCells(""))
 }
@@ -75,7 +75,7 @@ func TestUnriddenCellHasNoOwnerAndRequiresOneTraversal(t *testing.T) {
 
 	ranking := f.anna.GetCellRanking(apitest.BerlinCell)
 
-	apitest.AssertEqual(t, true, ranking.Owner.IsNull())
+	apitest.AssertEqual(t, nil, ranking.Owner)
 	apitest.AssertEqual(t, 1, ranking.RequiredTraversalCount)
 }
 

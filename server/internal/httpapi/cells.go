@@ -3,8 +3,6 @@ package httpapi
 import (
 	"context"
 
-	"github.com/oapi-codegen/nullable"
-
 	"spokeland/internal/apperror"
 	"spokeland/internal/cellmap"
 	"spokeland/internal/city"
@@ -53,13 +51,12 @@ func (h *handler) GetCellRanking(ctx context.Context, request api.GetCellRanking
 		CellID:                 request.CellID,
 		WeekKey:                ranking.Week.Key,
 		ResetsAt:               ranking.Week.EndsAt,
-		Owner:                  nullable.NewNullNullable[api.CellEntry](),
 		TopEntries:             mapSlice(ranking.TopEntries, convertCellEntry),
 		ViewerTraversalCount:   ranking.OwnTraversalCount,
 		RequiredTraversalCount: ranking.RequiredTraversalCount,
 	}
 	if len(response.TopEntries) > 0 {
-		response.Owner.Set(response.TopEntries[0])
+		response.Owner = &response.TopEntries[0]
 	}
 	return response, nil
 }
@@ -105,9 +102,9 @@ func (h *handler) loadCellMap(ctx context.Context, view cellmap.View, area cellm
 
 func convertCellOwner(owner cellmap.Owner) api.CellOwner {
 	return api.CellOwner{
-		ID:           nullifyZero(owner.ID),
-		DisplayName:  nullifyZero(owner.Name),
-		Color:        nullifyZero(owner.Color),
+		ID:           omitZero(owner.ID),
+		DisplayName:  omitZero(owner.Name),
+		Color:        omitZero(owner.Color),
 		IsAnonymized: owner.IsAnonymized(),
 		CellIDs:      owner.CellIDs,
 	}
@@ -115,9 +112,9 @@ func convertCellOwner(owner cellmap.Owner) api.CellOwner {
 
 func convertCellEntry(entry cellmap.Entry) api.CellEntry {
 	return api.CellEntry{
-		ID:             nullifyZero(entry.ID),
-		DisplayName:    nullifyZero(entry.Name),
-		Color:          nullifyZero(entry.Color),
+		ID:             omitZero(entry.ID),
+		DisplayName:    omitZero(entry.Name),
+		Color:          omitZero(entry.Color),
 		IsAnonymized:   entry.IsAnonymized(),
 		TraversalCount: entry.TraversalCount,
 	}

@@ -1,8 +1,6 @@
 package httpapi
 
 import (
-	"github.com/oapi-codegen/nullable"
-
 	"spokeland/internal/grid"
 	"spokeland/internal/httpapi/api"
 	"spokeland/internal/paging"
@@ -17,22 +15,13 @@ func mapSlice[From, To any](items []From, convert func(From) To) []To {
 	return converted
 }
 
-// omitZero returns nil for the zero value, so that the response omits the field.
+// omitZero returns nil for the zero value, so that the response omits the field, or sends null if it is required.
 func omitZero[T comparable](value T) *T {
 	var zero T
 	if value == zero {
 		return nil
 	}
 	return &value
-}
-
-// nullifyZero returns JSON's null for the zero value.
-func nullifyZero[T comparable](value T) nullable.Nullable[T] {
-	var zero T
-	if value == zero {
-		return nullable.NewNullNullable[T]()
-	}
-	return nullable.NewNullableWithValue(value)
 }
 
 // convertCellIDs never returns nil, which JSON would encode as null.

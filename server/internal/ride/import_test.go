@@ -28,7 +28,7 @@ func TestSyncedRideOwnsExactlyItsFiveCells(t *testing.T) {
 	apitest.AssertEqual(t, 12, actual.DistanceM/1000)
 	apitest.AssertEqual(t, expected, actual.CrossedCellIDs)
 	apitest.AssertEqual(t, apitest.OwnedCells{anna.ID: expected}, anna.GetOwnedCells(""))
-	apitest.AssertEqual(t, apitest.DefaultColor, anna.GetCellMap("").Owners[0].Color.MustGet())
+	apitest.AssertEqual(t, apitest.DefaultColor, *anna.GetCellMap("").Owners[0].Color)
 }
 
 func TestLoopEndingNearItsStartClaimsTheEnclosedCell(t *testing.T) {
