@@ -4,6 +4,7 @@ import { captureScreen } from '../support/captureScreen';
 import { clickButton } from '../support/clickButton';
 import { setDevice } from '../support/device';
 import { pickCity } from '../support/signIn';
+import { stubApiResponse } from '../support/stubApiResponse';
 import { expect, test } from '../support/test';
 
 const STATISTICS_URL = /\/me\/(weeks|explorer)/;
@@ -62,6 +63,12 @@ test.describe('a new rider', () => {
 
     await clickButton(page, 'Close');
     await captureScreen(page, 'profile/edit-discard');
+
+    await clickButton(page, 'Keep editing');
+    await stubApiResponse(page, '/me', 'pending');
+    await clickButton(page, 'Save');
+    await expect(page.getByText('Saving…')).toBeVisible();
+    await captureScreen(page, 'profile/edit-saving');
   });
 
   test('home city', async ({ openApp, user }) => {
