@@ -23,6 +23,7 @@ export default defineConfig<TestOptions>({
   },
   projects: [
     { name: 'acceptance', testDir: './specs' },
+    { name: 'bench', testDir: './bench', timeout: 900_000 },
     {
       name: 'screenshots',
       testDir: './screens',
